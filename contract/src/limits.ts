@@ -1,0 +1,11 @@
+export const FREE_CHECKS_PER_WEEK = 1;
+export const FAIR_USE_CHECKS = 200;
+export const FAIR_USE_DAYS = 30;
+
+export const CHECK_TIMEOUT_MS = 30_000;
+
+export const IMAGE_MAX_SIDE = 1600;
+export const IMAGE_MAX_BYTES = 1.5 * 1024 * 1024;
+
+export const QUOTE_MAX_LENGTH = 200;
+export const PASTE_MAX_LENGTH = 8000;

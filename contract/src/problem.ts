@@ -1,0 +1,55 @@
+import { z } from 'zod';
+
+export const PROBLEM_STATUS = {
+  invalid_request: 400,
+  invalid_link: 400,
+  invalid_image: 400,
+  invalid_code: 400,
+  invalid_receipt: 400,
+  unauthorized: 401,
+  quota_exhausted: 402,
+  not_found: 404,
+  key_reused: 409,
+  too_large: 413,
+  fetch_failed: 422,
+  fair_use: 429,
+  rate_limited: 429,
+  internal: 500,
+  busy: 503,
+  timeout: 504,
+} as const;
+export type ProblemCode = keyof typeof PROBLEM_STATUS;
+
+/** Narrows `invalid_link` and `fetch_failed`, so that the app can name the cause in any language. */
+export const ProblemReason = z.enum([
+  'no_link',
+  'several_links',
+  'unreachable',
+  'slow',
+  'blocked',
+  'gone',
+  'empty',
+  'not_a_page',
+]);
+export type ProblemReason = z.infer<typeof ProblemReason>;
+
+export const ProblemBody = z.object({
+  code: z.enum(Object.keys(PROBLEM_STATUS) as [ProblemCode, ...ProblemCode[]]),
+  message: z.string(),
+  reason: ProblemReason.optional(),
+  resetsAt: z.iso.datetime().optional(),
+  knownRetailer: z.string().optional(),
+  retryAfterSeconds: z.number().int().optional(),
+});
+export type ProblemBody = z.infer<typeof ProblemBody>;
+
+/** An expected failure, thrown wherever it is found and sent to the caller as it stands. */
+export class Problem extends Error {
+  readonly body: ProblemBody;
+
+  constructor(code: ProblemCode, message: string, details: Omit<ProblemBody, 'code' | 'message'> = {}) {
+    super(message);
+    this.name = 'Problem';
+    this.body = { ...details, code, message };
+  }
+}
