@@ -1,0 +1,101 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { displayDomain, findLink, prefersScreenshot } from './link.ts';
+
+test.each([
+  ['  https://shop.example/a?b=1&c=2#d \n', 'https://shop.example/a?b=1&c=2#d'],
+  ['HTTPS://WWW.Shop.Example/Item', 'https://www.shop.example/Item'],
+  ['Kettles.co.uk/red', 'https://kettles.co.uk/red'],
+  ['www.kettles.de', 'https://www.kettles.de/'],
+  ['Link:kettles.de/rot', 'https://kettles.de/rot'],
+  ['münchen-räder.de/helm', 'https://xn--mnchen-rder-s8a82a.de/helm'],
+  ['https:// shop.example/a', 'https://shop.example/a'],
+  ['Amazon.de: Kettle, 1.7 l\nhttps://amzn.eu/d/abc', 'https://amzn.eu/d/abc'],
+  ['Look at this kettlehttps://a.co/d/abc', 'https://a.co/d/abc'],
+  ['€9.99 | Kettle\r\nhttps://a.aliexpress.com/_mAbc_\r\nThanks', 'https://a.aliexpress.com/_mAbc_'],
+  ['Is this real (https://shop.example/a)?!', 'https://shop.example/a'],
+  ['“https://shop.example/lamp_(red)”.', 'https://shop.example/lamp_(red)'],
+  ['[shop.com](https://shop.example/a)', 'https://shop.example/a'],
+  ['看看https://shop.example/a，很好', 'https://shop.example/a'],
+  ['\u200ehttps://shop.example/a🔥', 'https://shop.example/a'],
+  ['https://shop.example/red-\nkettle?size=2\nThanks', 'https://shop.example/red-kettle?size=2'],
+  ['https://shop.example/https://shop.example/', 'https://shop.example/'],
+  ['https://shop.example/a and again http://www.shop.example/a/', 'https://shop.example/a'],
+  ['google.com/url?q=https://shop.example/a', 'https://google.com/url?q=https://shop.example/a'],
+  ['http://127.0.0.1:4100/x', 'http://127.0.0.1:4100/x'],
+  ['http://localhost:4100/', 'http://localhost:4100/'],
+])('finds the link in %j', (text, url) => {
+  expect(findLink(text)).toEqual({ ok: true, url });
+});
+
+test.each([
+  '',
+  'notaurl',
+  'https://',
+  'https://notaurl',
+  'anna@kettles.com',
+  'mailto:anna@kettles.com',
+  '9.99',
+  '1.299.00',
+  'photo.jpeg',
+  'co.uk',
+  'ftp://kettles.com/a',
+  'javascript:alert(1)',
+  'javascript:window.top',
+  'file:///tmp/a.html',
+])('%j holds no link', (text) => {
+  expect(findLink(text)).toEqual({ ok: false, reason: 'no_link' });
+});
+
+test.each([
+  'https://shop.example/a https://shop.example/b',
+  'https://shop.example/a\nkettles.com/b',
+  'https://shop.example/a,https://other.example/a',
+  'https://shop.example/a?seller=1 https://shop.example/a?seller=2',
+  'kettles.com or toasters.com',
+])('%j holds several links', (text) => {
+  expect(findLink(text)).toEqual({ ok: false, reason: 'several_links' });
+});
+
+test('a link survives any sentence around it', () => {
+  const words = fc.array(fc.stringMatching(/^[A-Za-zé]{1,9}$/)).map((list) => list.join(' '));
+  const link = fc.stringMatching(/^https:\/\/[a-z]{3,9}\.(com|de)\/[A-Za-z0-9/_-]{0,20}(\?id=\d{1,5})?$/);
+  const before = fc.constantFrom('', ' ', '\n', ': ', ' (', ' "');
+  const after = fc.constantFrom(' ', '\r\n', '. ', '), ', '!" ', '… ');
+  fc.assert(
+    fc.property(words, before, link, after, words, (...parts) => {
+      expect(findLink(parts.join(''))).toEqual({ ok: true, url: parts[2] });
+    }),
+    { seed: 1, numRuns: 500 },
+  );
+});
+
+test('any text gives a refusal or a web link that is found again unchanged', () => {
+  const piece = fc.oneof(fc.string({ unit: 'grapheme', maxLength: 4 }), fc.webUrl(), fc.domain());
+  fc.assert(
+    fc.property(fc.array(piece, { maxLength: 3 }), (pieces) => {
+      const found = findLink(pieces.join(' '));
+      if (!found.ok) return;
+      expect(found.url).toMatch(/^https?:\/\//);
+      expect(findLink(found.url)).toEqual(found);
+    }),
+    { seed: 2, numRuns: 500 },
+  );
+});
+
+test('the domain shown is the real host', () => {
+  expect(displayDomain('https://WWW.Kettles.com:8443/a')).toBe('kettles.com');
+  expect(displayDomain('https://amazon.com@evil.example/')).toBe('evil.example');
+});
+
+test.each([
+  ['https://m.facebook.com/marketplace/item/1', true],
+  ['https://fb.watch/a', true],
+  ['https://www.instagram.com/p/a', true],
+  ['https://vm.tiktok.com/a', true],
+  ['https://l.facebook.com/l.php?u=https%3A%2F%2Fshop.example', false],
+  ['https://facebook.com.shop.example/', false],
+  ['https://nottiktok.com/', false],
+])('a screenshot works better for %s: %s', (url, expected) => {
+  expect(prefersScreenshot(url)).toBe(expected);
+});
