@@ -1,0 +1,26 @@
+import { isIP } from 'node:net';
+import { RequestFilteringHttpAgent, RequestFilteringHttpsAgent } from 'request-filtering-agent';
+
+/** The address as it may be requested: http or https only, and never with credentials. */
+export function webAddress(address: string, base?: URL): URL | null {
+  const url = URL.parse(address, base?.href);
+  if (url?.protocol !== 'http:' && url?.protocol !== 'https:') return null;
+  url.username = url.password = '';
+  return url;
+}
+
+/**
+ * Agents for one hop. They check the very address that is connected to, so neither its spelling nor a
+ * name that resolves differently the second time gets past them.
+ */
+export function guardedAgents(url: URL, allowHosts: string[]) {
+  const portSuffix = `:${url.port || (url.protocol === 'https:' ? 443 : 80)}`;
+  const allowed = allowHosts
+    .filter((entry) => entry.endsWith(portSuffix))
+    .map((entry) => entry.slice(0, -portSuffix.length).toLowerCase());
+  const options = {
+    allowPrivateIPAddress: allowed.includes(url.hostname),
+    allowIPAddressList: allowed.map((host) => host.replace(/^\[|\]$/g, '')).filter((host) => isIP(host)),
+  };
+  return { http: new RequestFilteringHttpAgent(options), https: new RequestFilteringHttpsAgent(options) };
+}

@@ -1,0 +1,45 @@
+import { once } from 'node:events';
+import { createServer, type IncomingMessage, type RequestListener } from 'node:http';
+import type { AddressInfo, LookupFunction } from 'node:net';
+import { onTestFinished } from 'vitest';
+
+/** Resolves every name to loopback, so that a test can serve any domain and reach no other machine. */
+export const loopbackLookup: LookupFunction = (_name, { all }, done) =>
+  all ? done(null, [{ address: '127.0.0.1', family: 4 }]) : done(null, '127.0.0.1', 4);
+
+/** Serves HTTP on loopback until the test ends. A route is a page's HTML or a handler, by path. */
+export async function serveLoopback(routes: Record<string, string | Buffer | RequestListener> = {}) {
+  const requests: IncomingMessage[] = [];
+  let connections = 0;
+  const server = createServer((request, response) => {
+    requests.push(request);
+    const route = routes[request.url?.split('?')[0] ?? ''];
+    if (typeof route === 'function') route(request, response);
+    else response.writeHead(route === undefined ? 404 : 200, { 'content-type': 'text/html' }).end(route);
+  });
+  server.on('connection', () => connections++);
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => {
+    server.close();
+    server.closeAllConnections();
+  });
+  const { port } = server.address() as AddressInfo;
+  return {
+    port,
+    requests,
+    connections: () => connections,
+    url: (path = '/', host = '127.0.0.1') => `http://${host}:${port}${path}`,
+    /** Options for `fetchLink` that reach this server, under any name, and no other. */
+    access: { allowHosts: [`127.0.0.1:${port}`], lookup: loopbackLookup },
+  };
+}
+
+export const redirectTo =
+  (location: string, status = 302): RequestListener =>
+  (_request, response) =>
+    response.writeHead(status, { location }).end();
+
+export const answerWith =
+  (body: string | Buffer, headers: Record<string, string> = {}, status = 200): RequestListener =>
+  (_request, response) =>
+    response.writeHead(status, headers).end(body);
