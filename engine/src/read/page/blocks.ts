@@ -65,7 +65,9 @@ export function blocksOf({ root, flow }: Layout): Block[] {
       crossEdge(open);
       if (!oneLine && isOneLine(open)) oneLine = open;
       const aside = asideOf(open);
-      if (aside) (runs.length > 0 ? asides : blocks).push(aside);
+      const target = runs.length > 0 ? asides : blocks;
+      // A gallery gives each of its pictures the same text.
+      if (aside && !(target.at(-1)?.isAlt && target.at(-1)?.text === aside.text)) target.push(aside);
     } else if (!isUnchosenOption(open)) {
       if (item.length <= MAX_BLOCK_LENGTH) addText(item);
       else item.match(PIECE)?.forEach(addText);
@@ -98,8 +100,10 @@ function isOneLine({
   }
   if (hints.has('timer')) return true;
   const labels = runs - numbers;
-  if (longRuns > 0) return false;
-  if (prices > 0) return runs <= 4 && tag !== 'ul' && tag !== 'ol';
+  // A timer's caption is the one long run that may stand beside its digits.
+  if (longRuns > (numbers > 2 ? 1 : 0)) return false;
+  if (prices > longRuns || hints.has('price'))
+    return runs <= 4 && longRuns === 0 && tag !== 'ul' && tag !== 'ol';
   return numbers >= 2 && labels >= numbers / 2 && labels <= 2 * numbers;
 }
 
@@ -149,7 +153,7 @@ function blockOf(runs: Run[]): Block | null {
   });
   if (!HAS_INK.test(text)) return null;
   const block = placed(text, first.part);
-  if (first.part.heading) block.heading = Number(first.part.heading.tag.charAt(1));
+  if (first.part.heading) block.heading = first.part.heading.level;
   if (controls.size > 0) block.controls = [...controls.values()];
   if (struck.size > 0) block.struck = [...struck.values()];
   return block;

@@ -4,13 +4,14 @@ const MAX_TILE_LENGTH = 700;
 const MAX_CARD_LENGTH = 3000;
 const MIN_CARD_LENGTH = 15;
 
-/** Another item for sale: a price with a link that has a picture or makes up much of the text. */
+/** An item for sale: a price under a heading, or with a link that has a picture or is much of the text. */
 const isTile = (part: Part): boolean =>
   part.prices > 0 &&
-  part.links > 0 &&
   part.length > 8 &&
   part.length <= MAX_TILE_LENGTH &&
-  (part.images > 0 || part.linkLength > part.length / 4);
+  ((part.links > 0 && part.images > 0) ||
+    part.linkLength > part.length / 4 ||
+    (part.controls + part.images > 0 && part.children.some((child) => child.level)));
 
 const isCard = (part: Part): boolean =>
   part.isBlock &&
@@ -70,6 +71,9 @@ function cardsAmong(siblings: Part[], besideHeadline: boolean): Part[] {
   const build = ({ children }: Part) => children.map(({ tag }) => tag).join();
   const [first] = cards;
   const firstBuild = first && build(first);
-  const alike = cards.every((card) => card.runs > 1 && card.tag !== 'tr' && build(card) === firstBuild);
+  const alike = cards.every(
+    (card) =>
+      card.runs > 1 && card.length <= MAX_TILE_LENGTH && card.tag !== 'tr' && build(card) === firstBuild,
+  );
   return alike && cards.length > 2 && !besideHeadline ? cards : [];
 }

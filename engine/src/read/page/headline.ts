@@ -2,6 +2,7 @@ import { contains, isLink, type Layout, type Part, textsOf } from './layout.ts';
 
 const MAX_CANDIDATES = 60;
 const NEAR = 4;
+const MAX_PLAIN_NAME_LENGTH = 40;
 
 const wordsOf = (text: string) => text.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
 
@@ -18,9 +19,11 @@ export const isLogo = (part: Part): boolean =>
 
 /** The heading that names what the page is about. Whatever holds it is content, whatever it is called. */
 export function findHeadline(layout: Layout, title: string): Part | null {
-  const named = (tags: RegExp) =>
-    layout.parts.filter((part) => tags.test(part.tag) && part.length > 0).slice(0, MAX_CANDIDATES);
-  const candidates = [...named(/^h1$/), ...named(/^h[23]$/)].filter((part) => !namesTheSite(part, layout));
+  const headings = (levels: number[]) =>
+    layout.parts
+      .filter((part) => levels.includes(part.level ?? 0) && part.length > 0)
+      .slice(0, MAX_CANDIDATES);
+  const candidates = [...headings([1]), ...headings([2, 3])].filter((part) => !namesTheSite(part, layout));
   const texts = textsOf(layout, new Set(candidates));
   const titleWords = new Set(wordsOf(title));
   let best: Part | null = null;
@@ -30,7 +33,7 @@ export function findHeadline(layout: Layout, title: string): Part | null {
     const shared = words.filter((word) => titleWords.has(word)).length;
     const likeness = (2 * shared) / (words.length + titleWords.size || 1);
     const overlaid = ancestorsOf(part, 2 * NEAR).some(({ hints }) => hints.has('overlay'));
-    const score = likeness + (part.tag === 'h1' ? 0.5 : -0.4) - (overlaid ? 0.45 : 0);
+    const score = likeness + (part.level === 1 ? 0.5 : -0.4) - (overlaid ? 0.45 : 0);
     if (score > bestScore) [best, bestScore] = [part, score];
   }
   return best;
@@ -40,12 +43,13 @@ function namesTheSite(heading: Part, { parts }: Layout): boolean {
   const ancestors = ancestorsOf(heading, NEAR);
   const inside = parts.slice(heading.index, Math.min(heading.lastIndex, heading.index + NEAR) + 1);
   if ([...inside, ...ancestors.slice(0, 2)].some(isLogo)) return true;
+  if (heading.length > MAX_PLAIN_NAME_LENGTH) return false;
   const header = ancestors.find(({ hints }) => hints.has('header'));
   if (!header || header.prices > 1 || ancestors.some(({ tag }) => tag === 'main' || tag === 'article')) {
     return false;
   }
   // The page's header shows its menu too, or stands apart from a heading further down.
-  const later = parts.find((part) => /^h[12]$/.test(part.tag) && part.index > header.lastIndex);
+  const later = parts.find((part) => (part.level ?? Infinity) <= 2 && part.index > header.lastIndex);
   const hasMenu = header.children.some((child) => child.hints.has('menu') && !contains(child, heading));
-  return header.offset < 200 && later !== undefined && (hasMenu || later.tag === 'h1');
+  return header.offset < 200 && later !== undefined && (hasMenu || later.level === 1);
 }

@@ -15,7 +15,7 @@ const MAX_SHELL_LENGTH = 120;
 export function readPage(source: Extract<Source, { kind: 'page' }>): Listing {
   const tree = parseTree(decodePage(source));
   const layout = layOut(tree);
-  const headline = assignRoles(layout, tree.title);
+  const headline = assignRoles(layout, tree.title, URL.parse(source.url ?? '')?.pathname === '/');
   const { kept, contentCut } = withinBudget(blocksOf(layout));
   const isShell = !headline && hasNoContent(layout, kept);
   const cut = source.truncated || tree.cut || contentCut;

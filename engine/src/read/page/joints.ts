@@ -57,7 +57,7 @@ function areApart(left: Run, right: Run): boolean {
   if (/\d$/.test(end) && /^\d/.test(start) && right.part.tag === 'sup') return true;
   if (right.gap === 'tag') return /[.,]\d\d$/.test(left.text.slice(-3)) && /^[\p{L}\d-]/u.test(start);
   // Single characters are a sign, a separator, or a word or number set letter by letter.
-  if (left.text.length === 1 && (right.text.length === 1 || !/\d/.test(end))) return false;
+  if (left.text.length === 1) return /^(?:[\p{L}\d]\d\d|\d\p{Lu}.)/u.test(end + start);
   if (isField(left) || !/\p{L}$/u.test(end) || !/^\p{L}/u.test(start)) return true;
   const startsWord = /^\p{Lu}/u.test(start) && (/\p{Ll}$/u.test(end) || /\p{Ll}$/u.test(start));
   return startsWord || (left.text.includes(' ') && right.text.includes(' '));

@@ -2,7 +2,7 @@ import type { Role } from '../../listing.ts';
 import { type Hint, hintsOf } from './hints.ts';
 import { type Style, styleReader } from './stylesheet.ts';
 import { type Element, setOf, tidy, type Tree } from './tree.ts';
-import { hasNoFontSize, isHidden, liftVeil } from './visibility.ts';
+import { hasNoFontSize, isFolded, isHidden, liftVeil } from './visibility.ts';
 
 /** What a part holds, its descendants included. */
 interface Counts {
@@ -38,6 +38,8 @@ export interface Part extends Counts {
   struck: Part | null;
   control: Part | null;
   heading: Part | null;
+  /** From 1 to 6 if it is a heading itself. */
+  level: number | undefined;
   role: Role;
   group?: number;
 }
@@ -56,7 +58,7 @@ const BLOCK_TAGS = setOf(`address article aside blockquote body br caption cente
 const STRUCK_TAGS = setOf('del s strike');
 const SHORT_RUN = 10;
 const PRICE =
-  /\p{Sc}|\d[.,](?:\d\d(?![\d.,])|-)|(?<!\p{L})(?:EUR|USD|GBP|CHF|CAD|AUD|INR|SEK|NOK|DKK|PLN|Rs|Rp|RM|kr|zł|Kč|Ft|lei|руб|грн)(?!\p{L})|[円元원]/u;
+  /\p{Sc}|(?:(?<![\d.])\d+\.|(?<![\d,])\d+,)(?:\d\d(?![\d.,])|-)|(?<!\p{L})(?:EUR|USD|GBP|CHF|CAD|AUD|INR|SEK|NOK|DKK|PLN|Rs|Rp|RM|kr|zł|Kč|Ft|lei|руб|грн)(?!\p{L})|[円元원]/u;
 
 export const contains = (outer: Part, inner: Part | null): boolean =>
   inner !== null && outer.index <= inner.index && inner.index <= outer.lastIndex;
@@ -75,7 +77,7 @@ export function layOut(tree: Tree): Layout {
   let hiddenDepth = 0;
   for (const token of tree.tokens) {
     if (typeof token === 'string') {
-      if (hiddenDepth > 0 || sizeless.at(-1)) continue;
+      if (hiddenDepth > 0 || sizeless.at(-1) || isFolded(open)) continue;
       layout.flow.push(token);
       offset += countText(open, token.trim());
     } else if (token && (hiddenDepth > 0 || hidden.has(token))) hiddenDepth++;
@@ -150,6 +152,7 @@ function createPart(
     struck: parent?.struck ?? null,
     control: parent?.control ?? null,
     heading: parent?.heading ?? null,
+    level: headingLevel(element),
     role: 'main',
     length: 0,
     linkLength: 0,
@@ -165,8 +168,14 @@ function createPart(
   const struck = decoration ? decoration.includes('line-through') : STRUCK_TAGS.has(tag);
   if (struck) part.struck = part;
   if (isControl) part.control = part;
-  if (/^h[1-6]$/.test(tag)) part.heading = part;
+  if (part.level) part.heading = part;
   return part;
+}
+
+function headingLevel({ tag, attribs }: Element): number | undefined {
+  const level =
+    attribs.role === 'heading' ? (attribs['aria-level'] ?? '2') : tag[0] === 'h' ? tag.slice(1) : '';
+  return /^[1-6]$/.test(level) ? Number(level) : undefined;
 }
 
 function countText(part: Part, text: string): number {

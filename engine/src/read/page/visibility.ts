@@ -16,8 +16,13 @@ const isFarOff = (value = '') => parseFloat(value) * (/r?em$/.test(value) ? 16 :
 
 export function isHidden(element: Element, style: Style): boolean {
   if (ALWAYS_SHOWN.has(element.tag)) return false;
+  if (element.parent && isFolded(element.parent) && element.tag !== 'summary') return true;
   return 'hidden' in element.attribs || isClosedDialog(element) || hasHidingClass(element) || hides(style);
 }
+
+/** A closed <details> shows its summary alone. */
+export const isFolded = ({ tag, attribs }: Pick<Element, 'tag' | 'attribs'>): boolean =>
+  tag === 'details' && !('open' in attribs);
 
 /** Unlike the other ways to hide, a zero font size is undone by any descendant that sets its own. */
 export const hasNoFontSize = (style: Style, inherited: boolean): boolean =>
@@ -51,7 +56,7 @@ function hides(style: Style): boolean {
 
 /**
  * Some shops keep the whole page hidden until their scripts have loaded. Such a veil is told from a hidden
- * extra by holding the only top heading and most of the text.
+ * extra by holding the only top heading and much of the text.
  */
 export function liftVeil(tokens: Token[], hidden: Set<Element>): void {
   const lengthAtOpen: number[] = [];
@@ -75,7 +80,9 @@ export function liftVeil(tokens: Token[], hidden: Set<Element>): void {
       hiddenDepth--;
     }
   }
+  // React streams a page in hidden segments, which its script then moves into place.
+  for (const element of hidden) if (/^S:[\da-f]+$/.test(element.attribs.id ?? '')) hidden.delete(element);
   for (let at = headings[0] ?? null; at; at = at.parent) {
-    if ((lengths.get(at) ?? 0) > Math.max(MIN_VEILED_TEXT, length / 2)) hidden.delete(at);
+    if ((lengths.get(at) ?? 0) > Math.max(MIN_VEILED_TEXT, length / 5)) hidden.delete(at);
   }
 }

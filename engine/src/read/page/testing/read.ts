@@ -1,0 +1,6 @@
+import { readPage } from '../index.ts';
+
+export const read = (html: string | Uint8Array, more = {}) =>
+  readPage({ kind: 'page', bytes: Buffer.from(html), url: null, truncated: false, ...more });
+
+export const textsIn = (html: string) => read(html).blocks.map(({ text }) => text);
