@@ -60,6 +60,11 @@ test('recommended tiles are the offer only on a front page', () => {
   expect(roleAt('https://lumen.example/p/lamp')).toBe('related');
 });
 
+test('a footer sent ahead of streamed content is still the footer', () => {
+  const html = '<main></main><footer><a href=/a>Terms</a></footer><div hidden id="S:0"><h1>Lamp</h1></div>';
+  expect(outline(html)).toEqual(['footer: Terms', 'main: Lamp']);
+});
+
 test('a consent dialog that is the whole page is its content', () => {
   expect(
     outline('<div role="dialog" class="consent"><p>Choose first</p><button>Agree</button></div>'),

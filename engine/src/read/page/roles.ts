@@ -67,7 +67,9 @@ function isPageHeader(part: Part, { headline, length }: Page): boolean {
 }
 
 function isPageFooter(part: Part, { headline, length }: Page): boolean {
-  if (headline && part.index < headline.index) return false;
+  // A streamed page sends its footer ahead of its content.
+  if (headline && part.index < headline.index)
+    return part.tag === 'footer' && part.links > 0 && !isInContent(part);
   const after = length - part.offset - part.length;
   if (isInContent(part)) return after < length * 0.05 && !/^(?:blockquote|li)$/.test(part.parent?.tag ?? '');
   const isRepeated = part.parent?.parent?.children.at(-1) !== part.parent && part.links === 0;
