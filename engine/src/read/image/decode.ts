@@ -1,0 +1,112 @@
+import { fileTypeFromBuffer } from 'file-type';
+import decodeHeic from 'heic-decode';
+import sharp, { type Sharp } from 'sharp';
+import { Problem } from '#contract';
+import type { Picture } from './picture.ts';
+
+const MAX_MEGAPIXELS = 64;
+/** A full HD screen is read pixel for pixel; anything larger is reduced to as many pixels. */
+const READING_PIXELS = 1920 * 1080;
+/** Small pictures are enlarged towards this, because the detector misses very small letters. */
+const COMFORTABLE_SIDE = 1400;
+/** A picture this many times taller than wide is a scrolling capture, and keeps a legible width. */
+const SCROLLING_RATIO = 2.5;
+const SCROLLING_WIDTH = 1200;
+const MAX_HEIGHT = 20_000;
+const MAX_WIDTH = 4000;
+
+// Each picture is read once, so a cache would only hold memory.
+sharp.cache(false);
+
+interface Opened {
+  image: Sharp;
+  width: number;
+  height: number;
+}
+
+/** Gives upright, opaque sRGB pixels at the size at which they are read. */
+export async function decodePicture(bytes: Uint8Array): Promise<Picture> {
+  try {
+    const { image, width, height } = await open(bytes);
+    const { data, info } = await image
+      .resize({ ...readingSize(width, height), fit: 'fill' })
+      .toColourspace('srgb')
+      .raw()
+      .toBuffer({ resolveWithObject: true });
+    if (info.channels === 3) return { data, width: info.width, height: info.height };
+    const opaque = sharp(data, { raw: { width: info.width, height: info.height, channels: 4 } }).flatten({
+      background: backdropFor(data),
+    });
+    return { data: await opaque.raw().toBuffer(), width: info.width, height: info.height };
+  } catch (error) {
+    if (error instanceof Problem) throw error;
+    throw new Problem('invalid_image', 'This picture is damaged or incomplete. Take the screenshot again.');
+  }
+}
+
+async function open(bytes: Uint8Array): Promise<Opened> {
+  switch ((await fileTypeFromBuffer(bytes))?.ext) {
+    case 'jpg':
+    case 'png':
+    case 'apng':
+    case 'webp': {
+      const image = sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: false });
+      const { width, height } = (await image.metadata()).autoOrient;
+      refuseHuge(width, height);
+      return { image, width, height };
+    }
+    case 'heic':
+      return openHeic(bytes);
+    default:
+      throw new Problem('invalid_image', 'This is not a JPEG, PNG, HEIC or WebP picture.');
+  }
+}
+
+/** What `decodeHeic.all` gives. Its published types leave out the sizes and `dispose`. */
+type HeicImages = { width: number; height: number; decode(): Promise<{ data: Uint8ClampedArray }> }[] & {
+  dispose(): void;
+};
+
+async function openHeic(buffer: Uint8Array): Promise<Opened> {
+  const images = (await decodeHeic.all({ buffer })) as unknown as HeicImages;
+  try {
+    const { width, height, decode } = images[0]!;
+    refuseHuge(width, height);
+    return { image: sharp((await decode()).data, { raw: { width, height, channels: 4 } }), width, height };
+  } finally {
+    images.dispose();
+  }
+}
+
+function refuseHuge(width: number, height: number): void {
+  if (width * height > MAX_MEGAPIXELS * 1e6) {
+    throw new Problem(
+      'too_large',
+      `This picture has more than ${MAX_MEGAPIXELS} megapixels. Send a smaller one.`,
+    );
+  }
+}
+
+function readingSize(width: number, height: number): { width: number; height: number } {
+  const enlarged = Math.min(2, Math.max(1, COMFORTABLE_SIDE / Math.max(width, height)));
+  const scale =
+    height > SCROLLING_RATIO * width
+      ? Math.min(enlarged, SCROLLING_WIDTH / width)
+      : Math.min(enlarged, Math.sqrt(READING_PIXELS / (width * height)), MAX_WIDTH / width);
+  if (height * scale > MAX_HEIGHT) {
+    throw new Problem('too_large', 'This capture is too long to read. Crop it to the part with the offer.');
+  }
+  return { width: Math.ceil(width * scale), height: Math.ceil(height * scale) };
+}
+
+/** Picks a ground on which whatever borders on transparency shows, be it dark text, light text or both. */
+function backdropFor(rgba: Uint8Array): string {
+  let [light, dark] = [0, 0];
+  for (let at = 4; at < rgba.length; at += 4) {
+    if (rgba[at + 3]! < 128 || rgba[at - 1]! >= 128) continue;
+    if (rgba[at]! + rgba[at + 1]! + rgba[at + 2]! > 3 * 160) light++;
+    else dark++;
+  }
+  if (light <= dark / 8) return 'white';
+  return dark <= light / 8 ? 'black' : '#909090';
+}

@@ -1,0 +1,33 @@
+import type { Listing, Source } from '../../listing.ts';
+import type { ModelSettings } from '../../models/hub.ts';
+import { prepareOcrModels } from './models.ts';
+
+export { prepareOcrModels };
+
+export interface ImageReader {
+  read(source: Extract<Source, { kind: 'image' }>, signal?: AbortSignal): Promise<Listing>;
+}
+
+export async function openImageReader(
+  settings: ModelSettings,
+  { threads }: { threads: number },
+): Promise<ImageReader> {
+  await prepareOcrModels(settings);
+  // Imported only now, so that a process that just prepares the models loads no native code.
+  const [{ decodePicture }, { ocrFiles, openOcr }, { layOut }] = await Promise.all([
+    import('./decode.ts'),
+    import('./ocr/index.ts'),
+    import('./layout/index.ts'),
+  ]);
+  const ocr = await openOcr(ocrFiles(settings), threads);
+
+  return {
+    async read({ bytes, url }, signal) {
+      signal?.throwIfAborted();
+      const picture = await decodePicture(bytes);
+      const blocks = layOut(await ocr(picture, signal), picture);
+      if (url) blocks.unshift({ text: url, role: 'address' });
+      return { source: 'image', url, blocks, extent: 'partial' };
+    },
+  };
+}

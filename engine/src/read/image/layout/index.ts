@@ -1,0 +1,32 @@
+import type { Block } from '../../../listing.ts';
+import type { SeenText } from '../ocr/index.ts';
+import type { Picture } from '../picture.ts';
+import { toBlocks } from './blocks.ts';
+import { markChat } from './chat.ts';
+import { withoutJunk } from './junk.ts';
+import { joinIntoLines, splitAtGaps } from './lines.ts';
+import { inReadingOrder } from './order.ts';
+import { joinParagraphs, joinValues } from './paragraphs.ts';
+import { findPhoneChrome, markPageParts } from './roles.ts';
+import { Screen } from './screen.ts';
+import { type Passage, passageOf } from './text.ts';
+import { markTiles } from './tiles.ts';
+import { joinTimers } from './timers.ts';
+
+/** Arranges the words that were read as the shopper sees them, by geometry and colour alone. */
+export function layOut({ pieces, skew }: SeenText, picture: Picture): Block[] {
+  const screen = new Screen(picture, skew);
+  const runs = withoutJunk(pieces).flatMap((words) => splitAtGaps(words.map((word) => screen.place(word))));
+  const chrome = findPhoneChrome(runs, screen);
+  const { timers, rest } = joinTimers(runs.filter((run) => !chrome.includes(run)));
+  const paragraphs = joinParagraphs(joinIntoLines(rest, screen), screen);
+  const content = joinValues([...paragraphs, ...timers.map((timer) => passageOf([timer]))]);
+
+  const passages = inReadingOrder([
+    ...joinIntoLines(chrome, screen).map((line): Passage => ({ ...passageOf([line]), role: 'chrome' })),
+    ...markChat(content, screen),
+  ]);
+  markPageParts(passages, screen);
+  markTiles(passages);
+  return toBlocks(passages, screen);
+}

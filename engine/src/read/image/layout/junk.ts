@@ -1,0 +1,32 @@
+import type { SeenWord } from '../ocr/words.ts';
+
+const IDEOGRAPH = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}]/gu;
+const MEANINGFUL = /[\p{L}\d\p{Sc}%★☆]/u;
+
+/** Leaves out what the recogniser made of icons, emoji and photos. Unsure text stays, with its confidence. */
+export function withoutJunk(pieces: SeenWord[][]): SeenWord[][] {
+  return pieces
+    .map((words) => {
+      // Icons pass for single ideographs: a menu button is read as 三.
+      const isLatin = (textOf(words).match(IDEOGRAPH)?.length ?? 0) < 3;
+      const kept = words
+        .map((word) => ({ ...word, text: clean(isLatin ? word.text.replace(IDEOGRAPH, '') : word.text) }))
+        .filter((word) => word.text !== '');
+      return kept.filter((word, index) => !((index === 0 || index === kept.length - 1) && isIcon(word)));
+    })
+    .filter((words) => MEANINGFUL.test(textOf(words)) && !isNoise(words));
+}
+
+const textOf = (words: SeenWord[]) => words.map((word) => word.text).join('');
+
+const clean = (text: string) =>
+  text.replace(/[！-～]/g, (wide) => wide.normalize('NFKC')).replace(/[\p{C}\s①-⓿■-◿←-⇿♡♥]/gu, '');
+
+const isIcon = ({ text, confidence }: SeenWord) =>
+  text.length === 1 && (/[<>]/.test(text) || (confidence < 0.7 && /\p{L}/u.test(text)));
+
+function isNoise(words: SeenWord[]): boolean {
+  const { length } = textOf(words);
+  const surest = Math.max(...words.map((word) => word.confidence));
+  return surest < (length === 1 ? 0.8 : length <= 3 ? 0.55 : 0.15);
+}

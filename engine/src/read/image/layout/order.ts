@@ -1,0 +1,25 @@
+import { overlapY, type Rect } from '../geometry.ts';
+
+/** Reading order: cuts at the widest empty band, across or down, and reads each side in turn. */
+export function inReadingOrder<Item extends Rect>(items: Item[]): Item[] {
+  if (items.length < 2) return items;
+  const rows = widestCut(items, 'top', 'bottom');
+  const columns = widestCut(items, 'left', 'right');
+  // Chat bubbles also leave a band down the middle, but never stand side by side.
+  const areColumns = columns?.before.some((a) => columns.after.some((b) => overlapY(a, b) > 0));
+  const cut = areColumns && columns!.gap > (rows?.gap ?? 0) ? columns : rows;
+  if (!cut) return items.toSorted((a, b) => a.top - b.top);
+  return [...inReadingOrder(cut.before), ...inReadingOrder(cut.after)];
+}
+
+function widestCut<Item extends Rect>(items: Item[], from: 'top' | 'left', to: 'bottom' | 'right') {
+  const sorted = items.toSorted((a, b) => a[from] - b[from]);
+  let widest = { gap: 0, index: 0 };
+  let reach = sorted[0]![to];
+  sorted.forEach((item, index) => {
+    if (item[from] - reach > widest.gap) widest = { gap: item[from] - reach, index };
+    reach = Math.max(reach, item[to]);
+  });
+  if (widest.index === 0) return undefined;
+  return { gap: widest.gap, before: sorted.slice(0, widest.index), after: sorted.slice(widest.index) };
+}

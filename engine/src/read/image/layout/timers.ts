@@ -1,0 +1,89 @@
+import { centreX, overlapX, sharesRow } from '../geometry.ts';
+import { fuse, ratio, type Run, runOf, type Token } from './text.ts';
+
+/** Digits, perhaps with a short unit each: "01", "04m 31s", "00 : 12". */
+const isCounter = (run: Run) =>
+  /\d/.test(run.text) && run.tokens.every(({ text }) => /^[\d:]+\p{L}?$/u.test(text));
+const isUnits = (run: Run) => run.tokens.every(({ text }) => /^(\p{L}[\p{L}.()]{0,10}|:)$/u.test(text));
+
+/** Rejoins a countdown whose digits stand in boxes of their own, each with the unit above or below it. */
+export function joinTimers(pieces: Run[]): { timers: Run[]; rest: Run[] } {
+  const rest = new Set(pieces);
+  const timers: Run[] = [];
+  for (const row of counterRows(pieces)) {
+    const digits = runOf(row.flatMap((piece) => piece.tokens));
+    const others = [...rest].filter((piece) => !row.includes(piece) && isUnits(piece));
+    const inline = others.filter((piece) => isUnitBeside(piece, digits));
+    const stacked = [1, -1].map((side) => others.filter((piece) => isUnitStacked(piece, digits, side)));
+    const units = stacked.find((candidates) => withUnits(digits, candidates)) ?? [];
+    if (units.length === 0 && row.length < 2) continue;
+
+    const beside = units.length > 0 ? [] : inline;
+    const tokens = [...digits.tokens, ...beside.flatMap((piece) => piece.tokens)];
+    timers.push(runOf(withUnits(digits, units) ?? tokens.sort((a, b) => a.left - b.left)));
+    for (const piece of [...row, ...units, ...beside]) rest.delete(piece);
+  }
+  return { timers, rest: [...rest] };
+}
+
+function counterRows(pieces: Run[]): Run[][] {
+  const rows: Run[][] = [];
+  for (const piece of pieces.filter(isCounter).sort((a, b) => a.left - b.left)) {
+    const row = rows.find((candidate) => {
+      const last = candidate.at(-1)!;
+      const isLevel = Math.abs(last.bottom - piece.bottom) < 0.25 * piece.size;
+      return isLevel && ratio(last.size, piece.size) < 1.35 && piece.left - last.right < 4.5 * piece.size;
+    });
+    if (row) row.push(piece);
+    else rows.push([piece]);
+  }
+  return rows;
+}
+
+const isUnitBeside = (piece: Run, digits: Run) =>
+  piece.tokens.length === 1 &&
+  sharesRow(piece, digits) &&
+  piece.left > digits.left &&
+  piece.left - digits.right < digits.size;
+
+function isUnitStacked(piece: Run, digits: Run, side: number): boolean {
+  const gap = side > 0 ? piece.top - digits.bottom : digits.top - piece.bottom;
+  return (
+    gap > -0.2 * digits.size &&
+    gap < 1.4 * digits.size &&
+    piece.size < 1.15 * digits.size &&
+    overlapX(piece, digits) > 0 &&
+    piece.left > digits.left - 2.5 * digits.size &&
+    piece.right < digits.right + 2.5 * digits.size
+  );
+}
+
+/** Each number followed by its unit, if there are two to four units and each has one number of its own. */
+function withUnits(digits: Run, pieces: Run[]): Token[] | undefined {
+  const units = pieces
+    .flatMap((piece) => piece.tokens)
+    .filter((token) => token.text !== ':')
+    .sort((a, b) => a.left - b.left);
+  if (units.length < 2 || units.length > 4 || !units.every((unit) => sharesRow(unit, units[0]!))) return;
+
+  const shares = units.map((): Token[] => []);
+  for (const digit of digits.tokens.flatMap(characters)) {
+    const distances = units.map((unit) => Math.abs(centreX(unit) - centreX(digit)));
+    shares[distances.indexOf(Math.min(...distances))]!.push(digit);
+  }
+  if (shares.some((share) => share.length === 0 || share.length > 3)) return;
+  const numbers = shares.map((share) => fuse(share, share.map((digit) => digit.text).join('')));
+  if (numbers.some((number, index) => overlapX(number, units[index]!) <= 0)) return;
+  return numbers.flatMap((number, index) => [number, units[index]!]);
+}
+
+/** A word's digits, spread evenly over its width, since one word may span several units. */
+function characters(token: Token): Token[] {
+  const slice = <Box extends { left: number; right: number }>(box: Box, index: number): Box => {
+    const step = (box.right - box.left) / token.text.length;
+    return { ...box, left: box.left + index * step, right: box.left + (index + 1) * step };
+  };
+  return [...token.text].flatMap((text, index) =>
+    /\d/.test(text) ? [{ ...slice(token, index), text, bounds: slice(token.bounds, index) }] : [],
+  );
+}

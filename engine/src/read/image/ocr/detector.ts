@@ -1,0 +1,52 @@
+import type { InferenceSession } from 'onnxruntime-node';
+import { Tensor } from '../../../models/runtime.ts';
+import type { Picture } from '../picture.ts';
+
+const STRIDE = 32;
+const TILE_HEIGHT = 2240;
+/** Rows that a tile sees beyond its share, so that no line is judged by half of its letters. */
+const TILE_MARGIN = 96;
+/** The model's input is blue, green, red, normalised in that order. */
+const CHANNELS = [
+  { offset: 2, mean: 0.485, spread: 0.229 },
+  { offset: 1, mean: 0.456, spread: 0.224 },
+  { offset: 0, mean: 0.406, spread: 0.225 },
+];
+
+/** For each pixel, from 0 to 255, how likely it is to lie in the core of a line of text. */
+export async function mapText(
+  session: InferenceSession,
+  picture: Picture,
+  signal?: AbortSignal,
+): Promise<Uint8Array> {
+  const { width, height } = picture;
+  const map = new Uint8Array(width * height);
+  const share = height <= TILE_HEIGHT ? height : TILE_HEIGHT - 2 * TILE_MARGIN;
+  for (let start = 0; start < height; start += share) {
+    signal?.throwIfAborted();
+    const end = Math.min(height, start + share);
+    const top = Math.max(0, start - TILE_MARGIN);
+    const tile = tileTensor(picture, top, Math.min(height, end + TILE_MARGIN));
+    const likelihood = (await session.run({ x: tile }))[session.outputNames[0]!]!.data as Float32Array;
+    const tileWidth = tile.dims[3]!;
+    for (let y = start; y < end; y++) {
+      for (let x = 0; x < width; x++) map[y * width + x] = 255 * likelihood[(y - top) * tileWidth + x]!;
+    }
+  }
+  return map;
+}
+
+/** Repeats the last row and column up to the sizes that the model accepts. */
+function tileTensor({ data, width }: Picture, top: number, bottom: number) {
+  const [rows, columns] = [Math.ceil((bottom - top) / STRIDE) * STRIDE, Math.ceil(width / STRIDE) * STRIDE];
+  const values = new Float32Array(3 * rows * columns);
+  let next = 0;
+  for (const { offset, mean, spread } of CHANNELS) {
+    const levels = Float32Array.from({ length: 256 }, (_, level) => (level / 255 - mean) / spread);
+    for (let y = 0; y < rows; y++) {
+      const row = 3 * width * Math.min(top + y, bottom - 1) + offset;
+      for (let x = 0; x < columns; x++) values[next++] = levels[data[row + 3 * Math.min(x, width - 1)]!]!;
+    }
+  }
+  return new Tensor('float32', values, [1, 3, rows, columns]);
+}
