@@ -8,6 +8,8 @@ export interface Retailer {
 
 export interface ListedRetailer extends Retailer {
   domains: string[];
+  /** What kind of name it is, for telling imitations: see brands.tsv. */
+  marks: string;
 }
 
 // Subdomains are allowed rather than denied, since retailers also run forums, clouds and link shorteners.
@@ -33,7 +35,7 @@ function expandDomains(pattern: string): string[] {
 
 const directory = lazy(() => {
   const byDomain = new Map<string, { retailer: Retailer; ownsEverySubdomain: boolean }>();
-  const all = readRows(dataFile('retailers.tsv')).map(([name = '', kind, patterns = '']) => {
+  const all = readRows(dataFile('retailers.tsv')).map(([name = '', kind, patterns = '', marks = '']) => {
     const retailer = { name, marketplace: kind === 'market' };
     const domains = patterns
       .split(' ')
@@ -43,7 +45,7 @@ const directory = lazy(() => {
         byDomain.set(domain, { retailer, ownsEverySubdomain: domain !== pattern });
         return domain;
       });
-    return { ...retailer, domains };
+    return { ...retailer, domains, marks };
   });
   return { all, byDomain };
 });

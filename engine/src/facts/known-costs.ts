@@ -1,0 +1,118 @@
+import { dataFile, lazy, readRows } from './data-file.ts';
+import { fold } from './letters.ts';
+
+export interface KnownCost {
+  name: string;
+  /** The lowest plausible price when new. */
+  dollars: number;
+}
+
+type Phrase = string[];
+
+interface Line {
+  lead: Phrase;
+  /** One of these must be in the title too, unless there are none. */
+  variants: { phrase: Phrase; name: string }[];
+  name: string;
+  /** The variants are common nouns, which narrow a maker less than a model's name does. */
+  isKind: boolean;
+  isPlatform: boolean;
+  dollars: number;
+}
+
+interface Match extends KnownCost {
+  /** The positions of the title's words that name the product. */
+  covers: number[];
+  isKind: boolean;
+}
+
+const LONGEST_TITLE = 300;
+const PLATFORM_WITHIN = 2;
+/** What follows these is what the goods fit or resemble, not what they are. */
+const REFERS_TO =
+  /^(?:for|fits|fur|pour|para|voor|compatible|kompatibel|compatibile|compativel|inspired|dupe)$/;
+
+/** Letters and digits part, so that "iPhone16", "S 25" and "S25+" read like their table entries. */
+function wordsOf(text: string): Phrase {
+  const plain = fold(text.replace(/[™®'’]/g, ''))
+    .replace(/(?<=\d)\+/g, ' plus')
+    .replace(/\blv\b/g, 'louis vuitton')
+    .replace(/\bde longhi\b/g, 'delonghi');
+  return plain.match(/[a-z]+|\d+/g) ?? [];
+}
+
+const table = lazy(() => {
+  const rows = readRows(dataFile('known-costs.tsv'));
+  const kinds = new Map(
+    rows.filter(([name]) => name?.startsWith('@')).map(([name, words = '']) => [name, words]),
+  );
+  const byFirstWord = new Map<string, Line[]>();
+  for (const [entry = '', dollars] of rows.filter(([name]) => !kinds.has(name))) {
+    const [name = '', alternatives] = entry.replace('^', '').split(': ');
+    const variants = (alternatives?.split('|') ?? []).flatMap((variant) =>
+      (kinds.get(variant) ?? variant)
+        .split('|')
+        .map((words) => ({ phrase: wordsOf(words), name: `${name} ${variant.replace('@', '')}` })),
+    );
+    const lead = wordsOf(name);
+    const line = {
+      lead,
+      variants,
+      name,
+      isKind: entry.includes('@'),
+      isPlatform: entry.startsWith('^'),
+      dollars: Number(dollars),
+    };
+    const first = lead[0] ?? '';
+    byFirstWord.set(first, [...(byFirstWord.get(first) ?? []), line]);
+  }
+  return { byFirstWord, consoleWords: new Set(wordsOf(kinds.get('@console') ?? '')) };
+});
+
+function standsAt(words: string[], phrase: Phrase, at: number): boolean {
+  return phrase.every((word, offset) => words[at + offset] === word);
+}
+
+const positions = (phrase: Phrase, from: number) => phrase.map((_, offset) => from + offset);
+
+function matchLine(line: Line, words: string[], at: number): Match[] {
+  const { lead, variants, name, dollars, isKind } = line;
+  if (!standsAt(words, lead, at)) return [];
+  if (line.isPlatform && !namesPlatformItself(words, at)) return [];
+  if (variants.length === 0) return [{ name, dollars, isKind, covers: positions(lead, at) }];
+  return variants.flatMap(({ phrase, name }) => {
+    const from = words.findIndex((_, start) => standsAt(words, phrase, start));
+    const covers = [...positions(lead, at), ...(isKind ? [] : positions(phrase, from))];
+    return from < 0 ? [] : [{ name, dollars, isKind, covers }];
+  });
+}
+
+function namesPlatformItself(words: string[], at: number): boolean {
+  const opening =
+    /^(?:sony|microsoft|nintendo|valve|brand|new|sealed|neue?|nuev[oa]|nov[oa]|nuov[oa]|nieuwe?)$/;
+  const isFirst = at <= PLATFORM_WITHIN && words.slice(0, at).every((word) => opening.test(word));
+  return isFirst || words.some((word) => table().consoleWords.has(word));
+}
+
+function isNarrower(match: Match, than: Match): boolean {
+  const extra = match.covers.length - than.covers.length || Number(match.isKind) - Number(than.isKind);
+  return extra > 0 && than.covers.every((position) => match.covers.includes(position));
+}
+
+/** What the goods in a title are known to cost. Where it names several things, the cheapest counts. */
+export function knownCost(title: string): KnownCost | null {
+  const all = wordsOf(title.slice(0, LONGEST_TITLE));
+  const reference = all.findIndex(
+    (word, at) => REFERS_TO.test(word) && !/^(?:sale|venda|venta)$/.test(all[at + 1] ?? ''),
+  );
+  const words = reference < 0 ? all : all.slice(0, reference);
+  const matches = words.flatMap((word, at) =>
+    words.indexOf(word) < at
+      ? []
+      : (table().byFirstWord.get(word) ?? []).flatMap((line) => matchLine(line, words, at)),
+  );
+  const [cheapest] = matches
+    .filter((match) => !matches.some((other) => isNarrower(other, match)))
+    .sort((a, b) => a.dollars - b.dollars);
+  return cheapest ? { name: cheapest.name, dollars: cheapest.dollars } : null;
+}

@@ -1,0 +1,20 @@
+import { expect, test } from 'vitest';
+import { isKeyboardNoise } from './name-noise.ts';
+
+const names = (list: string) => list.split(/,\s+/);
+
+test.each(
+  names(`XKQZTRV, hjkwqz8812, Qzvtrkwx, KJXWQPF Direct, wrtgbnxk-US, vbnqzkrt-73, Wxkjdfq, hjkzpq88,
+    asdkjhqwe Store, Xuqzjvok, qwertyuiop, zxqvbkjshop, x7kq2zv9wj, ZQXJKVStore`),
+)('%s is noise', (name) => {
+  expect(isKeyboardNoise(name)).toBe(true);
+});
+
+test.each([
+  ...names(`HDKW, JBK Hobbies, JBKHobbies, BVLGARI, HSBC, DKNY, BLK MKT, Tumblr, Krzesiwo, Schrijfwaren,
+    Strumpfwerk, Szczęście, Cwtch, Shenzhen Xinqizhi, Zhuangxiu, Bhattacharjya Textiles, gregk_1967, jmcknght84,
+    djkrystof22, Northwick Supply, 山田商店, 1234567`),
+  '',
+])('%s is not noise', (name) => {
+  expect(isKeyboardNoise(name)).toBe(false);
+});

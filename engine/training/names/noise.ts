@@ -1,0 +1,55 @@
+/** Repeatable chance. */
+export class Dice {
+  #state: number;
+
+  constructor(seed: number) {
+    this.#state = seed;
+  }
+
+  /** A whole number from `low` to `high`, both included. */
+  between(low: number, high: number): number {
+    this.#state = (Math.imul(this.#state, 1664525) + 1013904223) >>> 0;
+    return low + Math.floor((this.#state / 2 ** 32) * (high - low + 1));
+  }
+
+  pick<T>(items: ArrayLike<T>): T {
+    return items[this.between(0, items.length - 1)]!;
+  }
+
+  letters(from: string, length: number): string {
+    return Array.from({ length }, () => this.pick(from)).join('');
+  }
+}
+
+export const ALPHABET = 'abcdefghijklmnopqrstuvwxyz';
+const CONSONANTS = 'bcdfghjklmnpqrstvwxyz';
+// Asked for random letters, people favour the rare ones.
+const HARSH = `${CONSONANTS}qqqxxxzzzkkjjvvww`;
+const ROWS = ['qwertyuiop', 'asdfghjkl', 'zxcvbnm'];
+
+function walk(dice: Dice, length: number): string {
+  let word = '';
+  while (word.length < length) {
+    const row = dice.pick(ROWS);
+    const start = dice.pick([0, dice.between(0, row.length - 3)]);
+    const keys = [...row.slice(start, start + dice.between(3, 7))];
+    word += (dice.between(0, 3) === 0 ? keys.reverse() : keys).join('');
+  }
+  return word;
+}
+
+function withVowels(dice: Dice, length: number): string {
+  const letters = [...dice.letters(HARSH, length)];
+  for (let left = length > 7 ? dice.between(1, 2) : 1; left > 0; left--) {
+    letters[dice.between(0, length - 1)] = dice.pick('aeiou');
+  }
+  return letters.join('');
+}
+
+export const NOISE_KINDS = {
+  uniform: (dice, length) => dice.letters(ALPHABET, length),
+  consonants: (dice, length) => dice.letters(dice.pick([CONSONANTS, HARSH]), length),
+  withVowels,
+  walk,
+  mash: (dice, length) => dice.letters('aassdddfffgghhjjjkkkllwen', length),
+} satisfies Record<string, (dice: Dice, length: number) => string>;
