@@ -1,0 +1,85 @@
+import { MagicLinkRequest, Me, Session, SignInProof } from '#contract';
+import { bearerToken, callerOf } from '../http/authentication.ts';
+import { type Api, answers, NO_CONTENT, OPEN_TO_ALL } from '../http/api.ts';
+import { limits } from '../limits/limits.ts';
+import { spendAllowance } from '../limits/rate-limit.ts';
+import type { Services } from '../services.ts';
+import { describeUser } from './me.ts';
+import { endSession, openSession, refreshSession } from './sessions.ts';
+import { completeSignIn, requestSignIn } from './sign-in.ts';
+import { createUser, deleteUser } from './users.ts';
+
+export function accountRoutes(api: Api, services: Services): void {
+  const { db, settings, now } = services;
+
+  api.post(
+    '/auth/anonymous',
+    { schema: { summary: 'Start as an anonymous user', ...OPEN_TO_ALL, response: answers(Session) } },
+    async (request) => {
+      await spendAllowance(db, limits.signUps(settings, request.ip), now());
+      return db.transaction(async (tx) => openSession(tx, (await createUser(tx, null, now())).id, now()));
+    },
+  );
+
+  api.post(
+    '/auth/refresh',
+    {
+      schema: { summary: 'Exchange a token, lapsed or not, for a new one', response: answers(Session) },
+      config: { readsOwnToken: true },
+    },
+    (request) => refreshSession(db, bearerToken(request), now()),
+  );
+
+  api.post(
+    '/auth/magic-link',
+    { schema: { summary: 'Mail a sign-in link and code', body: MagicLinkRequest, response: NO_CONTENT } },
+    async (request, reply) => {
+      await requestSignIn(services, callerOf(request), {
+        ...request.body,
+        clientAddress: request.ip,
+        // Never the Host header, which the caller chooses.
+        publicUrl: settings.PUBLIC_URL ?? api.listeningOrigin,
+      });
+      return reply.code(204).send();
+    },
+  );
+
+  api.post(
+    '/auth/verify',
+    {
+      schema: {
+        summary: 'Sign in with the mailed token or code',
+        body: SignInProof,
+        response: answers(Session),
+      },
+      config: { badBody: { code: 'invalid_code', message: 'Send the link’s token or the 8-digit code.' } },
+    },
+    (request) => completeSignIn(db, callerOf(request), request.body, now()),
+  );
+
+  api.post(
+    '/auth/sign-out',
+    { schema: { summary: 'End this session', response: NO_CONTENT } },
+    async (request, reply) => {
+      const { user, sessionId } = callerOf(request);
+      // Nobody could reach an anonymous user's data again, so it is not kept.
+      await (user.email ? endSession(db, sessionId) : deleteUser(db, user.id));
+      return reply.code(204).send();
+    },
+  );
+
+  api.get(
+    '/me',
+    { schema: { summary: 'The user, their entitlement and their quota', response: answers(Me) } },
+    (request) => describeUser(services, callerOf(request).user),
+  );
+
+  api.delete(
+    '/account',
+    { schema: { summary: 'Delete the user and all their data', response: NO_CONTENT } },
+    async (request, reply) => {
+      await deleteUser(db, callerOf(request).user.id);
+      return reply.code(204).send();
+    },
+  );
+}

@@ -1,0 +1,32 @@
+import type { FastifyReply } from 'fastify';
+import { Problem } from '#contract';
+
+/** The client closed the connection, so nobody is left to answer. */
+export class Cancelled extends Error {}
+
+/** Aborts when the client goes away or the request's time is up, with the reason to throw. */
+export function requestSignal(reply: FastifyReply, timeoutMs: number): AbortSignal {
+  const controller = new AbortController();
+  const timer = setTimeout(
+    () => controller.abort(new Problem('timeout', 'The check took too long and was not counted. Try again.')),
+    Math.max(0, timeoutMs - reply.elapsedTime),
+  );
+  // Not `request.signal`, which fires as soon as a POST's body has been read.
+  const onClose = () => {
+    clearTimeout(timer);
+    if (!reply.raw.writableFinished) controller.abort(new Cancelled());
+  };
+  if (reply.raw.destroyed) onClose();
+  else reply.raw.once('close', onClose);
+  return controller.signal;
+}
+
+/** Settles as `work` does, or with the signal's reason as soon as it aborts. */
+export function untilAborted<Result>(work: Promise<Result>, signal: AbortSignal): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const onAbort = () => reject(signal.reason);
+    if (signal.aborted) onAbort();
+    signal.addEventListener('abort', onAbort, { once: true });
+    work.then(resolve, reject).finally(() => signal.removeEventListener('abort', onAbort));
+  });
+}

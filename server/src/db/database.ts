@@ -1,0 +1,21 @@
+import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
+import type { Logger } from '../log.ts';
+import type { Settings } from '../settings.ts';
+
+/**
+ * The database, or a transaction on it. Inside a transaction use only the transaction:
+ * the embedded database has one connection, and would wait for itself.
+ */
+export type Db = PgDatabase<PgQueryResultHKT>;
+
+export interface OpenDatabase {
+  db: Db;
+  close: () => Promise<void>;
+}
+
+/** Opens the database and brings its tables up to date. */
+export async function openDatabase(settings: Settings, log: Logger): Promise<OpenDatabase> {
+  return settings.DATABASE_URL
+    ? (await import('./postgres.ts')).openPostgres(settings.DATABASE_URL, log)
+    : (await import('./embedded.ts')).openEmbedded(settings.DATA_DIR, log);
+}
