@@ -44,7 +44,7 @@ function singleEdit(written: string, key: string): Slip | null {
   if (has === '') return at === 0 || isLast ? 'cut' : 'dropped';
   if (at === 0) return lacks === '' ? null : 'initial';
   // Endings are how languages inflect a name and how firms derive a new one.
-  if (isLast && /[aeiouysnrmx]/.test(has) && (lacks === '' || key.length < 9)) return null;
+  if (isLast && /[aeiouysnrmx]/.test(has) && ((lacks === '' && has !== 'e') || key.length < 9)) return null;
   if (lacks === '') return 'added';
   if (VOWELS.test(has + lacks)) return 'vowel';
   return isMisreadLetter(has, lacks) ? 'misread' : 'replaced';
@@ -56,6 +56,7 @@ function isMisreadLetter(has: string, lacks: string): boolean {
 
 /** How `written` departs from `key`, or null if it is too far off to be meant for it. */
 export function slipBetween(written: string, key: string): Slip | null {
+  if (Math.abs(written.length - key.length) > 3) return null;
   if (written === key || written === `${key}es` || (written === `${key}s` && !key.endsWith('s'))) return null;
   if (key === `${written}s` && !written.endsWith('s')) return null;
   if (shapeOf(written) === shapeOf(key) && written.length !== key.length) return 'shape';

@@ -85,12 +85,13 @@ function misspelt(words: string[], mayBeGlued: boolean): Finding | null {
 }
 
 /** A name that is also a word, or very short, is taken for the brand only in telling company. */
-function isMeantAsBrand({ brand, key }: Spelling, added: string[]): boolean {
+function isMeantAsBrand({ brand, key, parts }: Spelling, added: string[]): boolean {
   if (!brand.isWord && (key.length > 4 || brand.isFamous)) return true;
   const kinds = added.flatMap((word) => splitAddedWords(word) ?? [word]).map(kindOfWord);
   const allKnown = kinds.every((kind) => kind !== undefined);
   if (brand.isFamous) return allKnown || kinds.includes('lure');
-  const isTelling = kinds.includes('lure') || (kinds.includes('place') && brand.tier !== 'everyday');
+  const isTelling =
+    kinds.includes('lure') || ((kinds.includes('place') || parts.length > 1) && brand.tier !== 'everyday');
   return key.length > 2 && allKnown && isTelling && (brand.tier !== 'everyday' || !brand.isWord);
 }
 

@@ -2,7 +2,7 @@ import type { Span } from '../listing.ts';
 import { brandIndex, type BrandIndex, type Spelling } from './brand-index.ts';
 import type { Brand } from './brand-list.ts';
 import { isLikelySlip, isOcrSlip, nearestSpelling, slipBetween } from './brand-slips.ts';
-import { fold, hasForeignTwin, isCapitalised, keyOf, shapeOf, unmask } from './letters.ts';
+import { fold, hasForeignTwin, isCapitalised, keyOf, shapeOf, soundOf, unmask } from './letters.ts';
 
 export interface Misspelling extends Span {
   brand: Brand;
@@ -57,8 +57,8 @@ function starred(text: string, index: BrandIndex): Finding | null {
 function couldBeCode(text: string, { brand, key }: Spelling): boolean {
   const digits = text.replace(/\D/g, '').length;
   if (digits === 0) return false;
-  if (key.length < 5 && /[2-9]/.test(text) && !/\p{Ll}/u.test(text)) return true;
-  if (brand.isFamous && !brand.isWord) return digits > key.length / 2 || /\d\d$/.test(text);
+  if (key.length < 5 && /[24-9]/.test(text) && !/\p{Ll}/u.test(text)) return true;
+  if (brand.isFamous) return digits > key.length / 2 || /\d\d$/.test(text);
   return key.length < 5 || digits > key.length / 3 || /^\d|\d$/.test(text);
 }
 
@@ -109,7 +109,10 @@ function inPhrase(tokens: Token[], spelling: Spelling, index: BrandIndex): Findi
   if (isAnchored) return mistyped(key, spelling);
   const isClose = ['shape', 'doubled', 'undoubled', 'swapped', 'sound'].includes(slip);
   if (token.key.length < 3 || (!isClose && right.length < (spelling.brand.isFamous ? 5 : 6))) return null;
-  return isRealWord(token.key, index) ? null : mistyped(key, spelling);
+  const isFamousName =
+    spelling.brand.isFamous && !spelling.brand.isWord && tokens.every(({ text }) => isCapitalised(text));
+  const soundsRight = isFamousName && soundOf(key) === soundOf(spelling.key);
+  return isRealWord(token.key, index) && !soundsRight ? null : mistyped(key, spelling);
 }
 
 function phrasesAround(text: string, tokens: Token[], at: number, index: BrandIndex): Misspelling[] {

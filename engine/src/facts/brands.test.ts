@@ -33,7 +33,7 @@ describe('findMisspeltBrands', () => {
 
   test.each(
     `Adiddas Addidas addidas Lacosste Barbuor Birkenstok Nespreso Luis_Vuitton Rayband Dewallt Samsonight Guccci
-    Nikee Tommy_Hilfinger Calvin_Klien New_Ballance Michael_Korrs Arc'terix Pumma Versache Balenciagga Amazoon`
+    Nikee Tommy_Hilfinger Calvin_Klien New_Ballance Michael_Korrs Arc'terix Pumma Ralph_Loren Ray-Bann Playmobile Versache Balenciagga Amazoon`
       .split(/\s+/)
       .map((written) => written.replace('_', ' ')),
   )('%s is mistyped', (written) => {
@@ -47,6 +47,7 @@ describe('findMisspeltBrands', () => {
     ['CA$IO', 'Casio', false],
     ['G-$H0CK', 'G-Shock', false],
     ['Lu1u1emon', 'Lululemon', false],
+    ['B0SE', 'Bose', true],
     ['N!ke', 'Nike', false],
     ['G.u.c.c.i', 'Gucci', false],
     ['Ch*nel', 'Chanel', false],
@@ -72,7 +73,7 @@ describe('findMisspeltBrands', () => {
     "Nikes, Rolexes, Adidas' and Gucci's",
     'Channel Cannon Solomon Colombia Carter Barber',
     'Hermes Lancome RAYBAN Ray Ban',
-    'New Valance, north fence, Michael Kerr',
+    'New Valance, north fence, Michael Kerr, Under Armor',
     'A5US B05E-200 iPhone15 PS5 Xbox1',
     'Нока сосо Samsunga',
     'A.P.C. I.K.E.A. Nike!',

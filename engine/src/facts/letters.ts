@@ -56,6 +56,7 @@ const SOUND_RULES: [RegExp, string][] = [
   [/x/g, 'ks'],
   [/(?<=[^s])y|ee|ea|ie|ei/g, 'i'],
   [/oo|ou/g, 'u'],
+  [/e?au/g, 'o'],
   [/(?<=[rtgk])h/g, ''],
 ];
 

@@ -46,6 +46,7 @@ test.each([
   ['19,99 € 50% Rabatt', [19.99]],
   ['249, 90 €', [249.9]],
   ['Gr. 42, 90 €', [90]],
+  ['fits 5S/6 and XS/S/8, S/ 199', [199]],
   ['asking $2.5k', [2500]],
   ['Canon R5, 6 Ft cable, TRY 2 free, size EUR 42', []],
 ])('finds the prices in %s', (text, amounts) => {

@@ -114,6 +114,8 @@ function toPrice(sign: Token, number: Token): Price {
 
 function leadingPrice(text: string, sign: Token, number: Token): Price | null {
   const after = text.slice(number.end, number.end + 8);
+  // The Peruvian "S/" also occurs in lists of models and sizes, such as "5S/6".
+  if (sign.text.startsWith('S/') && /[\d/]/.test(text.charAt(sign.start - 1))) return null;
   if (TRAILS_ONLY.test(sign.text) || /^ ?%/.test(after)) return null;
   // "EUR 42" is as often a shoe size, and "R5" or "RM750x" a model.
   if (/^EUR?$/i.test(sign.text) && /^(?:3[4-9]|4\d)(?:[.,]5)?$/.test(number.text)) {

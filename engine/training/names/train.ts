@@ -33,6 +33,7 @@ function honestNames(dice: Dice, brands: readonly Brand[]): (() => string)[] {
     () => shortWord() + shortWord(),
     () => dice.pick([person, brand])() + dice.pick([person, shortWord])(),
     () => initials(2) + person(),
+    () => initials(3) + dice.pick([person, shortWord])(),
     () => dice.pick([person() + initials(2), initials(3) + dice.pick(languages[0]!)]),
     () => withoutVowels(dice.pick([dice.pick(languages[0]!), person(), brand()])),
     () =>
