@@ -1,0 +1,14 @@
+import { router } from 'expo-router';
+import { useCommonText } from '@/i18n';
+import { Button, CentredMessage, Page } from '@/ui';
+
+export default function NotFound() {
+  const t = useCommonText();
+  return (
+    <Page>
+      <CentredMessage icon="compass-outline" title={t('noSuchPage')}>
+        <Button label={t('newCheck')} onPress={() => router.dismissTo('/')} />
+      </CentredMessage>
+    </Page>
+  );
+}

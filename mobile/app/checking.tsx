@@ -1,0 +1,1 @@
+export { CheckingScreen as default } from '@/features/check';

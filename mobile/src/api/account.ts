@@ -1,0 +1,46 @@
+import { Session, type Language, type Me, type SignInProof } from '@contract';
+import { borrowedToken, replaceSession } from '@/auth/session';
+import { screenshots } from '@/storage/screenshots';
+import { keys, queryClient } from './cache';
+import { failedWith } from './failure';
+import { send, type Call, type Route } from './http';
+import { request } from './request';
+
+/** Like `request`, but it also works once the session has ended. */
+async function requestSigningIn<Answer>(route: Route, call: Call<Answer>, fresh = false): Promise<Answer> {
+  const token = await borrowedToken({ fresh });
+  try {
+    return await (token ? send(route, call, token) : request(route, call));
+  } catch (error) {
+    if (fresh || !failedWith(error, 'unauthorized')) throw error;
+    return requestSigningIn(route, call, true);
+  }
+}
+
+export const sendSignInMail = (email: string, language: Language) =>
+  requestSigningIn<void>('POST /auth/magic-link', { data: { email, language } });
+
+export async function signIn(proof: SignInProof) {
+  const session = await requestSigningIn('POST /auth/verify', { data: proof, answer: Session });
+  const sameUser = queryClient.getQueryData<Me>(keys.me)?.user.id === session.userId;
+  await replaceSession(session);
+  // Screenshots stay: merged checks still need theirs, and the rest go once the new History is read.
+  await (sameUser ? queryClient.invalidateQueries() : queryClient.resetQueries());
+}
+
+/** Leaves nothing of the user on the device. The next call starts a new anonymous one. */
+export async function forgetUser() {
+  await replaceSession(null);
+  await screenshots.removeWhere(() => true);
+  void queryClient.resetQueries();
+}
+
+export async function signOut() {
+  await request('POST /auth/sign-out');
+  await forgetUser();
+}
+
+export async function deleteAccount() {
+  await request('DELETE /account');
+  await forgetUser();
+}

@@ -1,0 +1,8 @@
+import { Platform } from 'react-native';
+
+const ownOrigin = Platform.OS === 'web' ? window.location.origin : '';
+
+/** Empty only in a phone build that was given no server. */
+export const serverUrl = (process.env.EXPO_PUBLIC_API_URL || ownOrigin).replace(/\/$/, '');
+
+export const legalUrls = { terms: `${serverUrl}/legal/terms`, privacy: `${serverUrl}/legal/privacy` };

@@ -1,0 +1,3 @@
+export { AccountGroup } from './AccountGroup';
+export { SignInScreen } from './SignInScreen';
+export { useSignInWhenEnded } from './useSignInWhenEnded';

@@ -1,0 +1,63 @@
+import { useFocusEffect } from 'expo-router';
+import { View } from 'react-native';
+import { useCommonText } from '@/i18n';
+import { useOnline } from '@/lib/connection';
+import { Button, Card, Icon, Page, Text } from '@/ui';
+import { useDraft } from './draft';
+import { LateVerdictNotice, ServerNotice } from './HomeNotices';
+import { LinkInput } from './LinkInput';
+import { ChosenPicture, PictureButtons } from './PictureInput';
+import { QuotaLine } from './QuotaLine';
+import { checkDraft } from './start';
+import { useText } from './strings';
+
+/** Back on Home, the paywall was declined, so a later purchase must not start that check. */
+const dropWaitingCheck = () => useDraft.setState({ waiting: null });
+
+export function HomeScreen() {
+  const t = useText();
+  const common = useCommonText();
+  const picture = useDraft((draft) => draft.picture);
+  const preparing = useDraft((draft) => draft.preparing);
+  const online = useOnline();
+  useFocusEffect(dropWaitingCheck);
+
+  return (
+    <Page underDock>
+      <View className="gap-2">
+        <Text variant="display" level={1}>
+          {t('headline')}
+          {'\n'}
+          <Text variant="display" color="action">
+            {t('headlineAccent')}
+          </Text>
+        </Text>
+        <Text color="muted">{t('explanation')}</Text>
+      </View>
+      <ServerNotice />
+      <LateVerdictNotice />
+      <Card className="gap-3 p-4">
+        {picture ? (
+          <ChosenPicture picture={picture} />
+        ) : (
+          <LinkInput onSubmit={online ? checkDraft : undefined} />
+        )}
+        <PictureButtons />
+        <Button
+          label={common('check')}
+          icon="search"
+          disabled={!online}
+          busy={preparing}
+          onPress={checkDraft}
+        />
+        <QuotaLine />
+      </Card>
+      <View className="flex-row gap-3 px-1">
+        <Icon name="share-outline" />
+        <Text variant="small" color="muted" className="flex-1">
+          {t('shareTip')}
+        </Text>
+      </View>
+    </Page>
+  );
+}

@@ -1,0 +1,2 @@
+/** Nothing can be shared into a browser tab. */
+export function useIncomingShare() {}

@@ -1,0 +1,2 @@
+export { ResultScreen } from './ResultScreen';
+export { ScreenshotScreen } from './ScreenshotScreen';

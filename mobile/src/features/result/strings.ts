@@ -1,0 +1,133 @@
+import { defineStrings } from '@/i18n';
+
+export const useText = defineStrings('result', {
+  title: { en: 'Result', es: 'Resultado', de: 'Ergebnis', fr: 'Résultat' },
+  cannotShow: {
+    en: "Can't show this check",
+    es: 'No se puede mostrar',
+    de: 'Prüfung nicht verfügbar',
+    fr: 'Analyse indisponible',
+  },
+  whatWeSaw: { en: 'What we saw', es: 'Lo que vimos', de: 'Was uns auffiel', fr: 'Ce que nous avons vu' },
+  flagCount_one: {
+    en: '{{count}} warning sign',
+    es: '{{count}} señal de alerta',
+    de: '{{count}} Warnzeichen',
+    fr: '{{count}} signal d’alerte',
+  },
+  flagCount_other: {
+    en: '{{count}} warning signs',
+    es: '{{count}} señales de alerta',
+    de: '{{count}} Warnzeichen',
+    fr: '{{count}} signaux d’alerte',
+  },
+  lookedFor: {
+    en: 'We saw no sign of',
+    es: 'No vimos indicios de',
+    de: 'Das fiel uns nicht auf',
+    fr: 'Nous n’avons pas relevé',
+  },
+  wholeScreenshot: {
+    en: 'See the whole screenshot',
+    es: 'Ver la captura completa',
+    de: 'Ganzen Screenshot ansehen',
+    fr: 'Voir toute la capture',
+  },
+  markedScreenshot: {
+    en: 'Your screenshot, with the evidence highlighted',
+    es: 'Tu captura, con las pruebas resaltadas',
+    de: 'Dein Screenshot mit markierten Belegen',
+    fr: 'Votre capture, avec les preuves surlignées',
+  },
+  keptOnDevice: {
+    en: 'A screenshot is kept only on the device that sent it.',
+    es: 'La captura solo se guarda en el dispositivo que la envió.',
+    de: 'Ein Screenshot bleibt nur auf dem Gerät, das ihn gesendet hat.',
+    fr: 'Une capture n’est conservée que sur l’appareil qui l’a envoyée.',
+  },
+  readReviews: {
+    en: 'Worth reading the reviews yourself',
+    es: 'Vale la pena que leas las reseñas',
+    de: 'Lies die Bewertungen am besten selbst',
+    fr: 'Lisez les avis vous-même',
+  },
+  readReviewsWhy: {
+    en: 'Start with the newest and the worst.',
+    es: 'Empieza por las más recientes y las peores.',
+    de: 'Beginne mit den neuesten und den schlechtesten.',
+    fr: 'Commencez par les plus récents et les plus négatifs.',
+  },
+  notSeen: {
+    en: "What we didn't see",
+    es: 'Lo que no vimos',
+    de: 'Was wir nicht gesehen haben',
+    fr: 'Ce que nous n’avons pas vu',
+  },
+  'notSeen.checkout': {
+    en: 'The checkout: stop if it takes only a transfer, crypto or gift cards.',
+    es: 'El pago: detente si solo acepta transferencia, cripto o tarjetas regalo.',
+    de: 'Die Kasse: Brich ab, wenn nur Überweisung, Krypto oder Gutscheine gehen.',
+    fr: 'Le paiement : arrêtez s’il n’accepte que virement, crypto ou cartes cadeaux.',
+  },
+  'notSeen.company_details': {
+    en: "The company's details.",
+    es: 'Los datos de la empresa.',
+    de: 'Die Firmenangaben.',
+    fr: 'Les coordonnées de l’entreprise.',
+  },
+  'notSeen.rest_of_page': {
+    en: 'The rest of the page.',
+    es: 'El resto de la página.',
+    de: 'Den Rest der Seite.',
+    fr: 'Le reste de la page.',
+  },
+  'counted.free': {
+    en: "Used the week's free check",
+    es: 'Usó la revisión gratis de la semana',
+    de: 'Gratis-Prüfung der Woche verbraucht',
+    fr: 'Analyse gratuite de la semaine utilisée',
+  },
+  'counted.subscription': {
+    en: 'Covered by your subscription',
+    es: 'Incluida en tu suscripción',
+    de: 'In deinem Abo enthalten',
+    fr: 'Incluse dans votre abonnement',
+  },
+  'counted.none': {
+    en: 'Your free check was not used',
+    es: 'No gastó tu revisión gratis',
+    de: 'Gratis-Prüfung nicht verbraucht',
+    fr: 'Analyse gratuite non utilisée',
+  },
+  disclaimer: {
+    en: "This is an AI's opinion of what the listing shows, not a guarantee. We don't certify sellers, and the decision is yours.",
+    es: 'Es la opinión de una IA sobre lo que muestra el anuncio, no una garantía. No certificamos vendedores y la decisión es tuya.',
+    de: 'Das ist die Einschätzung einer KI zu dem, was das Angebot zeigt, keine Garantie. Wir zertifizieren keine Verkäufer, und die Entscheidung liegt bei dir.',
+    fr: 'Ceci est l’avis d’une IA sur ce que montre l’annonce, pas une garantie. Nous ne certifions aucun vendeur et la décision vous appartient.',
+  },
+  share: {
+    en: 'Share summary',
+    es: 'Compartir resumen',
+    de: 'Zusammenfassung teilen',
+    fr: 'Partager le résumé',
+  },
+  copied: { en: 'Summary copied', es: 'Resumen copiado', de: 'Zusammenfassung kopiert', fr: 'Résumé copié' },
+  notShared: {
+    en: "Couldn't share the summary",
+    es: 'No se pudo compartir el resumen',
+    de: 'Teilen nicht möglich',
+    fr: 'Impossible de partager le résumé',
+  },
+  deleteTitle: {
+    en: 'Delete this check?',
+    es: '¿Eliminar esta revisión?',
+    de: 'Diese Prüfung löschen?',
+    fr: 'Supprimer cette analyse ?',
+  },
+  deleteWarning: {
+    en: "It's removed from this device and our server. A used check isn't given back.",
+    es: 'Se borra de este dispositivo y de nuestro servidor. La revisión gastada no se devuelve.',
+    de: 'Sie wird von diesem Gerät und unserem Server entfernt. Eine verbrauchte Prüfung gibt es nicht zurück.',
+    fr: 'Elle est retirée de cet appareil et de notre serveur. Une analyse utilisée n’est pas rendue.',
+  },
+});

@@ -1,0 +1,106 @@
+import { defineStrings } from '@/i18n';
+
+export const useText = defineStrings('settings', {
+  language: { en: 'Language', es: 'Idioma', de: 'Sprache', fr: 'Langue' },
+  deviceLanguage: {
+    en: 'Same as device',
+    es: 'El del dispositivo',
+    de: 'Wie das Gerät',
+    fr: 'Celle de l’appareil',
+  },
+  quotesStay: {
+    en: 'Quotes from a listing are never translated.',
+    es: 'Las citas de un anuncio nunca se traducen.',
+    de: 'Zitate aus einem Angebot werden nie übersetzt.',
+    fr: 'Les citations d’une annonce ne sont jamais traduites.',
+  },
+  yourData: { en: 'Your data', es: 'Tus datos', de: 'Deine Daten', fr: 'Vos données' },
+  stored: { en: 'What we store', es: 'Qué guardamos', de: 'Was wir speichern', fr: 'Ce que nous stockons' },
+  onServer: {
+    en: 'On our server, linked to you',
+    es: 'En nuestro servidor, vinculado a ti',
+    de: 'Auf unserem Server, mit dir verknüpft',
+    fr: 'Sur notre serveur, lié à vous',
+  },
+  identifiers: { en: 'Identifiers', es: 'Identificadores', de: 'Kennungen', fr: 'Identifiants' },
+  identifiersDetail: {
+    en: 'A random user ID, and your e-mail address if you sign in.',
+    es: 'Un ID de usuario aleatorio y tu correo si inicias sesión.',
+    de: 'Eine zufällige Nutzer-ID und, wenn du dich anmeldest, deine E-Mail-Adresse.',
+    fr: 'Un identifiant aléatoire, et votre adresse e-mail si vous vous connectez.',
+  },
+  checks: { en: 'Your checks', es: 'Tus revisiones', de: 'Deine Prüfungen', fr: 'Vos analyses' },
+  checksDetail: {
+    en: "Each link, verdict and quoted passage until you delete it, and how many checks you've used.",
+    es: 'Cada enlace, veredicto y cita hasta que los elimines, y cuántas revisiones has usado.',
+    de: 'Jeder Link, jedes Ergebnis und Zitat, bis du es löschst, und die Zahl deiner Prüfungen.',
+    fr: 'Chaque lien, verdict et citation jusqu’à leur suppression, et le nombre d’analyses utilisées.',
+  },
+  purchases: { en: 'Purchases', es: 'Compras', de: 'Käufe', fr: 'Achats' },
+  purchasesDetail: {
+    en: "Your subscription's state and the store's reference for it. Never your card.",
+    es: 'El estado de tu suscripción y su referencia en la tienda. Nunca tu tarjeta.',
+    de: 'Der Stand deines Abos und seine Kennung beim Store. Nie deine Karte.',
+    fr: 'L’état de votre abonnement et sa référence dans la boutique. Jamais votre carte.',
+  },
+  onDevice: {
+    en: 'Only on this device',
+    es: 'Solo en este dispositivo',
+    de: 'Nur auf diesem Gerät',
+    fr: 'Seulement sur cet appareil',
+  },
+  screenshots: {
+    en: 'Screenshots and photos',
+    es: 'Capturas y fotos',
+    de: 'Screenshots und Fotos',
+    fr: 'Captures et photos',
+  },
+  screenshotsDetail: {
+    en: "Our server reads a picture and keeps no copy. A photo's location is removed before it's sent.",
+    es: 'Nuestro servidor lee la imagen y no guarda copia. La ubicación de una foto se elimina antes de enviarla.',
+    de: 'Unser Server liest ein Bild und behält keine Kopie. Der Standort wird vor dem Senden aus dem Foto entfernt.',
+    fr: 'Notre serveur lit l’image sans en garder de copie. La localisation d’une photo est retirée avant l’envoi.',
+  },
+  deleteHistory: {
+    en: 'Delete all history',
+    es: 'Eliminar todo el historial',
+    de: 'Gesamten Verlauf löschen',
+    fr: 'Supprimer tout l’historique',
+  },
+  deleteHistoryWarning: {
+    en: "Every check and screenshot is removed from this device and our server, for good. Used checks aren't given back.",
+    es: 'Todas las revisiones y capturas se borran para siempre de este dispositivo y de nuestro servidor. Las revisiones gastadas no se devuelven.',
+    de: 'Alle Prüfungen und Screenshots werden endgültig aus dieser App und von unserem Server entfernt. Verbrauchte Prüfungen gibt es nicht zurück.',
+    fr: 'Toutes les analyses et captures sont définitivement retirées de cet appareil et de notre serveur. Les analyses utilisées ne sont pas rendues.',
+  },
+  historyDeleted: {
+    en: 'History deleted',
+    es: 'Historial eliminado',
+    de: 'Verlauf gelöscht',
+    fr: 'Historique supprimé',
+  },
+  deleteAccount: {
+    en: 'Delete account',
+    es: 'Eliminar cuenta',
+    de: 'Konto löschen',
+    fr: 'Supprimer le compte',
+  },
+  deleteAccountWarning: {
+    en: 'Your checks, user ID and e-mail address are removed from our server, and this device is cleared, for good.',
+    es: 'Tus revisiones, tu ID y tu correo se borran para siempre de nuestro servidor y de este dispositivo.',
+    de: 'Deine Prüfungen, Nutzer-ID und E-Mail-Adresse werden endgültig von unserem Server und aus dieser App entfernt.',
+    fr: 'Vos analyses, votre identifiant et votre adresse e-mail sont définitivement retirés de notre serveur et de cet appareil.',
+  },
+  subscriptionGoesOn: {
+    en: 'A subscription goes on billing until you cancel it in the App Store or Google Play.',
+    es: 'Una suscripción se sigue cobrando hasta que la canceles en el App Store o Google Play.',
+    de: 'Ein Abo läuft kostenpflichtig weiter, bis du es im App Store oder bei Google Play kündigst.',
+    fr: 'Un abonnement reste facturé tant que vous ne le résiliez pas dans l’App Store ou sur Google Play.',
+  },
+  accountDeleted: {
+    en: 'Account deleted',
+    es: 'Cuenta eliminada',
+    de: 'Konto gelöscht',
+    fr: 'Compte supprimé',
+  },
+});

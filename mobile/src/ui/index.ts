@@ -1,0 +1,17 @@
+export { useAnnouncement } from './announce';
+export { Badge, Disc } from './Badge';
+export { Button, IconButton } from './Button';
+export { Card } from './Card';
+export { ConfirmSheet } from './ConfirmSheet';
+export { Dock, useDockClearance } from './Dock';
+export { Field } from './Field';
+export { Frame } from './Frame';
+export { Icon, type IconName } from './Icon';
+export { Notice } from './Notice';
+export { Column, goBack, Page, TopBar } from './Page';
+export { Row, RowGroup } from './Rows';
+export { Sheet } from './Sheet';
+export { CentredMessage, Skeleton } from './States';
+export { Text } from './Text';
+export { showToast } from './toast';
+export { Touchable } from './Touchable';
