@@ -1,7 +1,7 @@
 import type { EvidenceBox } from '#contract';
 import type { Block, Span, Word } from '../../../listing.ts';
 import { around, type Rect } from '../geometry.ts';
-import { clamp } from '../picture.ts';
+import { clamp, colourDistance, medianColour } from '../picture.ts';
 import type { Screen } from './screen.ts';
 import { type Passage, type Token, wordCount } from './text.ts';
 
@@ -9,7 +9,7 @@ import { type Passage, type Token, wordCount } from './text.ts';
 const HEADING_MIN = 1.2;
 
 export function toBlocks(passages: Passage[], screen: Screen): Block[] {
-  const headings = findHeadings(passages);
+  const headings = findHeadings(passages, screen);
   return passages.map((passage) => {
     const words: Word[] = [];
     const struck: Span[] = [];
@@ -34,24 +34,25 @@ export function toBlocks(passages: Passage[], screen: Screen): Block[] {
 }
 
 /** Level 1 is the largest wording; a large price or timer is no heading. */
-function findHeadings(passages: Passage[]): Map<Passage, number> {
-  const content = passages.filter((passage) => passage.role === 'main');
-  const worded = content.filter(
-    ({ text, tokens }) => wordCount(text) > 0 && wordCount(text) >= tokens.length / 3,
+function findHeadings(passages: Passage[], screen: Screen): Map<Passage, number> {
+  const worded = passages.filter(
+    ({ role, text, tokens }) => role === 'main' && wordCount(text) >= Math.min(2, tokens.length / 2),
   );
-  if (worded.length === 0) return new Map();
-  const body = worded.map((passage) => passage.size).sort((a, b) => a - b)[(worded.length - 1) >> 1]!;
-  const large = worded.filter((passage) => passage.size > HEADING_MIN * body && passage.lines.length <= 4);
+  const sizes = worded.map((passage) => passage.size).sort((a, b) => a - b);
+  const body = sizes[(sizes.length - 1) >> 1] ?? 0;
+  // Large letters on another ground belong to a button, a banner or the goods in the photo.
+  const page = medianColour(worded.flatMap((passage) => passage.tokens.map((token) => token.ground)));
+  const isOnPage = (passage: Passage) =>
+    colourDistance(passage.ground, page) < 16 || (screen.isPhone && !screen.isBoxed(passage));
+  const large = worded.filter(
+    (passage) => passage.size > HEADING_MIN * body && passage.lines.length <= 4 && isOnPage(passage),
+  );
   const largest = Math.max(...large.map((passage) => passage.size));
-  return new Map(
-    large.map((passage) => [
-      passage,
-      passage.size > 0.93 * largest ? 1 : passage.size > 0.75 * largest ? 2 : 3,
-    ]),
-  );
+  const levelOf = ({ size }: Passage) => (size > 0.93 * largest ? 1 : size > 0.75 * largest ? 2 : 3);
+  return new Map(large.map((passage) => [passage, levelOf(passage)]));
 }
 
-function boxOf(tokens: Token[], { width, height }: Screen): EvidenceBox {
+function boxOf(tokens: Token[], { picture: { width, height } }: Screen): EvidenceBox {
   const { left, top, right, bottom } = around(tokens.map(withMargin));
   const [x, y] = [round(clamp(left / width, 0, 1)), round(clamp(top / height, 0, 1))];
   return { x, y, w: round(clamp(right / width, x, 1) - x), h: round(clamp(bottom / height, y, 1) - y) };

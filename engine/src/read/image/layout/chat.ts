@@ -1,4 +1,4 @@
-import { sharesRow, widthOf } from '../geometry.ts';
+import { overlapY, sharesRow, widthOf } from '../geometry.ts';
 import { colourDistance } from '../picture.ts';
 import type { Screen } from './screen.ts';
 import { type Passage, passageOf, wordCount } from './text.ts';
@@ -35,7 +35,7 @@ function bubbleOf(passage: Passage, all: Passage[], screen: Screen): Bubble | un
   const [before, after] = [left / screen.width, 1 - right / screen.width];
   const isBoxed = passage.left - left < 1.6 * passage.size && before > 0.005 && after > 0.005;
   const isCrowded = all.some(
-    (other) => other !== passage && sharesRow(other, passage) && wordCount(other.text) > 0,
+    (other) => other !== passage && overlapY(other, passage) > 0 && wordCount(other.text) > 0,
   );
   if (!isBoxed || isCrowded || Math.min(before, after) > 0.17 || Math.abs(before - after) < 0.06) return;
   // A bubble is filled; a field or a card that is only outlined has the page's own ground.

@@ -19,7 +19,9 @@ export function layOut({ pieces, skew }: SeenText, picture: Picture): Block[] {
   const runs = withoutJunk(pieces).flatMap((words) => splitAtGaps(words.map((word) => screen.place(word))));
   const chrome = findPhoneChrome(runs, screen);
   const { timers, rest } = joinTimers(runs.filter((run) => !chrome.includes(run)));
-  const paragraphs = joinParagraphs(joinIntoLines(rest, screen), screen);
+  // A letter that stands alone is nearly always an icon: Q for search, f for a social network.
+  const lines = joinIntoLines(rest, screen).filter((line) => !/^\p{L}$/u.test(line.text));
+  const paragraphs = joinParagraphs(lines, screen);
   const content = joinValues([...paragraphs, ...timers.map((timer) => passageOf([timer]))]);
 
   const passages = inReadingOrder([

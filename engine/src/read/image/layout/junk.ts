@@ -5,10 +5,11 @@ const MEANINGFUL = /[\p{L}\d\p{Sc}%★☆]/u;
 
 /** Leaves out what the recogniser made of icons, emoji and photos. Unsure text stays, with its confidence. */
 export function withoutJunk(pieces: SeenWord[][]): SeenWord[][] {
+  // Icons pass for ideographs (a menu button for 三, stars for 食), but only for a few different ones.
+  const sure = pieces.flat().filter((word) => word.confidence > 0.6);
+  const isLatin = new Set(textOf(sure).match(IDEOGRAPH)).size < 8;
   return pieces
     .map((words) => {
-      // Icons pass for single ideographs: a menu button is read as 三.
-      const isLatin = (textOf(words).match(IDEOGRAPH)?.length ?? 0) < 3;
       const kept = words
         .map((word) => ({ ...word, text: clean(isLatin ? word.text.replace(IDEOGRAPH, '') : word.text) }))
         .filter((word) => word.text !== '');
@@ -20,7 +21,7 @@ export function withoutJunk(pieces: SeenWord[][]): SeenWord[][] {
 const textOf = (words: SeenWord[]) => words.map((word) => word.text).join('');
 
 const clean = (text: string) =>
-  text.replace(/[！-～]/g, (wide) => wide.normalize('NFKC')).replace(/[\p{C}\s①-⓿■-◿←-⇿♡♥]/gu, '');
+  text.replace(/[！-～￠-￦]/g, (wide) => wide.normalize('NFKC')).replace(/[\p{C}\s①-⓿■-◿←-⇿♡♥]/gu, '');
 
 const isIcon = ({ text, confidence }: SeenWord) =>
   text.length === 1 && (/[<>]/.test(text) || (confidence < 0.7 && /\p{L}/u.test(text)));

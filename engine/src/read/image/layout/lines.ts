@@ -63,7 +63,8 @@ function joinCents(tokens: Token[]): Token[] {
       cents &&
       /\d[.,]?$/.test(last.text) &&
       !/[.,]\d\d$/.test(last.text) &&
-      isRaised(token, last)
+      (isRaised(token, last) ||
+        (/\p{Sc}\d+[.,]$/u.test(last.text) && token.left - last.right < 0.3 * last.size))
     ) {
       const point = /[.,]$/.exec(last.text)?.[0] ?? (cents[2] || (last.text.includes('.') ? ',' : '.'));
       const units = last.text.replace(/[.,]$/, '');

@@ -1,15 +1,22 @@
-import { overlapY, type Rect } from '../geometry.ts';
+import { around, heightOf, overlapY, type Rect } from '../geometry.ts';
 
 /** Reading order: cuts at the widest empty band, across or down, and reads each side in turn. */
 export function inReadingOrder<Item extends Rect>(items: Item[]): Item[] {
   if (items.length < 2) return items;
   const rows = widestCut(items, 'top', 'bottom');
   const columns = widestCut(items, 'left', 'right');
-  // Chat bubbles also leave a band down the middle, but never stand side by side.
-  const areColumns = columns?.before.some((a) => columns.after.some((b) => overlapY(a, b) > 0));
-  const cut = areColumns && columns!.gap > (rows?.gap ?? 0) ? columns : rows;
+  const cut = columns && (!rows || (columns.gap > rows.gap && areColumns(columns))) ? columns : rows;
   if (!cut) return items.toSorted((a, b) => a.top - b.top);
   return [...inReadingOrder(cut.before), ...inReadingOrder(cut.after)];
+}
+
+/** Chat bubbles leave a band down the middle too, as does a lone price beside a list. */
+function areColumns({ before, after }: { before: Rect[]; after: Rect[] }): boolean {
+  const heights = [heightOf(around(before)), heightOf(around(after))];
+  return (
+    Math.min(...heights) > 0.25 * Math.max(...heights) &&
+    before.some((a) => after.some((b) => overlapY(a, b) > 0))
+  );
 }
 
 function widestCut<Item extends Rect>(items: Item[], from: 'top' | 'left', to: 'bottom' | 'right') {

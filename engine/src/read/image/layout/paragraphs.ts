@@ -22,7 +22,8 @@ export function joinParagraphs(lines: Run[], screen: Screen): Passage[] {
   return paragraphs.map(passageOf);
 }
 
-const goesOn = (line: Run) => /^\p{Ll}+(?![\p{L}.]*\p{Lu})/u.test(line.text);
+/** Opens with a small letter, and not as a handle, an address or "iPhone" does. */
+const goesOn = (line: Run) => /^\p{Ll}[\p{Ll}'’-]*[.,:;!?)]*( |$)/u.test(line.text);
 const startsLevel = (a: Run, b: Run) => Math.abs(a.left - b.left) < 0.6 * a.size;
 const isCentred = (a: Run, b: Run) => Math.abs(centreX(a) - centreX(b)) < 0.6 * a.size;
 
@@ -54,8 +55,9 @@ function wraps(above: Run, line: Run, all: Run[], screen: Screen): boolean {
 
   const needed = widthOf(above) + 0.3 * line.size + widthOf(line.tokens[0]!);
   if (needed < widthOf(line) - line.size) return false;
+  if (/\p{L}-$/u.test(above.text)) return true;
   if (goesOn(line) && !/[.!?]$/.test(above.text)) return above.tokens.length > 1;
-  return above.tokens.length > 1 && needed > 0.96 * measureOf(above, line, all, screen);
+  return above.tokens.length > 1 && needed > (isOpen ? 0.85 : 0.96) * measureOf(above, line, all, screen);
 }
 
 /** How wide a line may grow: to its container's padding, or as far as any other line of its column goes. */

@@ -32,22 +32,27 @@ export function markPageParts(passages: Passage[], screen: Screen): void {
   const unplaced = () => passages.filter((passage) => passage.role === 'main');
   const barDepth = screen.isPhone ? 0.3 * screen.width : 0.13 * screen.height;
   for (const address of unplaced().filter((passage) => isAddress(passage.text))) {
+    const isTopBar = address.bottom < barDepth;
+    // On a desktop, a bare domain is a logo: of the shop, or of any of its partners.
+    if (!screen.isPhone && !address.text.includes('/') && !(isTopBar && hasTabsAbove(address, passages)))
+      continue;
     address.role = 'address';
-    // On a desktop a bare domain may be a logo, but one with a path can only be the address bar.
-    const isBar = address.bottom < barDepth && (screen.isPhone || address.text.includes('/'));
-    for (const other of isBar ? unplaced() : []) {
-      if (
-        centreY(other) < address.bottom &&
-        !isAddress(other.text) &&
-        wordCount(other.text) <= (screen.isPhone ? 0 : Infinity)
-      ) {
-        other.role = 'chrome';
-      }
-    }
+    const controls = unplaced().filter((other) => isTopBar && centreY(other) < address.bottom);
+    for (const other of controls) if (!screen.isPhone || wordCount(other.text) === 0) other.role = 'chrome';
   }
   const name = findSiteName(unplaced(), passages, screen);
   if (name) name.role = 'siteName';
   for (const passage of findFooter(unplaced(), screen)) passage.role = 'footer';
+}
+
+/** Tabs are one row of small titles, and the address under them is no larger. */
+function hasTabsAbove(address: Passage, passages: Passage[]): boolean {
+  const above = passages.filter((passage) => passage.bottom < address.top);
+  return (
+    above.length > 0 &&
+    above.every((tab) => sharesRow(tab, above[0]!) && address.size < 1.3 * tab.size) &&
+    address.top - above[0]!.bottom < 3 * address.size
+  );
 }
 
 function isAddress(text: string): boolean {
@@ -69,8 +74,9 @@ function findSiteName(candidates: Passage[], all: Passage[], screen: Screen): Pa
       passage.lines.length === 1 &&
       passage.tokens.length <= 5 &&
       wordCount(passage.text) > 0 &&
-      !/[%!?:\p{Sc}]/u.test(passage.text) &&
-      (isCentred(passage) || passage.left < 0.3 * screen.width),
+      !/[%!?:\p{Sc}]|\d[.,]\d\d/u.test(passage.text) &&
+      (isCentred(passage) ||
+        (passage.left < 0.3 * screen.width && !(screen.isPhone && screen.isBoxed(passage)))),
   );
   if (screen.isPhone) {
     // The top bar is the first row with a name. Without a status bar, the first row may be mid-page.

@@ -11,14 +11,18 @@ export class Screen {
   readonly width: number;
   readonly height: number;
   private readonly centre: Point;
+  /** From the levelled screen to the picture, after turning about the centre. */
+  private readonly shift: Point;
 
   constructor(
-    private readonly picture: Picture,
+    readonly picture: Picture,
     private readonly skew: number,
   ) {
-    this.width = picture.width;
-    this.height = picture.height;
-    this.centre = { x: picture.width / 2, y: picture.height / 2 };
+    const isSideways = Math.abs(Math.sin(skew)) > Math.SQRT1_2;
+    this.width = isSideways ? picture.height : picture.width;
+    this.height = isSideways ? picture.width : picture.height;
+    this.centre = { x: this.width / 2, y: this.height / 2 };
+    this.shift = { x: (picture.width - this.width) / 2, y: (picture.height - this.height) / 2 };
   }
 
   get isPhone(): boolean {
@@ -26,13 +30,13 @@ export class Screen {
   }
 
   place({ region, ...word }: SeenWord): Token {
-    const level = { ...region, ...turn(region, -this.skew, this.centre), angle: 0 };
-    return { ...word, ...boundsOf(level), bounds: boundsOf(region) };
+    const centre = turn({ x: region.x - this.shift.x, y: region.y - this.shift.y }, -this.skew, this.centre);
+    return { ...word, ...boundsOf({ ...region, ...centre, angle: 0 }), bounds: boundsOf(region) };
   }
 
   colourAt(x: number, y: number): Colour {
     const point = turn({ x, y }, this.skew, this.centre);
-    return colourAt(this.picture, point.x, point.y);
+    return colourAt(this.picture, point.x + this.shift.x, point.y + this.shift.y);
   }
 
   /** Where the bubble, button, card or page that a line stands on ends, to its left (-1) or right (1). */
@@ -40,16 +44,14 @@ export class Screen {
     // Only an edge crosses all of these rows; other letters on the line do not.
     const rows = [-0.62, -0.3, 0, 0.3, 0.62].map((ems) => centreY(line) + ems * line.size);
     let x = direction < 0 ? line.left - 3 : line.right + 3;
-    const grounds = rows.map(() => line.ground);
-    for (; x > 0 && x < this.width; x += direction) {
-      let changed = 0;
-      rows.forEach((y, row) => {
-        const colour = this.colourAt(x, y);
-        if (colourDistance(colour, grounds[row]!) > EDGE) changed++;
-      });
-      if (changed === rows.length) break;
-    }
+    const isPastEdge = (y: number) => colourDistance(this.colourAt(x, y), line.ground) > EDGE;
+    while (x > 0 && x < this.width && !rows.every(isPastEdge)) x += direction;
     return x;
+  }
+
+  /** Whether a line stands in a button, field or card, and not on the page or a bar across it. */
+  isBoxed(line: Run): boolean {
+    return this.edgeBeside(line, -1) > 0.02 * this.width && this.edgeBeside(line, 1) < 0.98 * this.width;
   }
 
   /** Whether a rule or the border of a box runs between two lines, one above the other. */

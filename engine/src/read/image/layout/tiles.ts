@@ -1,4 +1,4 @@
-import { around, centreY, overlapX, overlapY, widthOf } from '../geometry.ts';
+import { around, centreY, overlapX, overlapY } from '../geometry.ts';
 import { hasPrice, type Passage, ratio, wordCount } from './text.ts';
 
 /** Numbers the tiles of a grid: named prices of one size that stand side by side, each with the lines close to it. */
@@ -30,7 +30,7 @@ function stackAround(price: Passage, neighbours: Passage[], passages: Passage[])
     .sort((a, b) => overlapY(b, price) - overlapY(a, price));
   for (const other of column) {
     const box = around(stack);
-    const isInColumn = overlapX(other, box) > 0.5 * Math.min(widthOf(other), widthOf(box));
+    const isInColumn = overlapX(other, box) > 0;
     if (isInColumn && -overlapY(other, box) < 1.3 * price.size && other.size < 1.5 * price.size)
       stack.push(other);
   }

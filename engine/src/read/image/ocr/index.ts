@@ -4,9 +4,10 @@ import { openSession } from '../../../models/runtime.ts';
 import { DETECTOR, RECOGNISER } from '../models.ts';
 import type { Picture } from '../picture.ts';
 import { mapText } from './detector.ts';
+import { findQuarterTurns, turnedBy } from './orientation.ts';
 import { readAlphabet, recogniser } from './recogniser.ts';
 import { findRegions } from './regions.ts';
-import { cutStrip, stripWidth } from './strip.ts';
+import { stripWidth } from './strip.ts';
 import { readWords, type SeenWord } from './words.ts';
 
 /** Reading stops after this many strip columns, some 6,000 characters, which bounds the time on a wall of text. */
@@ -43,14 +44,15 @@ export async function openOcr(files: OcrFiles, threads: number): Promise<Ocr> {
 
   return async (picture, signal) => {
     const { regions, skew } = findRegions(await mapText(detector, picture, signal), picture.width);
+    const quarters = await findQuarterTurns(picture, regions, recognise);
     const pieces: SeenWord[][] = [];
     let budget = COLUMN_BUDGET;
-    for (const region of regions) {
+    for (const region of regions.map((found) => turnedBy(found, quarters))) {
       signal?.throwIfAborted();
       budget -= stripWidth(region) + COLUMNS_PER_RUN;
       if (budget < 0) break;
-      pieces.push(await readWords(cutStrip(picture, region), recognise));
+      pieces.push(await readWords(picture, region, recognise));
     }
-    return { pieces, skew };
+    return { pieces, skew: skew + (quarters * Math.PI) / 2 };
   };
 }

@@ -43,8 +43,8 @@ export class Ink {
   }
 
   /** The level from which a pixel between these columns is ink. */
-  level(left: number, right: number): number {
-    return INK_SHARE * this.peak(left, right);
+  level(left: number, right: number, top?: number, bottom?: number): number {
+    return INK_SHARE * this.peak(left, right, top, bottom);
   }
 
   /** The widest run of columns without ink; of no width, in the middle, if there is none. */
@@ -59,8 +59,7 @@ export class Ink {
   }
 
   /** The tight box of the letters between two columns, without what reaches in from other lines. */
-  bounds(left: number, right: number): Rect {
-    const level = this.level(left, right);
+  bounds(left: number, right: number, level = this.level(left, right)): Rect {
     let band = { top: 0, bottom: 0 };
     for (let top = 0, y = 0; y < this.strip.height; y++) {
       if (this.peak(left, right, y, y + 1) <= level) top = y + 1;

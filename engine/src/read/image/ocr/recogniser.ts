@@ -3,21 +3,9 @@ import { load } from 'js-yaml';
 import type { InferenceSession } from 'onnxruntime-node';
 import { Tensor } from '../../../models/runtime.ts';
 import type { Picture } from '../picture.ts';
+import { decoderFor, FRAME_WIDTH, type Glyph } from './ctc.ts';
 
-/** The model answers once for every so many columns of a strip. */
-const FRAME_WIDTH = 8;
 const MIN_INPUT_WIDTH = 64;
-/** The model tends to pass over rarer currency signs, so before a digit this much belief in one is enough. */
-const FAINT_SIGN = 0.02;
-
-export interface Glyph {
-  text: string;
-  /** The strip's column at about the middle of the character. */
-  x: number;
-  confidence: number;
-  /** How likely it is that a space comes before it. */
-  spaced: number;
-}
 
 export type Recognise = (strip: Picture) => Promise<Glyph[]>;
 
@@ -28,10 +16,10 @@ export async function readAlphabet(path: string): Promise<string[]> {
 }
 
 export function recogniser(session: InferenceSession, alphabet: string[]): Recognise {
-  const signs = alphabet.flatMap((text, index) => (/\p{Sc}/u.test(text) ? [index] : []));
+  const decode = decoderFor(alphabet);
   return async (strip) => {
     const output = (await session.run({ x: stripTensor(strip) }))[session.outputNames[0]!]!;
-    return decode(output.data as Float32Array, alphabet, signs);
+    return decode(output.data as Float32Array);
   };
 }
 
@@ -46,49 +34,4 @@ function stripTensor({ data, width, height }: Picture) {
     }
   }
   return new Tensor('float32', values, [1, 3, height, columns]);
-}
-
-function decode(scores: Float32Array, alphabet: string[], signs: number[]): Glyph[] {
-  const space = alphabet.length - 1;
-  const glyphs: Glyph[] = [];
-  let previous = 0;
-  let spaced = 0;
-  let faintSign: Glyph | undefined;
-  for (let frame = 0; frame * alphabet.length < scores.length; frame++) {
-    const row = scores.subarray(frame * alphabet.length, (frame + 1) * alphabet.length);
-    const glyphOf = (index: number): Glyph => ({
-      text: alphabet[index]!,
-      x: (frame + 0.5) * FRAME_WIDTH,
-      confidence: row[index]!,
-      spaced,
-    });
-    const best = likeliest(row);
-    const last = glyphs.at(-1);
-    if (best === 0 || best === space) {
-      spaced = Math.max(spaced, row[space]!);
-      const sign = signs.reduce((a, b) => (row[b]! > row[a]! ? b : a));
-      if (row[sign]! > (faintSign?.confidence ?? FAINT_SIGN)) faintSign = glyphOf(sign);
-    } else if (best === previous && last) {
-      last.x += FRAME_WIDTH / 2;
-      last.confidence = Math.max(last.confidence, row[best]!);
-    } else {
-      const glyph = glyphOf(best);
-      if (faintSign && /\d/.test(glyph.text) && !/\p{Sc}/u.test(last?.text ?? '')) {
-        glyphs.push({ ...faintSign, spaced }, { ...glyph, spaced: 0 });
-      } else glyphs.push(glyph);
-      spaced = 0;
-      faintSign = undefined;
-    }
-    previous = best;
-  }
-  return glyphs;
-}
-
-function likeliest(row: Float32Array): number {
-  let best = 0;
-  // No other class can beat one that holds more than half.
-  for (let index = 1; index < row.length && row[best]! <= 0.5; index++) {
-    if (row[index]! > row[best]!) best = index;
-  }
-  return best;
 }

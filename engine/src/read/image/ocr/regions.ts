@@ -15,6 +15,8 @@ interface Core {
   angle: number;
   length: number;
   thickness: number;
+  /** Long and of even thickness, so that its angle can be trusted. Mixed sizes of type only seem to slant. */
+  isLine: boolean;
 }
 
 /** Turns the detector's map into one region for each line, top first, and finds the slant that most share. */
@@ -22,7 +24,7 @@ export function findRegions(map: Uint8Array, width: number): { regions: Region[]
   const cores = findCores(map, width);
   const skew = commonAngle(cores);
   const regions = cores
-    .map((core) => enclose(core, hasOwnAngle(core, skew) ? core.angle : skew, width))
+    .map((core) => enclose(core.pixels, hasOwnAngle(core, skew) ? core.angle : skew, width))
     .filter((region) => Math.min(region.width, region.height) >= MIN_THICKNESS)
     .map((region) => {
       // The detector marks a shrunken core of each line.
@@ -77,14 +79,17 @@ function measure(pixels: Int32Array, width: number): Core {
   const yy = sumYY / count - (sumY / count) ** 2;
   const xy = sumXY / count - (sumX * sumY) / count ** 2;
   const length = Math.sqrt(6 * (xx + yy + Math.hypot(xx - yy, 2 * xy))) || 1;
-  return { pixels, angle: Math.atan2(2 * xy, xx - yy) / 2, length, thickness: count / length };
+  const thickness = count / length;
+  const axis = Math.atan2(2 * xy, xx - yy) / 2;
+  const isLine = length > 4 * thickness && enclose(pixels, axis, width).height < 1.2 * thickness + 2;
+  // Whole quarter turns are settled later, by reading.
+  const angle = axis - (Math.PI / 2) * Math.round(axis / (Math.PI / 2));
+  return { pixels, angle, length, thickness, isLine };
 }
-
-const isLine = (core: Core) => core.length > 4 * core.thickness && Math.abs(core.angle) < Math.PI / 4;
 
 /** The median angle of the lines, by length. */
 function commonAngle(cores: Core[]): number {
-  const lines = cores.filter(isLine).sort((a, b) => a.angle - b.angle);
+  const lines = cores.filter((core) => core.isLine).sort((a, b) => a.angle - b.angle);
   let remaining = lines.reduce((sum, line) => sum + line.length, 0) / 2;
   const angle = lines.find((line) => (remaining -= line.length) <= 0)?.angle ?? 0;
   return Math.abs(angle) < LEAST_SKEW ? 0 : angle;
@@ -92,9 +97,9 @@ function commonAngle(cores: Core[]): number {
 
 /** As with a tilted sticker, or under perspective. A short core's own angle is mostly noise. */
 const hasOwnAngle = (core: Core, skew: number) =>
-  isLine(core) && Math.abs(core.angle - skew) * core.length > 0.4 * core.thickness;
+  core.isLine && Math.abs(core.angle - skew) * core.length > 0.4 * core.thickness;
 
-function enclose({ pixels }: Core, angle: number, mapWidth: number): Region {
+function enclose(pixels: Int32Array, angle: number, mapWidth: number): Region {
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
   let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
   for (const at of pixels) {

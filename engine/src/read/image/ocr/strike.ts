@@ -2,7 +2,7 @@ import { heightOf, type Rect, widthOf } from '../geometry.ts';
 import { colourAt, median, type Picture } from '../picture.ts';
 import type { Ink } from './ink.ts';
 
-const MIN_CONTRAST = 24;
+const MIN_CONTRAST = 18;
 /** In a strip's pixels: a little over two characters. */
 const MIN_LENGTH = 40;
 /** Rows above and below a line at which the ground must show again between letters. */
@@ -44,7 +44,10 @@ function linesIn(ink: Ink, y: number, from: number, to: number): { line: Rect; s
     const columns = bare.filter((x) => x >= left && x < right);
     if (right - left >= MIN_LENGTH && columns.length >= 0.12 * (right - left)) {
       const line = { left, right, ...thickness(ink, columns, y) };
-      if (level >= 0.35 * ink.peak(left, right) && crossesLetters(ink, line)) {
+      if (level >= 0.25 * ink.peak(left, right) && crossesLetters(ink, line)) {
+        // Compression wears a thin line down in places.
+        while (line.left > from && levelAt(ink, line.left - 1, y) > 0.4 * level) line.left--;
+        while (line.right < to && levelAt(ink, line.right, y) > 0.4 * level) line.right++;
         lines.push({ line, strength: columns.reduce((sum, x) => sum + ink.at(x, y), 0) });
       }
     }
@@ -64,9 +67,10 @@ function thickness(ink: Ink, columns: number[], y: number): { top: number; botto
 
 /** Unlike a dash, an underline or the edge of a box. */
 function crossesLetters(ink: Ink, line: Rect): boolean {
-  const letters = ink.bounds(line.left, line.right);
+  // The line may be of a stronger colour than the letters.
+  const level = ink.level(line.left, line.right, 0, line.top - 1);
+  const letters = ink.bounds(line.left, line.right, level);
   const depth = ((line.top + line.bottom) / 2 - letters.top) / heightOf(letters);
-  const level = ink.level(line.left, line.right);
   const inkedShare = (y: number) =>
     Array.from({ length: widthOf(line) }, (_, x) => ink.at(line.left + x, y)).filter((at) => at > level)
       .length / widthOf(line);

@@ -1,9 +1,13 @@
 import { heightOf, type Rect, type Region, widthOf } from '../geometry.ts';
-import type { Colour } from '../picture.ts';
+import type { Colour, Picture } from '../picture.ts';
+import type { Glyph } from './ctc.ts';
 import { Ink } from './ink.ts';
-import type { Glyph, Recognise } from './recogniser.ts';
+import type { Recognise } from './recogniser.ts';
+import { splitBySize } from './sizes.ts';
+import { gapBetween, groupIntoWords, type MarkedGlyph } from './spaces.ts';
+import { settleLookAlikes } from './spelling.ts';
 import { findStrikes, isolate } from './strike.ts';
-import { regionOfPart, type Strip, STRIP_HEIGHT } from './strip.ts';
+import { cutStrip, regionOfPart, type Strip, STRIP_HEIGHT } from './strip.ts';
 
 /** A word as it was read, in the picture's pixels. */
 export interface SeenWord {
@@ -20,16 +24,27 @@ export interface SeenWord {
   struck: boolean;
 }
 
-type MarkedGlyph = Glyph & { struck?: boolean };
-
 /** How far a character may reach from the column at which it was read. */
 const GLYPH_REACH = 0.42 * STRIP_HEIGHT;
-const SEPARATOR = /[·•|]/;
 
-export async function readWords(strip: Strip, recognise: Recognise): Promise<SeenWord[]> {
-  let glyphs: MarkedGlyph[] = await recognise(strip);
-  if (glyphs.length === 0) return [];
+const textOf = (glyphs: Glyph[]) => glyphs.map((glyph) => glyph.text).join('');
+
+export async function readWords(picture: Picture, region: Region, recognise: Recognise): Promise<SeenWord[]> {
+  const strip = cutStrip(picture, region);
+  const glyphs = await recognise(strip);
   const ink = new Ink(strip);
+  const parts = splitBySize(strip, ink, glyphs);
+  if (!parts) return wordsIn(strip, ink, glyphs, recognise);
+
+  const words: SeenWord[] = [];
+  for (const part of parts.map((part) => cutStrip(picture, part))) {
+    words.push(...(await wordsIn(part, new Ink(part), await recognise(part), recognise)));
+  }
+  return words;
+}
+
+async function wordsIn(strip: Strip, ink: Ink, glyphs: MarkedGlyph[], recognise: Recognise) {
+  if (glyphs.length === 0) return [];
   for (const line of findStrikes(ink)) glyphs = await withStrike(glyphs, line, ink, recognise);
 
   const groups = groupIntoWords(glyphs, ink);
@@ -44,10 +59,16 @@ export async function readWords(strip: Strip, recognise: Recognise): Promise<See
 
 /** A line through a price garbles it, so it is read again alone and the surest reading wins. */
 async function withStrike(glyphs: MarkedGlyph[], line: Rect, ink: Ink, recognise: Recognise) {
-  const before = glyphs.filter((glyph) => glyph.x < line.left);
-  const after = glyphs.filter((glyph) => glyph.x > line.right);
+  // Characters are read a little to the right of where they stand.
+  const before = glyphs.filter((glyph) => glyph.x < line.left + 2);
+  const after = glyphs.filter((glyph) => glyph.x > line.right + 9);
   const first = glyphs.slice(before.length, glyphs.length - after.length);
-  if (first.filter((glyph) => /[\p{L}\d]/u.test(glyph.text)).length < 2) return glyphs;
+  // Small bold letters can run together into what looks like a short line.
+  const isWholeWords = [before.length > 0 && first[0], after[0]].every(
+    (glyph) => !glyph || glyph.spaced > 0.4,
+  );
+  const isStruckText = isWholeWords && /\p{L}{6}/u.test(textOf(first));
+  if (!isStruckText && !/[\d\p{Sc}][.,]?\d/u.test(textOf(first))) return glyphs;
 
   const margin = 12;
   const readings = [first];
@@ -61,29 +82,6 @@ async function withStrike(glyphs: MarkedGlyph[], line: Rect, ink: Ink, recognise
   return [...before, ...best.map((glyph) => ({ ...glyph, struck: true })), ...after];
 }
 
-const gapBetween = (a: Glyph, b: Glyph, ink: Ink) => ink.widestGap(Math.round(a.x), Math.round(b.x));
-
-function groupIntoWords(glyphs: MarkedGlyph[], ink: Ink): MarkedGlyph[][] {
-  const words: MarkedGlyph[][] = [];
-  glyphs.forEach((glyph, index) => {
-    const previous = glyphs[index - 1];
-    if (!previous || startsWord(previous, glyph, ink)) words.push([glyph]);
-    else words.at(-1)!.push(glyph);
-  });
-  return words;
-}
-
-/** The model drops some spaces, so a faint belief in one is enough where the pixels show a gap. */
-function startsWord(previous: MarkedGlyph, glyph: MarkedGlyph, ink: Ink): boolean {
-  if (glyph.spaced > 0.4 || previous.struck !== glyph.struck) return true;
-  if (SEPARATOR.test(previous.text + glyph.text) || /[★☆]/.test(previous.text) !== /[★☆]/.test(glyph.text)) {
-    return true;
-  }
-  if (glyph.spaced < 0.002) return false;
-  const { left, right } = gapBetween(previous, glyph, ink);
-  return right - left >= (glyph.spaced > 0.05 ? 7 : 11);
-}
-
 /** "$42⁹⁹" is read as "$4299". The cents become a word of their own, which layout joins with a point. */
 function splitRaisedCents(
   glyphs: MarkedGlyph[],
@@ -91,31 +89,28 @@ function splitRaisedCents(
   ink: Ink,
 ): { glyphs: MarkedGlyph[]; box: Rect }[] {
   const whole = [{ glyphs, box }];
-  const text = glyphs.map((glyph) => glyph.text).join('');
-  const cents = /(?<=\d)\p{Sc}?\d\d\p{Sc}?$/u.exec(text)?.[0];
+  const cents = /(?<=\d)\p{Sc}?\d\d\p{Sc}?$/u.exec(textOf(glyphs))?.[0];
   if (!cents) return whole;
 
-  const level = ink.level(box.left, box.right);
-  const foot = Math.round(box.bottom - 0.25 * heightOf(box));
-  let cut = box.right;
-  while (cut > box.left && ink.peak(cut - 1, cut, foot, box.bottom) <= level) cut--;
   const [units, raised] = [glyphs.slice(0, -cents.length), glyphs.slice(-cents.length)];
-  if (box.right - cut < 0.6 * heightOf(box) || cut < units.at(-1)!.x - 8) return whole;
-  cut = Math.max(cut, gapBetween(units.at(-1)!, raised[0]!, ink).left);
-  if (cut >= box.right) return whole;
+  const gap = gapBetween(units.at(-1)!, raised[0]!, ink);
+  const lastUnit = ink.bounds(Math.round(units.at(-1)!.x) - 16, gap.left);
+  const small = ink.bounds(gap.right, Math.min(box.right, Math.round(raised.at(-1)!.x) + 8));
+  const isRaised =
+    lastUnit.bottom - small.bottom > 0.28 * heightOf(lastUnit) && heightOf(small) > 0.3 * heightOf(lastUnit);
+  if (!isRaised) return whole;
   return [
-    { glyphs: units, box: ink.bounds(box.left, cut) },
-    { glyphs: raised, box: ink.bounds(cut, box.right) },
+    { glyphs: units, box: { ...ink.bounds(box.left, gap.left), bottom: lastUnit.bottom } },
+    { glyphs: raised, box: small },
   ];
 }
 
 function describe(glyphs: MarkedGlyph[], box: Rect, ink: Ink, strip: Strip): SeenWord {
-  const text = glyphs.map((glyph) => glyph.text).join('');
+  const text = settleLookAlikes(textOf(glyphs));
   const region = regionOfPart(strip, box);
   const { colour, stroke } = ink.pen(box);
   return {
-    // Many typefaces draw I and l alike, and a word seldom ends in a small letter and one capital.
-    text: text.replace(/(?<=\p{L})l(?=\p{Lu}\P{L}*$)/u, 'I'),
+    text,
     confidence: Math.min(...glyphs.map((glyph) => glyph.confidence)),
     region,
     size: region.height / heightInEms(text),
