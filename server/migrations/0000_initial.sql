@@ -85,6 +85,8 @@ CREATE TABLE "subscriptions" (
 	"status" text NOT NULL,
 	"period_end" timestamp (3) with time zone NOT NULL,
 	"state_at" timestamp (3) with time zone NOT NULL,
+	"read_at" timestamp (3) with time zone,
+	"replaced" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "subscriptions_store_environment_key_unique" UNIQUE("store","environment","key")
 );
 --> statement-breakpoint
@@ -115,4 +117,5 @@ CREATE INDEX "rate_limits_user_id_index" ON "rate_limits" USING btree ("user_id"
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_last_used_at_index" ON "sessions" USING btree ("last_used_at");--> statement-breakpoint
 CREATE INDEX "subscription_uses_by_time" ON "subscription_uses" USING btree ("subscription_id","used_at");--> statement-breakpoint
-CREATE INDEX "subscriptions_owner_id_index" ON "subscriptions" USING btree ("owner_id");
+CREATE INDEX "subscriptions_owner_id_index" ON "subscriptions" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_read_at_index" ON "subscriptions" USING btree ("read_at");

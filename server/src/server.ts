@@ -1,8 +1,8 @@
 import type { LookupFunction } from 'node:net';
 import type { DestinationStream } from 'pino';
-import { CHECK_TIMEOUT_MS } from '#contract';
 import { prepareModels, SetupError } from '#engine';
 import { openMailer } from './accounts/mailer.ts';
+import { startRereading } from './billing/rereads.ts';
 import { openStores } from './billing/stores.ts';
 import { type Db, openDatabase } from './db/database.ts';
 import { startSweeping } from './db/sweep.ts';
@@ -12,14 +12,10 @@ import type { Services } from './services.ts';
 import type { Settings } from './settings.ts';
 import { WorkerPool } from './workers/pool.ts';
 
-/** Leaves the answer time to reach a client that itself gives up at the limit. */
-const ANSWER_MARGIN_MS = 1000;
-
 export interface ServerOptions {
   /** Resolves the names in links, in place of DNS. */
   lookup?: LookupFunction;
   now?: () => Date;
-  checkTimeoutMs?: number;
   /** Standard output by default. */
   logTo?: DestinationStream;
 }
@@ -40,6 +36,8 @@ export async function startServer(settings: Settings, options: ServerOptions = {
   };
 
   try {
+    const now = options.now ?? (() => new Date());
+    const stores = openStores(settings, now, log);
     const mailer = await openMailer(settings, log);
     await prepareModels(settings);
     // The workers load their models while the database opens.
@@ -49,19 +47,17 @@ export async function startServer(settings: Settings, options: ServerOptions = {
     stops.push(close);
     await workers.started();
 
-    const now = options.now ?? (() => new Date());
     const services: Services = {
       settings,
       db,
       log,
       workers,
       mailer,
-      stores: openStores(settings, now),
+      stores,
       now,
       lookup: options.lookup,
-      checkTimeoutMs: options.checkTimeoutMs ?? CHECK_TIMEOUT_MS - ANSWER_MARGIN_MS,
     };
-    stops.push(startSweeping(services));
+    stops.push(startSweeping(services), startRereading(services));
 
     const app = await buildApp(services);
     stops.push(() => app.close());

@@ -17,5 +17,4 @@ export interface Services {
   stores: StoreGateways;
   now: () => Date;
   lookup: LookupFunction | undefined;
-  checkTimeoutMs: number;
 }

@@ -5,6 +5,7 @@ import envPaths from 'env-paths';
 import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 import { engineSettings, parseSettings } from '#engine';
+import { storeSettings } from './billing/settings.ts';
 
 const WORKER_THREADS = 2;
 /** A worker takes about 700 MB, so a third would take the server past 2.5 GB. */
@@ -61,6 +62,7 @@ const serverSettings = engineSettings.extend({
   OPERATOR_NAME: z.string().optional(),
 
   BILLING: z.literal('test', 'must be "test" or unset').optional(),
+  ...storeSettings.shape,
 
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });

@@ -1,15 +1,18 @@
 import type { FastifyReply } from 'fastify';
-import { Problem } from '#contract';
+import { CHECK_TIMEOUT_MS, Problem } from '#contract';
+
+/** Leaves the answer time to reach a client that itself gives up at the limit. */
+const ANSWER_MARGIN_MS = 1000;
 
 /** The client closed the connection, so nobody is left to answer. */
 export class Cancelled extends Error {}
 
 /** Aborts when the client goes away or the request's time is up, with the reason to throw. */
-export function requestSignal(reply: FastifyReply, timeoutMs: number): AbortSignal {
+export function requestSignal(reply: FastifyReply): AbortSignal {
   const controller = new AbortController();
   const timer = setTimeout(
     () => controller.abort(new Problem('timeout', 'The check took too long and was not counted. Try again.')),
-    Math.max(0, timeoutMs - reply.elapsedTime),
+    Math.max(0, CHECK_TIMEOUT_MS - ANSWER_MARGIN_MS - reply.elapsedTime),
   );
   // Not `request.signal`, which fires as soon as a POST's body has been read.
   const onClose = () => {

@@ -51,7 +51,7 @@ export async function checkRoutes(api: Api, services: Services): Promise<void> {
     (request, reply) => {
       const userId = callerOf(request).user.id;
       const idempotencyKey = request.headers['idempotency-key'] ?? null;
-      const signal = requestSignal(reply, services.checkTimeoutMs);
+      const signal = requestSignal(reply);
       return openRequests.hold(userId, async () => {
         const input = await untilAborted(readCheckInput(request), signal);
         return runner.check({ userId, input, idempotencyKey }, signal);

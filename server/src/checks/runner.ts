@@ -7,7 +7,7 @@ import { digest } from '../digest.ts';
 import { repeat } from '../repeat.ts';
 import type { Services } from '../services.ts';
 import { admitCheck } from './admission.ts';
-import { untilAborted } from './deadline.ts';
+import { Cancelled, untilAborted } from './deadline.ts';
 import { presentCheck } from './history.ts';
 import type { CheckInput } from './input.ts';
 import { isRunning, LEASE_RENEWAL_MS, renewLeases } from './leases.ts';
@@ -83,6 +83,7 @@ export class CheckRunner {
       log.info({ sourceType: check.sourceType, verdict: check.verdict, ...timings }, 'check done');
       return check;
     } catch (error) {
+      if (error instanceof Cancelled) log.info({ sourceType: input.sourceType }, 'check cancelled');
       await releaseCheck(this.#services, pending, error);
       throw error;
     }

@@ -138,8 +138,16 @@ export const subscriptions = pgTable(
     periodEnd: moment().notNull(),
     /** When the store vouched for this state. */
     stateAt: moment().notNull(),
+    /** When to ask the store again; null once nothing can change. */
+    readAt: moment(),
+    /** A later purchase took over, so this one never gives access again. */
+    replaced: boolean().notNull().default(false),
   },
-  (table) => [unique().on(table.store, table.environment, table.key), index().on(table.ownerId)],
+  (table) => [
+    unique().on(table.store, table.environment, table.key),
+    index().on(table.ownerId),
+    index().on(table.readAt),
+  ],
 );
 export type Subscription = typeof subscriptions.$inferSelect;
 

@@ -40,7 +40,7 @@ export async function startTestServer(env, options) {
 }
 
 /** Gives a suite its own server, database, shop, mailbox and clock. The fields are there once tests run. */
-export function useTestServer(databaseKind, env = {}, options = {}) {
+export function useTestServer(databaseKind, env = {}) {
   const world = {
     clock: testClock(),
     async signIn(shopper, email) {
@@ -62,7 +62,7 @@ export function useTestServer(databaseKind, env = {}, options = {}) {
       SMTP_URL: world.mailbox.url,
       ...env,
     };
-    Object.assign(world, await startTestServer(world.env, { now: world.clock.now, ...options }));
+    Object.assign(world, await startTestServer(world.env, { now: world.clock.now }));
   });
   afterEach(() => void world.clock.reset());
   afterAll(async () => {

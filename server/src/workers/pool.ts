@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { type Assessment, Problem } from '#contract';
-import { type EngineSettings, engineSettings, SetupError, type Source } from '#engine';
+import { SetupError, type Source } from '#engine';
 import type { Logger } from '../log.ts';
 import type { Settings } from '../settings.ts';
 import { ModelWorker } from './worker.ts';
@@ -125,12 +125,7 @@ export class WorkerPool {
   }
 
   #spawn(): ModelWorker {
-    // Only the engine's own settings: a worker reads untrusted files and needs no secret.
-    const forEngine = Object.entries(this.#settings).filter(([name]) => name in engineSettings.shape);
-    const worker = new ModelWorker(
-      Object.fromEntries(forEngine) as EngineSettings,
-      this.#settings.WORKER_THREADS,
-    );
+    const worker = new ModelWorker(this.#settings, this.#settings.WORKER_THREADS);
     this.#workers.set(worker, 'loading');
     void this.#supervise(worker);
     return worker;

@@ -1,0 +1,205 @@
+import { describe, expect, test } from 'vitest';
+import { Language } from '#contract';
+import { DATABASES, dumpTables } from '../testing/databases.ts';
+import { newAddress } from '../testing/mailbox.ts';
+import { outcome, Shopper, tally, times } from '../testing/shopper.ts';
+import { useTestServer } from '../testing/test-server.ts';
+
+const otherCode = (code) => (code === '00000000' ? '11111111' : '00000000');
+
+describe.each(DATABASES)('e-mail sign-in on the %s database', (database) => {
+  const world = useTestServer(database, { PUBLIC_URL: 'https://trust.example/' });
+
+  async function ask(email = newAddress(), shopper = undefined) {
+    shopper ??= await world.signUp();
+    expect(outcome(await shopper.askForMail(email))).toBe('204');
+    return { shopper, email, ...world.mailbox.lastTo(email) };
+  }
+
+  describe('the mail', () => {
+    test('goes by SMTP to the tidied address, in each language', async () => {
+      const [shopper, email] = [await world.signUp(), newAddress()];
+      const mails = [];
+      for (const language of Language.options) {
+        await shopper.askForMail(`  ${email.toUpperCase()} `, language);
+        mails.push(world.mailbox.lastTo(email));
+      }
+      expect(new Set(mails.map(({ subject }) => subject)).size).toBe(4);
+      expect(mails[1].text).toContain('código');
+      expect(mails[0].from.address).toBe('no-reply@trust.example');
+      expect(mails[0].link).toBe(`https://trust.example/auth/open#token=${mails[0].token}`);
+    });
+
+    test.each([
+      ['not an address', '400 invalid_request'],
+      ['a@example.com\r\nBcc: b@example.com', '400 invalid_request'],
+      ['a@example.com, b@example.com', '400 invalid_request'],
+      ['unknown@example.com', '400 invalid_request'],
+      ['full@example.com', '503 busy'],
+    ])('to %j is not sent, and the earlier one still works', async (address, expected) => {
+      const { shopper, code } = await ask();
+      const sent = world.mailbox.received.length;
+      expect(outcome(await shopper.askForMail(address))).toBe(expected);
+      expect(world.mailbox.received).toHaveLength(sent);
+      expect(outcome(await shopper.verify({ code }))).toBe('200');
+    });
+
+    test('is limited for each address and each user', async () => {
+      const email = newAddress();
+      const toOne = await times(7, async () => (await world.signUp()).askForMail(email));
+      expect(tally(toOne)).toEqual({ 204: 5, '429 rate_limited': 2 });
+      const shopper = await world.signUp();
+      expect(tally(await times(12, () => shopper.askForMail(newAddress())))).toEqual({
+        204: 10,
+        '429 rate_limited': 2,
+      });
+    });
+  });
+
+  describe('the proof', () => {
+    test('a code works as people type it', async () => {
+      const { shopper, code } = await ask();
+      expect(outcome(await shopper.verify({ code: ` ${code.slice(0, 4)} – ${code.slice(4)}` }))).toBe('200');
+    });
+
+    test('works once, and link and code are used up together', async () => {
+      const { shopper, token, code } = await ask();
+      const answers = await times(5, () => shopper.at(world.url).verify({ token }));
+      expect(tally(answers)[200]).toBe(1);
+      const signedIn = new Shopper(world.url, answers.find(({ status }) => status === 200).body);
+      expect(outcome(await signedIn.verify({ code }))).toBe('400 invalid_code');
+    });
+
+    test('is not used up by a mail scanner or another device', async () => {
+      const { shopper, token, code } = await ask();
+      const scanner = new Shopper(world.url);
+      for (const method of ['HEAD', 'GET']) {
+        expect(outcome(await scanner.call(method, `/auth/open?token=${token}`))).toBe('200');
+      }
+      expect(outcome(await scanner.verify({ token }))).toBe('401 unauthorized');
+      const otherDevice = await world.signUp();
+      expect(outcome(await otherDevice.verify({ token }))).toBe('400 invalid_code');
+      expect(outcome(await otherDevice.verify({ code }))).toBe('400 invalid_code');
+      expect((await shopper.me()).user).toMatchObject({ isAnonymous: true, email: null });
+      expect(outcome(await shopper.verify({ token }))).toBe('200');
+    });
+
+    test('lasts ten minutes', async () => {
+      world.clock.set('2030-01-01T12:00:00Z');
+      const [early, late] = [await ask(), await ask()];
+      world.clock.set('2030-01-01T12:09:59Z');
+      expect(outcome(await early.shopper.verify({ token: early.token }))).toBe('200');
+      world.clock.set('2030-01-01T12:10:00Z');
+      expect(outcome(await late.shopper.verify({ token: late.token }))).toBe('400 invalid_code');
+    });
+
+    test('is cancelled by a newer request', async () => {
+      const first = await ask();
+      const { shopper, token } = await ask(first.email, first.shopper);
+      expect(outcome(await shopper.verify({ token: first.token }))).toBe('400 invalid_code');
+      expect(outcome(await shopper.verify({ token }))).toBe('200');
+    });
+
+    test.each([
+      [4, '200'],
+      [5, '400 invalid_code'],
+    ])('after %i wrong codes at once, the right one gives %s', async (wrong, expected) => {
+      const { shopper, code } = await ask();
+      await times(wrong, () => shopper.verify({ code: otherCode(code) }));
+      expect(outcome(await shopper.verify({ code: '123' }))).toBe('400 invalid_code');
+      expect(outcome(await shopper.verify({ code }))).toBe(expected);
+    });
+
+    test('wrong codes are capped for an address across requests, and its link still works', async () => {
+      const email = newAddress();
+      for (let round = 0; round < 3; round++) {
+        const { shopper, code } = await ask(email);
+        await times(5, () => shopper.verify({ code: otherCode(code) }));
+      }
+      const { shopper, code, token } = await ask(email);
+      expect(outcome(await shopper.verify({ code }))).toBe('429 rate_limited');
+      expect(outcome(await shopper.verify({ token }))).toBe('200');
+    });
+
+    test('no token or code is stored as it stands', async () => {
+      const { shopper, token, code } = await ask();
+      const stored = JSON.stringify(await dumpTables(world.db));
+      for (const secret of [shopper.token, token, code])
+        expect(stored).not.toMatch(new RegExp(`\\b${secret}\\b`));
+    });
+  });
+
+  describe('the account', () => {
+    test('a new address upgrades the user in place, with a new token', async () => {
+      const [shopper, email] = [await world.signUp(), newAddress()];
+      await shopper.check(world.shop.link());
+      const before = (await shopper.subscribe()).at(world.url);
+      await world.signIn(shopper, email);
+      expect(await shopper.me()).toMatchObject({
+        user: { id: before.userId, isAnonymous: false, email },
+        entitlement: { status: 'active' },
+        quota: { freeLeft: 0 },
+      });
+      expect(await shopper.history()).toHaveLength(1);
+      expect(outcome(await before.call('GET', '/me'))).toBe('401 unauthorized');
+    });
+
+    test('a known address merges history and subscriptions, and warns of double billing', async () => {
+      const email = newAddress();
+      const [phone, tablet] = await times(2, async () => (await world.signUp()).subscribe());
+      await Promise.all([phone, tablet].map((shopper) => shopper.check(world.shop.link(), { key: 'same' })));
+      const anonymous = tablet.at(world.url);
+      await world.signIn(phone, email);
+      await world.signIn(tablet, email);
+
+      expect(tablet.userId).toBe(phone.userId);
+      expect(await phone.history()).toHaveLength(2);
+      expect((await phone.me()).entitlement).toMatchObject({ status: 'active', billedTwice: true });
+      expect(outcome(await anonymous.call('POST', '/auth/refresh'))).toBe('401 unauthorized');
+      expect(JSON.stringify(await dumpTables(world.db))).not.toContain(anonymous.userId);
+    });
+
+    test.each(['account', 'newcomer'])(
+      'a merge gives no second free check when the %s used it',
+      async (who) => {
+        const [account, newcomer] = await times(2, world.signUp);
+        const email = newAddress();
+        await world.signIn(account, email);
+        await { account, newcomer }[who].check(world.shop.link());
+        await world.signIn(newcomer, email);
+        expect(outcome(await newcomer.check(world.shop.link()))).toBe('402 quota_exhausted');
+      },
+    );
+
+    test('nor when it happens in the middle of the account’s check', async () => {
+      const [account, newcomer] = await times(2, world.signUp);
+      const [email, page] = [newAddress(), world.shop.holdPage()];
+      await world.signIn(account, email);
+      await newcomer.check(world.shop.link());
+      const running = account.check(page.url);
+      await page.visited();
+      await world.signIn(newcomer, email);
+      page.release();
+      expect(outcome(await running)).toBe('402 quota_exhausted');
+      expect(await account.history()).toHaveLength(1);
+    });
+
+    test('devices that prove one new address at once end in one account', async () => {
+      const email = newAddress();
+      const devices = [await ask(email), await ask(email), await ask(email)];
+      const answers = await Promise.all(devices.map(({ shopper, token }) => shopper.verify({ token })));
+      expect(tally(answers)).toEqual({ 200: 3 });
+      expect(new Set(answers.map(({ body }) => body.userId)).size).toBe(1);
+    });
+
+    test('a signed-in user who proves another address switches accounts and merges nothing', async () => {
+      const [home, work] = [newAddress(), newAddress()];
+      const shopper = await world.signIn(await world.signUp(), home);
+      await shopper.check(world.shop.link());
+      await world.signIn(shopper, work);
+      expect([(await shopper.me()).user.email, await shopper.history()]).toEqual([work, []]);
+      await world.signIn(shopper, home);
+      expect(await shopper.history()).toHaveLength(1);
+    });
+  });
+});
