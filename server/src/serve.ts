@@ -9,5 +9,5 @@ export async function serve(env: NodeJS.ProcessEnv): Promise<void> {
     process.on(signal, () => void server.close().then(() => process.exit(0)));
   }
   // Standard output is the log, which stays one JSON object a line.
-  console.error(`Trust Checker is ready at ${server.url}`);
+  console.error(`Trust Check is ready at ${server.url}`);
 }

@@ -37,7 +37,7 @@ function smtpMailer(url: string, sender: string, log: Logger): Mailer {
   });
   return async (mail) => {
     try {
-      await transport.sendMail({ from: { name: 'Trust Checker', address: sender }, ...mail });
+      await transport.sendMail({ from: { name: 'Trust Check', address: sender }, ...mail });
     } catch (err) {
       const { responseCode, command } = err as { responseCode?: number; command?: string };
       log.error({ err, responseCode }, 'mail was not sent');

@@ -13,7 +13,7 @@ export const UPLOAD_LIMITS = { fileSize: IMAGE_MAX_BYTES, files: 2, fields: 10, 
 
 const imageTooLarge = () => new Problem('too_large', 'The image is over 1.5 MB. Send a smaller one.');
 const noImage = () =>
-  new Problem('invalid_image', 'Send one JPEG, PNG or HEIC file in the form field “image”.');
+  new Problem('invalid_image', 'Send one JPEG, PNG, HEIC or WebP file in the form field “image”.');
 
 export async function readCheckInput(request: FastifyRequest): Promise<CheckInput> {
   return request.isMultipart()

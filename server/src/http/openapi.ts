@@ -7,7 +7,7 @@ import { type Api, OPEN_TO_ALL } from './api.ts';
 export async function publishOpenApi(api: Api): Promise<void> {
   await api.register(swagger, {
     openapi: {
-      info: { title: 'Trust Checker API', description: manifest.description, version: manifest.version },
+      info: { title: 'Trust Check API', description: manifest.description, version: manifest.version },
       components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
       security: [{ session: [] }],
     },

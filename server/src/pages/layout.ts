@@ -32,7 +32,7 @@ export function sendPage(
 <html lang="${language}">
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
-<title>${title} · Trust Checker</title>
+<title>${title} · Trust Check</title>
 <style>${STYLE}</style>
 <main>
 <h1>${title}</h1>

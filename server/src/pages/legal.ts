@@ -23,7 +23,7 @@ function contact({ OPERATOR_NAME, SUPPORT_EMAIL }: Settings): string {
 const terms = (settings: Settings): Page => ({
   title: 'Terms of use',
   body: `<h2>An opinion, not a guarantee</h2>
-<p>Trust Checker uses AI to give a second opinion on what a listing shows. It can be wrong. It does not research or
+<p>Trust Check uses AI to give a second opinion on what a listing shows. It can be wrong. It does not research or
 certify sellers and promises no outcome. Whether to buy is your decision.</p>
 <h2>Free checks and the subscription</h2>
 <p>You get ${FREE_CHECKS_PER_WEEK} free check a week, counted from Monday 00:00 UTC. A check counts only when it
@@ -59,7 +59,7 @@ ${contact(settings)}`,
 
 const deleteAccount = (settings: Settings): Page => ({
   title: 'Delete your account',
-  body: `<p>In the Trust Checker app, open Settings and choose Delete account.</p>
+  body: `<p>In the Trust Check app, open Settings and choose Delete account.</p>
 ${settings.WEB_DIR ? '<p>Without the app, <a href="/settings">open Settings in this browser</a>, sign in with your e-mail address and choose Delete account.</p>' : ''}
 ${settings.SUPPORT_EMAIL ? `<p>You can also ask us to delete it: write to ${mailLink(settings.SUPPORT_EMAIL)} from your account’s address.</p>` : ''}
 ${WHAT_DELETION_LEAVES}
