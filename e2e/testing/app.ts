@@ -1,0 +1,51 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { chromium } from 'playwright-core';
+import { afterAll, afterEach, beforeAll, expect } from 'vitest';
+import { useTestServer } from '../../server/src/testing/test-server.ts';
+import { Phone } from './phone.ts';
+
+const WEB_DIR = process.env.WEB_DIR ?? fileURLToPath(new URL('../../mobile/dist', import.meta.url));
+
+/** Undefined leaves Playwright to use a Chromium that it installed itself. */
+const executablePath =
+  process.env.CHROMIUM_PATH ??
+  ['chromium', 'chromium-browser', 'google-chrome']
+    .flatMap((name) => process.env.PATH.split(delimiter).map((folder) => join(folder, name)))
+    .find(existsSync);
+
+/** Gives a suite the real server, serving the web build, and `openPhone` for a fresh install of the app. */
+export function useApp(env = {}) {
+  const world = useTestServer('embedded', { WEB_DIR, ...env });
+  const phones = [];
+  let browser;
+
+  beforeAll(async () => {
+    // Skia draws through WebGL, which a machine with no GPU has only in software.
+    browser = await chromium.launch({ executablePath, args: ['--enable-unsafe-swiftshader'] });
+  });
+  afterEach(async () => {
+    const used = phones.splice(0);
+    await Promise.all(used.map((phone) => phone.context.close()));
+    expect(used.flatMap((phone) => phone.crashes)).toEqual([]);
+  });
+  afterAll(() => browser?.close());
+
+  /** Takes Playwright's context options. With `launch: false` the app is installed but not yet opened. */
+  world.openPhone = async ({ launch = true, ...options } = {}) => {
+    const context = await browser.newContext({
+      baseURL: world.url,
+      viewport: { width: 390, height: 844 },
+      locale: 'en-US',
+      permissions: ['clipboard-read', 'clipboard-write'],
+      ...options,
+    });
+    context.setDefaultTimeout(40_000);
+    const phone = new Phone(context, await context.newPage(), world.url);
+    phones.push(phone);
+    if (launch) await phone.launch();
+    return phone;
+  };
+  return world;
+}
