@@ -6,6 +6,11 @@ export type Session = z.infer<typeof Session>;
 export const Store = z.enum(['apple', 'google', 'test']);
 export type Store = z.infer<typeof Store>;
 
+/** The subscription's product id, the same in both stores. */
+export const SUBSCRIPTION_PRODUCT_ID = 'trust_check_plus';
+
+export const AcceptedStores = z.object({ stores: z.array(Store) });
+
 export const Entitlement = z.object({
   status: z.enum(['none', 'active', 'past_due', 'canceled']),
   /** When access ends. */

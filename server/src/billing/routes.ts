@@ -1,14 +1,21 @@
-import { Me, Problem, ReceiptRequest } from '#contract';
+import { z } from 'zod';
+import { AcceptedStores, Me, Problem, ReceiptRequest, Store } from '#contract';
 import { describeUser } from '../accounts/me.ts';
-import { type Api, answers } from '../http/api.ts';
+import { type Api, answers, NO_CONTENT, OPEN_TO_ALL } from '../http/api.ts';
 import { callerOf } from '../http/authentication.ts';
 import { limits } from '../limits/limits.ts';
 import { spendAllowance } from '../limits/rate-limit.ts';
 import type { Services } from '../services.ts';
-import { recordSubscription } from './subscriptions.ts';
+import { acceptState } from './subscriptions.ts';
 
 export function billingRoutes(api: Api, services: Services): void {
   const { db, stores, now } = services;
+
+  api.get(
+    '/billing/stores',
+    { schema: { summary: 'List the stores whose receipts are accepted', response: answers(AcceptedStores) } },
+    async () => ({ stores: Store.options.filter((store) => stores[store]) }),
+  );
 
   api.post(
     '/billing/verify',
@@ -19,8 +26,48 @@ export function billingRoutes(api: Api, services: Services): void {
       const gateway = stores[store];
       if (!gateway) throw new Problem('invalid_receipt', `This server does not accept ${store} receipts.`);
       await spendAllowance(db, limits.receipts(user.id), now());
-      await recordSubscription(db, await gateway.verify(receipt), now(), { userId: user.id, restore });
+      await acceptState(db, await gateway.verify(receipt), now(), { userId: user.id, restore });
       return describeUser(services, user);
+    },
+  );
+
+  /** Success is answered only once the state is stored. After anything else the store sends it again. */
+  async function notified(store: Store, payload: string, authorization?: string) {
+    const hear = stores[store]?.hear;
+    if (!hear) throw new Problem('not_found', `This server is not set up for ${store} notifications.`);
+    const state = await hear(payload, authorization);
+    if (state) await acceptState(db, state, now());
+  }
+
+  api.post(
+    '/billing/apple/notifications',
+    {
+      schema: {
+        ...OPEN_TO_ALL,
+        summary: 'Receive an App Store Server Notification, version 2',
+        body: z.object({ signedPayload: z.string() }),
+        response: NO_CONTENT,
+      },
+    },
+    async ({ body }, reply) => {
+      await notified('apple', body.signedPayload);
+      return reply.code(204).send();
+    },
+  );
+
+  api.post(
+    '/billing/google/notifications',
+    {
+      schema: {
+        ...OPEN_TO_ALL,
+        summary: 'Receive a Google Play notification, by authenticated Pub/Sub push',
+        body: z.object({ message: z.object({ data: z.string().default('') }) }),
+        response: NO_CONTENT,
+      },
+    },
+    async ({ body, headers }, reply) => {
+      await notified('google', body.message.data, headers.authorization);
+      return reply.code(204).send();
     },
   );
 }
