@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { deleteAccount, useDeleteHistory } from '@/api';
+import { ManageButton } from '@/features/billing';
 import { clearDraft } from '@/features/check';
 import { ConfirmSheet, Notice, Row, RowGroup, showToast } from '@/ui';
 import { useText } from './strings';
@@ -54,6 +55,7 @@ export function DeleteGroup() {
         onClose={close}
       >
         <Notice tone="amber" message={t('subscriptionGoesOn')} />
+        <ManageButton kind="secondary" />
       </ConfirmSheet>
     </View>
   );

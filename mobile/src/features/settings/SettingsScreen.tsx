@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { Linking } from 'react-native';
 import { legalUrls } from '@/config';
 import { AccountGroup } from '@/features/account';
+import { SubscriptionGroup } from '@/features/billing';
 import { useCommonText } from '@/i18n';
 import { Page, Row, RowGroup, Text } from '@/ui';
 import { DeleteGroup } from './DeleteGroup';
@@ -18,6 +19,7 @@ export function SettingsScreen() {
         {common('settings')}
       </Text>
       <AccountGroup />
+      <SubscriptionGroup />
       <LanguageGroup />
       <RowGroup title={t('yourData')}>
         <Row icon="server-outline" label={t('stored')} onPress={() => router.navigate('/stored-data')} />

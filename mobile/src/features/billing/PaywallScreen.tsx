@@ -1,0 +1,82 @@
+import { isSubscribed } from '@contract';
+import { useEffect, useRef } from 'react';
+import { Linking, View } from 'react-native';
+import { freeChecksLeft, useMe } from '@/api';
+import { legalUrls } from '@/config';
+import { resumeWaitingCheck } from '@/features/check';
+import { useCommonText, useDateText } from '@/i18n';
+import { Button, CentredMessage, goBack, Page, showToast, Text, TopBar, Touchable } from '@/ui';
+import { Offer } from './Offer';
+import { useStatusText } from './statusStrings';
+import { useText } from './strings';
+
+const moveOn = () => resumeWaitingCheck() || goBack();
+
+export function PaywallScreen() {
+  const t = useText();
+  const statusText = useStatusText();
+  const common = useCommonText();
+  const dateText = useDateText();
+  const me = useMe().data;
+  const now = new Date();
+  const subscribed = me !== undefined && isSubscribed(me.entitlement, now);
+  useWhenSubscribing(subscribed);
+
+  const top = <TopBar title={statusText('subscription')} onClose={goBack} />;
+  if (subscribed) {
+    return (
+      <Page top={top}>
+        <CentredMessage icon="checkmark" title={common('subscribed')}>
+          <Button label={t('continue')} onPress={moveOn} />
+        </CentredMessage>
+      </Page>
+    );
+  }
+  return (
+    <Page top={top}>
+      <View className="gap-2">
+        <Text variant="title" level={2}>
+          {t('headline')}
+        </Text>
+        {me && (
+          <Text color="muted">
+            {t(freeChecksLeft(me, now) > 0 ? 'freeStillThere' : 'freeUsed', {
+              date: dateText(me.quota.resetsAt, 'moment'),
+            })}
+          </Text>
+        )}
+      </View>
+      <Offer paymentFailing={me?.entitlement.status === 'past_due'} />
+      <View className="-mt-5 flex-row flex-wrap justify-center gap-x-4">
+        {(['terms', 'privacy'] as const).map((page) => (
+          <Touchable
+            key={page}
+            role="link"
+            className="min-h-touch justify-center"
+            onPress={() => void Linking.openURL(legalUrls[page])}
+          >
+            <Text variant="caption" color="muted" className="underline">
+              {common(page)}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </Page>
+  );
+}
+
+/**
+ * Moves on however the subscription arrives, a late approval included. Only on a change, so that a stale
+ * "subscribed" cannot bounce a refused check back and forth.
+ */
+function useWhenSubscribing(subscribed: boolean) {
+  const message = useText()('thanks');
+  const before = useRef(subscribed);
+  useEffect(() => {
+    if (subscribed && !before.current) {
+      showToast(message);
+      moveOn();
+    }
+    before.current = subscribed;
+  }, [subscribed, message]);
+}
