@@ -1,0 +1,38 @@
+import type { Assessment } from '#contract';
+import { ENCODER_MODEL } from './judge/classifier/encoder-model.ts';
+import type { Source } from './listing.ts';
+import { fetchModel } from './models/hub.ts';
+import { openImageReader, prepareOcrModels } from './read/image/index.ts';
+import type { EngineSettings } from './settings.ts';
+
+export interface Checker {
+  /** Reads and judges one source. Throws a Problem when there is nothing to judge. */
+  assess(source: Source, signal?: AbortSignal): Promise<Assessment>;
+}
+
+/** Downloads and verifies the models. Call it once, before opening any checker. */
+export async function prepareModels(settings: EngineSettings): Promise<void> {
+  await prepareOcrModels(settings);
+  await fetchModel(ENCODER_MODEL, settings);
+}
+
+export async function openChecker(
+  settings: EngineSettings,
+  { threads }: { threads: number },
+): Promise<Checker> {
+  // Imported only now, so that a process that hands its checks to workers loads no model code.
+  const [{ readPage }, { conclude, openJudge }] = await Promise.all([
+    import('./read/page/index.ts'),
+    import('./judge/index.ts'),
+  ]);
+  const [images, judge] = await Promise.all([
+    openImageReader(settings, { threads }),
+    openJudge(settings, threads),
+  ]);
+  return {
+    async assess(source, signal) {
+      const listing = source.kind === 'page' ? readPage(source) : await images.read(source, signal);
+      return conclude(listing, await judge.weigh(listing, signal));
+    },
+  };
+}

@@ -1,0 +1,79 @@
+import { findPercents, findPrices } from '../facts/prices.ts';
+import type { Block, Span } from '../listing.ts';
+import type { Classifier } from './classifier/index.ts';
+import type { Scores } from './classifier/labels.ts';
+import { amountInput } from './classifier/model-input.ts';
+import type { Passage } from './passages.ts';
+import { around } from './quotes.ts';
+
+/** A price or percentage in the offer, with what its words make of it. Offsets are in the block. */
+export interface Amount extends Span {
+  passage: Passage;
+  value: number;
+  /** Absent for a percentage. */
+  currency?: string;
+  kind: 'asking' | 'former' | 'saving' | 'other';
+}
+
+const MOST_AMOUNTS = 120;
+const MOST_STUDIED = 24;
+const LONGEST_LABEL = 30;
+
+const overlaps = (a: Span, b: Span) => a.start < b.end && b.start < a.end;
+
+function amountsIn(passage: Passage): Omit<Amount, 'kind'>[] {
+  const prices = findPrices(passage.text).map(({ amount, ...price }) => ({ ...price, value: amount }));
+  const percents = findPercents(passage.text).map(({ start, end, percent }) => ({
+    start,
+    end,
+    value: percent,
+  }));
+  return [...prices, ...percents]
+    .filter(({ value }) => value > 0)
+    .map((found) => ({
+      ...found,
+      passage,
+      start: found.start + passage.start,
+      end: found.end + passage.start,
+    }))
+    .sort((a, b) => a.start - b.start);
+}
+
+/** The amount, marked, among its words. A lone amount takes the short label that stands above it. */
+function marked({ passage, start, end }: Omit<Amount, 'kind'>, blocks: Block[]): string {
+  const { text } = passage.block;
+  const from = start + text.slice(start, end).search(/[^-–−\s]/);
+  const [before, after] = [text.slice(passage.start, from), text.slice(end, passage.end)].map((part) =>
+    part.replace(/[«»]/g, '"'),
+  );
+  const own = `${before}«${text.slice(from, end)}»${after}`;
+  const above = blocks[passage.place - 1]?.text ?? '';
+  const label =
+    end - start === text.length && above.length <= LONGEST_LABEL && above.endsWith(':') ? `${above} ` : '';
+  return amountInput(label + around(own, { start: before!.length, end: own.length - after!.length }));
+}
+
+function kindOf(amount: Omit<Amount, 'kind'>, { asking, former, saving }: Scores): Amount['kind'] {
+  if (!amount.currency) return saving > 0.6 ? 'saving' : 'other';
+  if (amount.passage.block.struck?.some((span) => overlaps(span, amount))) return 'former';
+  const other = 1 - asking - former - saving;
+  const top = Math.max(asking, former, saving, other);
+  return top === asking ? 'asking' : top === former ? 'former' : top === saving ? 'saving' : 'other';
+}
+
+export async function readAmounts(
+  offer: Passage[],
+  blocks: Block[],
+  classifier: Classifier,
+  signal?: AbortSignal,
+): Promise<Amount[]> {
+  const found = offer.flatMap(amountsIn).slice(0, MOST_AMOUNTS);
+  const texts = found.map((amount) => marked(amount, blocks));
+  // With their figures hidden, the prices of a whole page of tiles come down to a few texts.
+  const distinct = [...new Set(texts)].slice(0, MOST_STUDIED);
+  const scores = await classifier.study(distinct, signal);
+  return found.flatMap((amount, index) => {
+    const is = scores[distinct.indexOf(texts[index]!)];
+    return is ? [{ ...amount, kind: kindOf(amount, is) }] : [];
+  });
+}

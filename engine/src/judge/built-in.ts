@@ -1,0 +1,41 @@
+import { findingsOf } from '../signals/index.ts';
+import { showsCompany } from '../signals/missing-identity.ts';
+import type { Classifier } from './classifier/index.ts';
+import { contentOf } from './content.ts';
+import type { Finding, Judge, Judgement } from './judgement.ts';
+import { shouldReadReviews } from './review-advice.ts';
+import { gather, type Scene } from './scene.ts';
+
+/** Where no offer was read, only what the seller or the address plainly says can still stand. */
+function findingsIn(scene: Scene, content: Judgement['content']): Finding[] {
+  if (content === 'wall' || content === 'unsupported_language' || content === 'unclear_image') return [];
+  const findings = findingsOf(scene);
+  if (content === 'offer') return findings;
+  if (scene.offer.filter(({ is }) => is.article > 0.5).length > scene.offer.length / 3) return [];
+
+  const isClear = ({ category, severity }: Finding) =>
+    severity === 'high' ||
+    (severity === 'medium' && (content !== 'shell' || category === 'unprotected_payment'));
+  return findings.some(isClear) ? findings : [];
+}
+
+export function judgeScene(scene: Scene): Judgement {
+  const content = contentOf(scene);
+  const findings = findingsIn(scene, content);
+  const { listing, title, isCatalogue } = scene;
+  const named =
+    isCatalogue || !title || title.is.item < 0.3
+      ? listing.blocks.find(({ role }) => role === 'siteName')
+      : title;
+  return {
+    content,
+    findings,
+    item: named?.text,
+    suggestReadReviews: shouldReadReviews(scene, findings),
+    sawCompanyDetails: showsCompany(scene),
+  };
+}
+
+export function builtInJudge(classifier: Classifier): Judge {
+  return { weigh: async (listing, signal) => judgeScene(await gather(listing, classifier, signal)) };
+}

@@ -1,0 +1,62 @@
+import type { Listing } from '../listing.ts';
+import type { Judgement } from './judgement.ts';
+import { isUnweighable } from './language.ts';
+import { chanceOf, type Passage } from './passages.ts';
+import { wordsIn } from './quotes.ts';
+import type { Scene } from './scene.ts';
+
+const FEWEST_WORDS = 4;
+/** A page with fewer words of its own, and no offer, is a frame around something that did not load. */
+const FEWEST_PAGE_WORDS = 35;
+const LEAST_OCR_CONFIDENCE = 0.6;
+
+const countWords = (passages: Passage[], weight: (passage: Passage) => number = () => 1) =>
+  passages.reduce((sum, passage) => sum + wordsIn(passage.text).length * weight(passage), 0);
+
+function isBlurred({ blocks }: Listing): boolean {
+  const words = blocks.flatMap(({ words = [] }) => words);
+  return (
+    words.length > 0 &&
+    words.reduce((sum, { confidence }) => sum + confidence, 0) / words.length < LEAST_OCR_CONFIDENCE
+  );
+}
+
+function showsOffer({ offer, deals, amounts, title, isCatalogue }: Scene, articleShare: number): boolean {
+  const canBuy = offer.some((passage) => chanceOf(passage, 'buy', 'giveaway') > 0.7);
+  const isPriced = deals.length > 0 || (canBuy && amounts.some(({ currency }) => currency));
+  const isNamed = (title?.is.item ?? 0) > 0.4;
+  if (articleShare > 0.5) return isPriced && canBuy && isNamed;
+  const isChat = offer.some(({ role }) => role === 'seller');
+  return (
+    isCatalogue || (isPriced && (canBuy || isNamed || isChat || title !== undefined)) || (canBuy && isNamed)
+  );
+}
+
+/** Whether an offer was read, and if not, what stood in its place. */
+export function contentOf(scene: Scene): Judgement['content'] {
+  const { listing, passages, offer, deals } = scene;
+  const words = countWords(offer);
+  const shareOf = (weight: (passage: Passage) => number) => countWords(offer, weight) / Math.max(1, words);
+  const hasOffer = showsOffer(
+    scene,
+    shareOf(({ is }) => is.article),
+  );
+
+  if (listing.source === 'image') {
+    if (isBlurred(listing)) return 'unclear_image';
+    if (!hasOffer && words < FEWEST_WORDS) return 'no_text';
+  } else {
+    const body = passages.filter(({ block }) => block.role === 'main' || block.role === 'preview');
+    const wallShare =
+      countWords(body, (passage) => chanceOf(passage, 'wall', 'consent')) / Math.max(1, countWords(body));
+    const isAnnounced = passages.some(
+      ({ role, block, is }) => (role === 'title' || block.heading === 1) && is.wall + is.consent > 0.7,
+    );
+    const isSelling = hasOffer && deals.length > 0 && offer.some(({ is }) => is.buy > 0.7) && wallShare < 0.5;
+    if (!isSelling && (wallShare > (hasOffer ? 0.45 : 0.3) || (isAnnounced && !hasOffer))) return 'wall';
+    if (listing.extent === 'preview') return deals.length > 0 || hasOffer ? 'preview_only' : 'shell';
+    if (!hasOffer && words < FEWEST_PAGE_WORDS) return listing.gates?.length ? 'wall' : 'shell';
+  }
+  if (isUnweighable(passages)) return 'unsupported_language';
+  return hasOffer ? 'offer' : 'no_offer';
+}

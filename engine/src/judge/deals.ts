@@ -1,0 +1,87 @@
+import type { Block } from '../listing.ts';
+import type { Amount } from './amounts.ts';
+import { best } from './passages.ts';
+
+/** One item's price, with the old price or stated cut that stands with it. */
+export interface Deal {
+  asking: Amount;
+  /** The amounts that show the cut, in reading order. */
+  evidence: Amount[];
+  percentOff: number;
+  /** The cut is both stated and worked out, so it cannot be a misreading. */
+  confirmed: boolean;
+}
+
+const AGREEMENT = 3;
+
+function areNear({ box: a }: Block, { box: b }: Block): boolean {
+  if (!a || !b) return true;
+  const gap = (from: 'x' | 'y', size: 'w' | 'h') =>
+    Math.max(a[from] - b[from] - b[size], b[from] - a[from] - a[size]);
+  return gap('x', 'w') < 0.08 && gap('y', 'h') < 0.08;
+}
+
+/** How far apart two amounts stand; Infinity where they are not about one item. */
+function distance(a: Amount, b: Amount): number {
+  const [first, second] = [a.passage.block, b.passage.block];
+  if (first === second) return Math.max(a.start - b.end, b.start - a.end);
+  const blocksApart = Math.abs(a.passage.place - b.passage.place);
+  return first.group === second.group && blocksApart <= 2 && areNear(first, second)
+    ? 100 * blocksApart
+    : Infinity;
+}
+
+const nearest = (to: Amount, among: Amount[]) => best(among, (other) => -distance(to, other), -Infinity);
+
+const isAlone = ({ start, end, passage }: Amount) => end - start >= passage.block.text.length - 2;
+
+/** Of exactly two prices with no word between them, the larger is the old one, struck or not. */
+function markUnstruck(amounts: Amount[]): Amount[] {
+  const prices = amounts.filter(({ kind }) => kind === 'asking' || kind === 'former');
+  const touch = (a?: Amount, b?: Amount) => {
+    if (!a || !b) return false;
+    if (a.passage.block === b.passage.block) return a.passage.block.text.slice(a.end, b.start).trim() === '';
+    return a.passage.block.box !== undefined && distance(a, b) === 100 && isAlone(a) && isAlone(b);
+  };
+  const old = new Set(
+    prices.flatMap((a, i) => {
+      const b = prices[i + 1];
+      const isPair = b && touch(a, b) && !touch(prices[i - 1], a) && !touch(b, prices[i + 2]);
+      return isPair && a.kind === b.kind && a.value !== b.value ? [a.value > b.value ? a : b] : [];
+    }),
+  );
+  return amounts.map((amount) => (old.has(amount) ? { ...amount, kind: 'former' } : amount));
+}
+
+export function findDeals(found: Amount[]): Deal[] {
+  const amounts = markUnstruck(found);
+  const askings = amounts.filter(({ kind }) => kind === 'asking');
+  // An old price or a cut belongs to the one price that stands nearest to it.
+  const owners = new Map(amounts.map((amount) => [amount, nearest(amount, askings)]));
+
+  return askings.map((asking) => {
+    const own = amounts.filter((amount) => owners.get(amount) === asking);
+    const former = nearest(
+      asking,
+      own.filter(({ kind, value }) => kind === 'former' && value > asking.value),
+    );
+    const stated = nearest(
+      asking,
+      own.filter(({ kind, currency, value }) => kind === 'saving' && !currency && value < 100),
+    );
+    const saved = nearest(
+      asking,
+      own.filter(({ kind, currency }) => kind === 'saving' && currency),
+    );
+    const full = former?.value ?? (saved && saved.value + asking.value);
+    const cuts = [full && 100 * (1 - asking.value / full), stated?.value].filter((cut) => cut !== undefined);
+    const used = [asking, former ?? saved, stated];
+    return {
+      asking,
+      evidence: amounts.filter((amount) => used.includes(amount)),
+      // Where the two disagree, one is misread or mispaired, and the smaller wrongs nobody.
+      percentOff: cuts.length ? Math.round(Math.min(...cuts)) : 0,
+      confirmed: cuts.length === 2 && Math.abs(cuts[0]! - cuts[1]!) <= AGREEMENT,
+    };
+  });
+}

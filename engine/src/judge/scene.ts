@@ -1,0 +1,61 @@
+import type { Listing } from '../listing.ts';
+import { retailerAt } from '../retailers/index.ts';
+import { type Amount, readAmounts } from './amounts.ts';
+import type { Classifier } from './classifier/index.ts';
+import { type Deal, findDeals } from './deals.ts';
+import type { Passage } from './passages.ts';
+import { type Rereadings, reread } from './reread.ts';
+import { placePassages } from './sections.ts';
+import { studyListing } from './study.ts';
+import { findTitle } from './title.ts';
+
+/** All that was gathered about a listing. Each signal is a pure function of it. */
+export interface Scene extends Rereadings {
+  listing: Listing;
+  retailer: ReturnType<typeof retailerAt>;
+  passages: Passage[];
+  /** What the seller says about the offer. */
+  offer: Passage[];
+  title?: Passage;
+  amounts: Amount[];
+  deals: Deal[];
+  /** A front or category page, where every tile is on offer. */
+  isCatalogue: boolean;
+  isPrivate: boolean;
+}
+
+const FEWEST_TILES = 3;
+
+function speaksForSeller({ role, block, is }: Passage, { extent }: Listing): boolean {
+  if (block.isAlt || is.instruction > 0.8) return false;
+  return (
+    role === 'main' || role === 'seller' || role === 'preview' || (role === 'title' && extent === 'preview')
+  );
+}
+
+export async function gather(listing: Listing, classifier: Classifier, signal?: AbortSignal): Promise<Scene> {
+  const passages = await studyListing(listing, classifier, signal);
+  placePassages(passages);
+  const offer = passages.filter((passage) => speaksForSeller(passage, listing));
+  const amounts = await readAmounts(offer, listing.blocks, classifier, signal);
+  const deals = findDeals(amounts);
+  const title = findTitle(passages, deals[0]?.asking.passage);
+
+  const tiles = new Set(deals.map(({ asking }) => asking.passage.block.group));
+  const hasOwnButton = offer.some(({ is, block }) => is.buy > 0.8 && block.group === undefined);
+  const isProductPage = title?.block.heading === 1 && title.is.item > 0.7 && hasOwnButton;
+  const isShop = offer.some(({ is }) => is.shop_account + is.dm_orders > 0.8);
+  return {
+    listing,
+    retailer: listing.url ? retailerAt(listing.url) : null,
+    passages,
+    offer,
+    title,
+    amounts,
+    deals,
+    isCatalogue: tiles.size >= FEWEST_TILES && !isProductPage,
+    isPrivate:
+      !isShop && offer.some(({ is, studied, role }) => (studied && is.private > 0.8) || role === 'seller'),
+    ...(await reread(passages, classifier, signal)),
+  };
+}

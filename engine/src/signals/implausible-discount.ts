@@ -1,0 +1,142 @@
+import type { Severity } from '#contract';
+import { bySeverity } from '#contract';
+import { inDollars } from '../facts/prices.ts';
+import type { Amount } from '../judge/amounts.ts';
+import type { Deal } from '../judge/deals.ts';
+import { type Goods, goodsAt, isNew } from '../judge/goods.ts';
+import type { Finding } from '../judge/judgement.ts';
+import { best } from '../judge/passages.ts';
+import { clip } from '../judge/quotes.ts';
+import type { Scene } from '../judge/scene.ts';
+import { citing } from './cite.ts';
+
+const category = 'implausible_discount';
+const DEEP_CUT = 70;
+const TOP_END_CUT = 50;
+const STOREWIDE = { cut: 60, goods: 5 };
+/** Of the lowest plausible price when new. */
+const SMALL_FRACTION = { new: 0.33, used: 0.1 };
+const NEAR_TITLE = 30;
+const LEAST_OCR_CONFIDENCE = 0.5;
+
+function quoteOf({ evidence, asking }: Deal): Pick<Finding, 'quote' | 'block'> {
+  const beside = evidence.filter(({ passage }) => Math.abs(passage.place - asking.passage.place) <= 1);
+  const first = beside[0]!;
+  const last = beside.findLast(({ passage }) => passage.place - first.passage.place <= 1)!;
+  const { block } = first.passage;
+  const quote =
+    block === last.passage.block
+      ? block.text.slice(first.start, last.end)
+      : `${block.text.slice(first.start)} ${last.passage.block.text.slice(0, last.end)}`;
+  const whole = citing(first.passage, last.passage);
+  return whole.quote.length <= quote.length + 25 && whole.quote.includes(quote)
+    ? whole
+    : { block, quote: clip(quote) };
+}
+
+const isUnsure = ({ passage, start, end }: Amount) =>
+  passage.block.words?.some(
+    (word) => word.start < end && start < word.end && word.confidence < LEAST_OCR_CONFIDENCE,
+  );
+
+function severityOfCut({ percentOff }: Deal, goods: Goods, { retailer, offer }: Scene): Severity | undefined {
+  if (retailer) {
+    if (percentOff < DEEP_CUT) return undefined;
+    const sellers = offer.filter(({ is }) => is.sold_by > 0.7);
+    const isRetailersOwn = sellers.some(({ text }) =>
+      text.toLowerCase().includes(retailer.name.toLowerCase()),
+    );
+    const isThirdParty =
+      retailer.marketplace &&
+      !isRetailersOwn &&
+      (sellers.length > 0 || offer.some(({ is }) => is.private > 0.7));
+    return isThirdParty && goods.isBranded ? 'high' : 'low';
+  }
+  if (percentOff >= DEEP_CUT) return goods.isSoughtAfter ? 'high' : 'medium';
+  return percentOff >= TOP_END_CUT && goods.isTopEnd ? 'medium' : undefined;
+}
+
+function weighDeal(deal: Deal, scene: Scene, goodsAreNew: boolean): Finding[] {
+  const { asking, percentOff } = deal;
+  const goods = goodsAt(scene, asking.passage);
+  const dollars = inDollars(asking.value, asking.currency!, scene.listing.url ?? undefined);
+  const isFraction =
+    goods.cost && dollars && dollars < goods.cost.dollars * SMALL_FRACTION[goodsAreNew ? 'new' : 'used'];
+  // A misread digit could invent the cut, unless something else bears it out.
+  const mayBeMisread = !deal.confirmed && deal.evidence.some(isUnsure);
+  const softened = (severity: Severity) => (severity === 'high' && mayBeMisread ? 'medium' : severity);
+
+  const ofCut = goodsAreNew ? severityOfCut(deal, goods, scene) : undefined;
+  if (isFraction && ofCut !== 'high' && scene.retailer?.marketplace !== false) {
+    return [
+      {
+        category,
+        severity: softened(goodsAreNew ? 'high' : 'medium'),
+        ...quoteOf(deal),
+        summaryKey: 'price_too_low',
+      },
+    ];
+  }
+  if (!ofCut) return [];
+  return [
+    {
+      category,
+      severity: softened(ofCut),
+      ...quoteOf(deal),
+      summaryKey: 'deep_discount',
+      summaryParams: { percent: percentOff },
+    },
+  ];
+}
+
+function storewideCuts({ deals, isCatalogue, retailer }: Scene): Finding[] {
+  const deep = deals.filter(({ percentOff }) => percentOff >= STOREWIDE.cut);
+  if (!isCatalogue || retailer || deep.length < STOREWIDE.goods) return [];
+  return [
+    {
+      category,
+      severity: 'medium',
+      ...quoteOf(deep[0]!),
+      summaryKey: 'deep_discount',
+      summaryParams: { percent: deep[0]!.percentOff },
+    },
+  ];
+}
+
+function giveaway(scene: Scene): Finding[] {
+  const passage = best(
+    scene.offer.filter(({ studied }) => studied),
+    ({ is }) => is.giveaway,
+    0.8,
+  );
+  if (!passage) return [];
+  const isValuable =
+    [passage, scene.title ?? passage].some((named) => goodsAt(scene, named).isSoughtAfter) ||
+    scene.deals.some(({ percentOff }) => percentOff > 0);
+  return isValuable ? [{ category, severity: 'high', ...citing(passage), summaryKey: 'price_too_low' }] : [];
+}
+
+/** The deals that are the offer: every tile of a catalogue, or else those that stand with the title. */
+function dealsOnOffer({ deals, isCatalogue, title, listing }: Scene): Deal[] {
+  if (isCatalogue) return deals;
+  const own = deals.filter(
+    ({ asking: { passage } }) => Math.abs(passage.place - (title ?? passage).place) <= NEAR_TITLE,
+  );
+  const afterTitle = own.filter(
+    ({ asking }) => listing.source === 'image' || asking.passage.place >= (title?.place ?? 0) - 3,
+  );
+  return afterTitle.filter(
+    (deal, index) =>
+      index === 0 || (index < 3 && deal.percentOff > 0 && deal.asking.passage.block.group === undefined),
+  );
+}
+
+export function implausibleDiscount(scene: Scene): Finding[] {
+  const goodsAreNew = isNew(scene);
+  const findings = [
+    ...giveaway(scene),
+    ...dealsOnOffer(scene).flatMap((deal) => weighDeal(deal, scene, goodsAreNew)),
+    ...(goodsAreNew ? storewideCuts(scene) : []),
+  ];
+  return findings.sort(bySeverity).slice(0, 1);
+}

@@ -1,0 +1,84 @@
+import { kindOfWord } from '../facts/address-words.ts';
+import { keyOf } from '../facts/letters.ts';
+import type { Finding } from '../judge/judgement.ts';
+import { best, chanceOf, type Passage } from '../judge/passages.ts';
+import { wordsIn } from '../judge/quotes.ts';
+import type { Scene } from '../judge/scene.ts';
+import { citing } from './cite.ts';
+
+const SURE = 0.8;
+const LAST_BLOCKS = 4;
+
+const ownWords = ({ passages }: Scene) =>
+  passages.filter(
+    ({ role, block }) => ['main', 'footer', 'header', 'preview'].includes(role) && !block.isAlt,
+  );
+
+export const showsCompany = (scene: Scene): boolean => ownWords(scene).some(({ is }) => is.company > 0.7);
+
+/** The footer, or the closing lines where nothing marks one. */
+function footOf(scene: Scene): Passage[] {
+  const own = ownWords(scene);
+  const end = own.at(-1)?.place ?? 0;
+  return own.filter(
+    ({ role, place, studied }) => studied && (role === 'footer' || place > end - LAST_BLOCKS),
+  );
+}
+
+/** A copyright line that names nobody, or somebody whom the rest of the page never mentions. */
+function isHollow(line: Passage, { listing }: Scene): boolean {
+  const holder = /(?:©|\(c\)|copyright)[^\p{L}]*([^.|·]*)/iu.exec(line.text)?.[1];
+  if (holder === undefined) return false;
+  const names = wordsIn(holder)
+    .map(keyOf)
+    .filter((word) => word.length > 2 && !kindOfWord(word));
+  const rest = keyOf(
+    listing.blocks
+      .filter(({ role }) => role !== 'footer')
+      .filter((block) => block !== line.block)
+      .map(({ text }) => text)
+      .join(' '),
+  );
+  return !names.some((name) => rest.includes(name));
+}
+
+function whatStandsInstead(scene: Scene): Passage | undefined {
+  const { listing, offer, passages } = scene;
+  const foot = footOf(scene);
+  const leftover = best(foot, ({ is }) => is.placeholder, 0.9);
+  if (leftover) return leftover;
+
+  const chatOrders = best(
+    offer.filter(({ studied }) => studied),
+    ({ is }) => is.dm_orders,
+    SURE,
+  );
+  if (chatOrders && !offer.some(({ is }) => is.company > 0.7)) return chatOrders;
+  if (showsCompany(scene)) return undefined;
+
+  const emptyLabels = best(foot, ({ is }) => is.empty_label, 0.9);
+  if (emptyLabels) return emptyLabels;
+  const copyright = best(foot, ({ is }) => is.copyright, 0.6);
+  const hasPolicies = passages.some(({ is, role }) => is.policy_link > 0.6 && role !== 'overlay');
+  if (hasPolicies)
+    return copyright && listing.source === 'page' && isHollow(copyright, scene) ? copyright : undefined;
+
+  const contact = best(foot, ({ is }) => is.informal_contact, 0.6);
+  const reachedEnd = listing.extent === 'whole' || (listing.source === 'image' && copyright);
+  return reachedEnd ? (contact ?? best(foot, (passage) => chanceOf(passage, 'copyright'), 0.6)) : undefined;
+}
+
+export function missingIdentity(scene: Scene): Finding[] {
+  if (scene.retailer || scene.isPrivate) return [];
+  const passage = whatStandsInstead(scene);
+  return passage
+    ? [
+        {
+          category: 'missing_identity',
+          severity: 'medium',
+          ...citing(passage),
+          summaryKey: 'identity_missing',
+        },
+      ]
+    : [];
+}

@@ -1,0 +1,63 @@
+import type { Finding } from '../judge/judgement.ts';
+import { best, type Passage } from '../judge/passages.ts';
+import { type Reading, TIMER, urgencyOf } from '../judge/reread.ts';
+import type { Scene } from '../judge/scene.ts';
+import { citing } from './cite.ts';
+
+const KINDS = ['deadline', 'low_stock', 'in_demand'] as const;
+const SURE = 0.8;
+
+const hasWords = (text: string) =>
+  (text.replace(/\d+[ :]*\p{L}*/gu, '').match(/\p{L}{2,}/gu)?.length ?? 0) > 0;
+
+/** A timer with words that tie it to the offer: in its own passage, or in the one that leads into it. */
+function findCountdown(said: Passage[], pairs: Reading[]): Passage[] | undefined {
+  const readings = said
+    .filter(({ text }) => TIMER.test(text))
+    .flatMap((timer): Reading[] => {
+      const around = pairs.filter(({ passages }) => passages.includes(timer));
+      const own = { text: timer.text, passages: [timer], is: timer.is };
+      if (hasWords(timer.text)) return [own];
+      if (around.some(({ passages }) => passages[0] !== timer && passages[0]!.is.calm_time > SURE)) return [];
+      return around.filter(({ passages }) =>
+        passages.some((other) => other !== timer && urgencyOf(other) > 0.3),
+      );
+    });
+  return best(readings, ({ is }) => is.countdown + is.deadline, 0.7)?.passages;
+}
+
+export function pressureTactic({ passages, offer, pairs, clauses, retailer, isCatalogue }: Scene): Finding[] {
+  const said = [...passages.filter(({ role, block }) => role === 'header' && !block.isAlt), ...offer].filter(
+    ({ studied, block }) => studied && (isCatalogue || block.group === undefined || block.box),
+  );
+  const countdown = findCountdown(said, pairs);
+
+  const urgent = said.filter((passage) => urgencyOf(passage) > SURE && !countdown?.includes(passage));
+  const notes = urgent.flatMap((passage) => {
+    const parts = clauses.filter((clause) => clause.passages[0] === passage && urgencyOf(clause) > 0.9);
+    const kindOf = ({ is }: Pick<Passage, 'is'>) =>
+      best([...KINDS], (kind) => is[kind] + (kind === 'deadline' ? is.countdown : 0), 0)!;
+    const isMixed = new Set(parts.map(kindOf)).size > 1;
+    return (isMixed ? parts : [passage]).map((part) => ({
+      kind: kindOf(part),
+      chance: urgencyOf(part),
+      cited: isMixed ? { quote: part.text, block: passage.block } : citing(passage),
+    }));
+  });
+  const distinct = KINDS.filter((kind) => !countdown || kind !== 'deadline').flatMap(
+    (kind) =>
+      best(
+        notes.filter((note) => note.kind === kind),
+        ({ chance }) => chance,
+        0,
+      )?.cited ?? [],
+  );
+
+  const severity = !retailer && (countdown || distinct.length > 1) ? 'medium' : 'low';
+  return [...(countdown ? [citing(countdown[0]!, countdown[1])] : []), ...distinct].map((cited) => ({
+    category: 'pressure_tactic',
+    severity,
+    ...cited,
+    summaryKey: 'pressure',
+  }));
+}

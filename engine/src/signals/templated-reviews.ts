@@ -1,0 +1,70 @@
+import { distance } from 'fastest-levenshtein';
+import type { Finding } from '../judge/judgement.ts';
+import type { Passage } from '../judge/passages.ts';
+import { clip, wordsIn } from '../judge/quotes.ts';
+import type { Scene } from '../judge/scene.ts';
+import type { Block } from '../listing.ts';
+
+interface Review {
+  block: Block;
+  words: string[];
+  /** The share of its words that could be about anything. */
+  generic: number;
+  keepsPlaceholder: boolean;
+}
+
+const MOST_REVIEWS = 40;
+const FEWEST_WORDS = 5;
+const LONGEST_COMPARED = 40;
+const ALIKE = 0.55;
+const FEWEST_ALIKE = 3;
+const PLACEHOLDER =
+  /\{+ ?[\p{L}_ .]{3,30}\}+|\[[\p{L}_ ]{4,30}\]|%\p{L}[\p{L}_]{2,30}%|<[\p{L}_ ]{4,30}>|\b\p{Lu}{3,}_\p{Lu}{3,}\b/u;
+
+function reviewsIn(passages: Passage[]): Review[] {
+  const byBlock = new Map<Block, Passage[]>();
+  for (const passage of passages) {
+    if (passage.role === 'reviews' && !passage.block.isAlt)
+      byBlock.set(passage.block, [...(byBlock.get(passage.block) ?? []), passage]);
+  }
+  return [...byBlock]
+    .flatMap(([block, parts]) => {
+      const length = parts.reduce((sum, { text }) => sum + text.length, 0);
+      const shareOf = (label: 'generic_review' | 'specific_review') =>
+        parts.reduce((sum, { text, is }) => sum + text.length * is[label], 0) / length;
+      const words = wordsIn(block.text).slice(0, LONGEST_COMPARED);
+      const generic = shareOf('generic_review');
+      const isReview = words.length >= FEWEST_WORDS && generic + shareOf('specific_review') > 0.4;
+      return isReview ? [{ block, words, generic, keepsPlaceholder: PLACEHOLDER.test(block.text) }] : [];
+    })
+    .slice(0, MOST_REVIEWS);
+}
+
+/** One minus the share of words that must change to turn one review into the other. */
+function likeness(a: string[], b: string[]): number {
+  const vocabulary = [...new Set([...a, ...b])];
+  const spell = (words: string[]) => String.fromCharCode(...words.map((word) => vocabulary.indexOf(word)));
+  return 1 - distance(spell(a), spell(b)) / Math.max(a.length, b.length);
+}
+
+export function templatedReviews({ passages }: Scene): Finding[] {
+  const reviews = reviewsIn(passages);
+  const kinOf = (review: Review) =>
+    reviews.filter((other) => likeness(review.words, other.words) >= ALIKE).length;
+  const areAllGeneric = reviews.length >= FEWEST_ALIKE && reviews.every(({ generic }) => generic > 0.8);
+  const cited =
+    reviews.find(({ keepsPlaceholder }) => keepsPlaceholder) ??
+    reviews.find((review) => kinOf(review) >= Math.max(FEWEST_ALIKE, reviews.length / 2)) ??
+    (areAllGeneric ? reviews[0] : undefined);
+  if (!cited) return [];
+  const { block } = cited;
+  return [
+    {
+      category: 'templated_reviews',
+      severity: 'medium',
+      quote: clip(block.text),
+      block,
+      summaryKey: 'reviews_templated',
+    },
+  ];
+}
