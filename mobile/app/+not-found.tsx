@@ -1,13 +1,12 @@
-import { router } from 'expo-router';
 import { useCommonText } from '@/i18n';
-import { Button, CentredMessage, Page } from '@/ui';
+import { Button, CentredMessage, goHome, Page } from '@/ui';
 
 export default function NotFound() {
   const t = useCommonText();
   return (
     <Page>
       <CentredMessage icon="compass-outline" title={t('noSuchPage')}>
-        <Button label={t('newCheck')} onPress={() => router.dismissTo('/')} />
+        <Button label={t('newCheck')} onPress={goHome} />
       </CentredMessage>
     </Page>
   );

@@ -11,6 +11,8 @@ import { Text } from './Text';
 /** A page opened by its address has nothing behind it. */
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
 
+export const goHome = () => (router.canDismiss() ? router.dismissTo('/') : router.navigate('/'));
+
 export function Column({ className = '', children }: PropsWithChildren<{ className?: string }>) {
   return <View className={`w-full max-w-column self-center px-4 ${className}`}>{children}</View>;
 }

@@ -8,7 +8,7 @@ export { Field } from './Field';
 export { Frame } from './Frame';
 export { Icon, type IconName } from './Icon';
 export { Notice } from './Notice';
-export { Column, goBack, Page, TopBar } from './Page';
+export { Column, goBack, goHome, Page, TopBar } from './Page';
 export { Row, RowGroup } from './Rows';
 export { Sheet } from './Sheet';
 export { CentredMessage, Skeleton } from './States';

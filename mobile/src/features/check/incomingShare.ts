@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
 import { useEffect } from 'react';
 import { AppState, Linking } from 'react-native';
+import { goHome } from '@/ui';
 import { receivePicture, receiveText, useDraft } from './draft';
 
 // Not expo-sharing's own hook, which would request the shared link from the shopper's phone.
@@ -17,7 +17,7 @@ async function takeShare() {
   if (image && !link) await receivePicture(image.value, image.mimeType);
   else receiveText(link?.value ?? payloads.map(({ value }) => value).join('\n'));
   clearSharedPayloads();
-  router.dismissTo('/');
+  goHome();
 }
 
 /** Puts what another app shared on Home. It never starts a check. */

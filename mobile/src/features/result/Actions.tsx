@@ -1,12 +1,11 @@
 import { bySeverity, type Check } from '@contract';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useDeleteCheck } from '@/api';
 import { summaryIn, useVerdictText } from '@/features/verdict';
 import { useCommonText, useLanguage } from '@/i18n';
 import { shareText } from '@/lib/shareText';
-import { Button, ConfirmSheet, goBack, showToast } from '@/ui';
+import { Button, ConfirmSheet, goBack, goHome, showToast } from '@/ui';
 import { useText } from './strings';
 
 /** Names the site but leaves out the link, so that a warning does not spread a scam's address. */
@@ -46,7 +45,7 @@ export function Actions({ check }: { check: Check }) {
 
   return (
     <View className="gap-2">
-      <Button icon="add" label={common('newCheck')} onPress={() => router.dismissTo('/')} />
+      <Button icon="add" label={common('newCheck')} onPress={goHome} />
       <Button kind="raised" icon="share-outline" label={t('share')} onPress={share} />
       <Button
         kind="plainDanger"

@@ -1,9 +1,9 @@
 import type { Check } from '@contract';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useCheck } from '@/api';
 import { useCommonText, useFailureText } from '@/i18n';
-import { Button, CentredMessage, Page, Skeleton, TopBar } from '@/ui';
+import { Button, CentredMessage, goHome, Page, Skeleton, TopBar } from '@/ui';
 import { useText } from './strings';
 
 /** Finds the check that the address names, and stands in for the page until it has. */
@@ -26,7 +26,7 @@ export function WithCheck({ children }: { children: (check: Check) => ReactNode 
           {error.retryCanHelp ? (
             <Button label={common('retry')} onPress={retry} />
           ) : (
-            <Button label={common('newCheck')} onPress={() => router.dismissTo('/')} />
+            <Button label={common('newCheck')} onPress={goHome} />
           )}
         </CentredMessage>
       ) : (

@@ -1,0 +1,56 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { queryClient } from '@/api';
+import { cannedCheck } from '@/api/standIn';
+import { keyValues } from '@/storage/keyValues';
+import { device, launch, pass, setConnected, tap, withStandIn } from '@/testing/app';
+import formatOne from '@/testing/offline-copy-1.json';
+
+const server = withStandIn();
+const rows = () => screen.queryAllByRole('button', { name: /stand-in\.example/ });
+
+test("acceptance 11: a screen reader's Delete action leaves two of three checks after an offline restart", async () => {
+  server.state.checks = ['fine', 'check_first', 'dont_buy'].map((verdict) => cannedCheck(verdict));
+  const app = await launch('/history');
+  fireEvent(rows()[1], 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
+  await pass(100);
+  expect(server.state.checks.map(({ verdict }) => verdict)).toEqual(['fine', 'dont_buy']);
+
+  app.unmount();
+  queryClient.clear();
+  device.connected = false;
+  await launch('/history');
+  expect(rows()).toHaveLength(2);
+});
+
+test('History stored in format 1 opens offline', async () => {
+  keyValues.setItem('offline-copy', JSON.stringify(formatOne));
+  device.connected = false;
+  await launch('/history');
+  await tap(/^Check first, lamps\.example/);
+  expect(screen.getByText('“Ends in 00:04:10”')).toBeTruthy();
+});
+
+test.each([
+  ['from a newer release', JSON.stringify({ format: 99, history: 'another shape' })],
+  ['that is damaged', '{"format":1,"hist'],
+])("a copy %s gives way to the server's", async (_, copy) => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  keyValues.setItem('offline-copy', copy);
+  server.state.checks = [cannedCheck('fine')];
+  await launch('/history');
+  expect(rows()).toHaveLength(1);
+});
+
+test('pictures of checks that no longer exist are swept away, but only once the server has said so', async () => {
+  server.state.checks = [{ ...cannedCheck('fine', null), idempotencyKey: 'kept' }];
+  keyValues.setItem('offline-copy', JSON.stringify(formatOne));
+  const [kept, orphan] = ['kept', 'orphan'].map((name) => `file:///documents/screenshots/${name}`);
+  device.files.set(kept, {}).set(orphan, {});
+  device.connected = false;
+  await launch();
+  expect([...device.files.keys()]).toEqual([kept, orphan]);
+  setConnected(true);
+  await pass(100);
+  expect([...device.files.keys()]).toEqual([kept]);
+});
