@@ -56,7 +56,7 @@ async function open(bytes: Uint8Array): Promise<Opened> {
       return { image, width, height };
     }
     case 'heic':
-      return openHeic(bytes);
+      return withQuietStdout(() => openHeic(bytes));
     default:
       throw new Problem('invalid_image', 'This is not a JPEG, PNG, HEIC or WebP picture.');
   }
@@ -75,6 +75,18 @@ async function openHeic(buffer: Uint8Array): Promise<Opened> {
     return { image: sharp((await decode()).data, { raw: { width, height, channels: 4 } }), width, height };
   } finally {
     images.dispose();
+  }
+}
+
+const { log } = console;
+
+/** libheif reports a damaged file with console.log, which would break the terminal's JSON. */
+async function withQuietStdout<Result>(work: () => Promise<Result>): Promise<Result> {
+  console.log = () => {};
+  try {
+    return await work();
+  } finally {
+    console.log = log;
   }
 }
 

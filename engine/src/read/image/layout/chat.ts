@@ -33,7 +33,9 @@ function bubbleOf(passage: Passage, all: Passage[], screen: Screen): Bubble | un
   const widest = passage.lines.reduce((a, b) => (widthOf(b) > widthOf(a) ? b : a));
   const [left, right] = [screen.edgeBeside(widest, -1), screen.edgeBeside(widest, 1)];
   const [before, after] = [left / screen.width, 1 - right / screen.width];
-  const isBoxed = passage.left - left < 1.6 * passage.size && before > 0.005 && after > 0.005;
+  // A message's time may stand at its end.
+  const isSnug = passage.left - left < 1.6 * passage.size && right - passage.right < 6 * passage.size;
+  const isBoxed = isSnug && before > 0.005 && after > 0.005;
   const isCrowded = all.some(
     (other) => other !== passage && overlapY(other, passage) > 0 && wordCount(other.text) > 0,
   );

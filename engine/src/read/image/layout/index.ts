@@ -22,7 +22,7 @@ export function layOut({ pieces, skew }: SeenText, picture: Picture): Block[] {
   // A letter that stands alone is nearly always an icon: Q for search, f for a social network.
   const lines = joinIntoLines(rest, screen).filter((line) => !/^\p{L}$/u.test(line.text));
   const paragraphs = joinParagraphs(lines, screen);
-  const content = joinValues([...paragraphs, ...timers.map((timer) => passageOf([timer]))]);
+  const content = joinValues([...paragraphs, ...timers.map((timer) => passageOf([timer]))], screen);
 
   const passages = inReadingOrder([
     ...joinIntoLines(chrome, screen).map((line): Passage => ({ ...passageOf([line]), role: 'chrome' })),

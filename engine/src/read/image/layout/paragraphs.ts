@@ -75,7 +75,7 @@ function measureOf(above: Run, line: Run, all: Run[], screen: Screen): number {
 }
 
 /** Joins a label with the price or the time that stands apart from it on the same row. */
-export function joinValues(passages: Passage[]): Passage[] {
+export function joinValues(passages: Passage[], screen: Screen): Passage[] {
   const joined = new Set(passages);
   for (const value of passages.filter(isValue)) {
     const label = [...joined]
@@ -83,7 +83,8 @@ export function joinValues(passages: Passage[]): Passage[] {
       .sort((a, b) => b.right - a.right)[0];
     if (!label || label.lines.length > 1 || wordCount(label.text) === 0 || hasPrice(label.text)) continue;
     const gap = value.left - label.right;
-    if (gap > 22 * Math.min(label.size, value.size) || ratio(label.size, value.size) > 2) continue;
+    const isNear = screen.isPhone || gap < 22 * Math.min(label.size, value.size);
+    if (!isNear || ratio(label.size, value.size) > 2.5) continue;
     // A value with a line of its own column just above it already has its label.
     const isCaptioned = passages.some(
       (other) =>

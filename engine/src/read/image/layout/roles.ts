@@ -6,14 +6,17 @@ import { hasPrice, type Passage, type Run, wordCount } from './text.ts';
 
 /** The lines of a phone's status bar and keyboard, which are set aside before anything is joined to them. */
 export function findPhoneChrome(lines: Run[], screen: Screen): Run[] {
-  const topRow = lines.filter((line) => screen.isPhone && centreY(line) < 0.11 * screen.width);
-  const clock = topRow.find(
-    (line) => /^\D{0,12}\d{1,2}[:.]\d\d(?![:.]?\d)/.test(line.text) && !hasPrice(line.text),
-  );
-  const bar = clock
-    ? topRow.filter((line) => Math.abs(centreY(line) - centreY(clock)) < 1.2 * clock.size)
-    : [];
-  const isStatusBar = bar.every((line) => wordCount(line.text) <= 2);
+  const top = Math.min(...lines.map(centreY));
+  const isAtTop = screen.isPhone && top < 0.2 * screen.width;
+  const bar = lines.filter((line) => isAtTop && centreY(line) < top + 0.045 * screen.width);
+  // A carrier's name is the most that a status bar says; more words make the time a countdown.
+  const isStatusBar =
+    bar.some(({ text }) => /^\D{0,12}\d{1,2}[:.]\d\d(?![:.]?\d)/.test(text)) &&
+    bar.every(
+      ({ text, tokens }) =>
+        !hasPrice(text.replace('.', ':')) &&
+        tokens.filter((token) => /\p{Ll}{2}/u.test(token.text)).length < 2,
+    );
   const keyboardTop = findKeyboardTop(lines, screen);
   return lines.filter((line) => (isStatusBar && bar.includes(line)) || line.bottom > keyboardTop);
 }

@@ -1,4 +1,4 @@
-import { centreX, overlapX, sharesRow } from '../geometry.ts';
+import { centreX, centreY, overlapX, sharesRow } from '../geometry.ts';
 import { fuse, ratio, type Run, runOf, type Token } from './text.ts';
 
 /** Digits, perhaps with a short unit each: "01", "04m 31s", "00 : 12". */
@@ -31,8 +31,11 @@ function counterRows(pieces: Run[]): Run[][] {
   for (const piece of pieces.filter(isCounter).sort((a, b) => a.left - b.left)) {
     const row = rows.find((candidate) => {
       const last = candidate.at(-1)!;
-      const isLevel = Math.abs(last.bottom - piece.bottom) < 0.25 * piece.size;
-      return isLevel && ratio(last.size, piece.size) < 1.35 && piece.left - last.right < 4.5 * piece.size;
+      const size = Math.min(last.size, piece.size);
+      const isLevel = Math.abs(centreY(last) - centreY(piece)) < 0.3 * size;
+      // The box around a pair of digits may be measured with them.
+      const isSameSize = ratio(last.size, piece.size) < (/^\d{4}$/.test(last.text + piece.text) ? 2.2 : 1.35);
+      return isLevel && isSameSize && piece.left - last.right < 4.5 * size;
     });
     if (row) row.push(piece);
     else rows.push([piece]);

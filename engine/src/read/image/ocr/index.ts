@@ -10,8 +10,8 @@ import { findRegions } from './regions.ts';
 import { stripWidth } from './strip.ts';
 import { readWords, type SeenWord } from './words.ts';
 
-/** Reading stops after this many strip columns, some 6,000 characters, which bounds the time on a wall of text. */
-const COLUMN_BUDGET = 100_000;
+/** Reading stops after this many strip columns, some 4,500 characters, which bounds the time on a wall of text. */
+const COLUMN_BUDGET = 80_000;
 /** What one more run of the model costs, in columns. */
 const COLUMNS_PER_RUN = 48;
 

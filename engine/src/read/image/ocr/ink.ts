@@ -5,6 +5,7 @@ import { type Colour, colourAt, colourDistance, medianColour, type Picture } fro
 const GROUND_STEP = 24;
 /** Of the strongest contrast nearby, the share that counts as ink. */
 const INK_SHARE = 0.45;
+const RIM_CONTRAST = 40;
 
 /** Tells the letters of a strip from their ground, whatever the colour of either. */
 export class Ink {
@@ -24,6 +25,29 @@ export class Ink {
         }
       }
     }
+    this.clearFrame();
+  }
+
+  /** Around digits in a tight box, the strip's rim shows the page outside the box, which is not ink. */
+  private clearFrame(): void {
+    const { width, height } = this.strip;
+    const row = (y: number) => Array.from({ length: width }, (_, x) => y * width + x);
+    const column = (x: number) => Array.from({ length: height }, (_, y) => y * width + x);
+    const sides = [
+      (depth: number) => row(depth),
+      (depth: number) => row(height - 1 - depth),
+      (depth: number) => column(depth),
+      (depth: number) => column(width - 1 - depth),
+    ];
+    const isRim = (pixels: number[]) =>
+      pixels.filter((at) => this.contrast[at]! > RIM_CONTRAST).length > 0.85 * pixels.length;
+    const rim = sides.flatMap((side) => {
+      let depth = 0;
+      while (depth < height / 3 && isRim(side(depth))) depth++;
+      // One more, for the blurred edge.
+      return Array.from({ length: depth && depth + 1 }, (_, index) => side(index)).flat();
+    });
+    for (const at of rim) this.contrast[at] = 0;
   }
 
   /** How far a pixel is from its ground, from 0 to 255. */
@@ -88,11 +112,17 @@ export class Ink {
   }
 }
 
-/** Letters cover less than half of a strip, so its median is the ground. */
+/** Letters cover less than half of a strip, so its median is near the ground, but their blur tints it. */
 function groundAround(strip: Picture, middle: number): Colour {
   const samples: Colour[] = [];
   for (let x = Math.max(0, middle - 45); x < Math.min(strip.width, middle + 45); x += 7) {
     for (let y = 1; y < strip.height; y += 5) samples.push(colourAt(strip, x, y));
   }
-  return medianColour(samples);
+  const rough = medianColour(samples);
+  const shades = new Map<number, Colour[]>();
+  for (const sample of samples.filter((colour) => colourDistance(colour, rough) < 70)) {
+    const shade = Math.round((sample[0] + sample[1] + sample[2]) / 24);
+    if (!shades.get(shade)?.push(sample)) shades.set(shade, [sample]);
+  }
+  return medianColour([...shades.values()].sort((a, b) => b.length - a.length)[0] ?? [rough]);
 }

@@ -92,7 +92,9 @@ function commonAngle(cores: Core[]): number {
   const lines = cores.filter((core) => core.isLine).sort((a, b) => a.angle - b.angle);
   let remaining = lines.reduce((sum, line) => sum + line.length, 0) / 2;
   const angle = lines.find((line) => (remaining -= line.length) <= 0)?.angle ?? 0;
-  return Math.abs(angle) < LEAST_SKEW ? 0 : angle;
+  // The shapes of letters tilt a core a little, so a few short lines prove only a steep slant.
+  const precision = Math.hypot(...lines.map((line) => line.length / line.thickness));
+  return Math.abs(angle) < Math.max(LEAST_SKEW, 0.6 / precision) ? 0 : angle;
 }
 
 /** As with a tilted sticker, or under perspective. A short core's own angle is mostly noise. */

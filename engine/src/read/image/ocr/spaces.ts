@@ -17,7 +17,8 @@ export function groupIntoWords(glyphs: MarkedGlyph[], ink: Ink): MarkedGlyph[][]
   });
   const usualGap = median(gaps);
   const letters = glyphs.filter((glyph) => /\p{L}/u.test(glyph.text));
-  const isWideSet = letters.length >= 5 && usualGap >= WIDE_SET.from && usualGap <= WIDE_SET.to;
+  const isWideSet =
+    letters.length >= 5 && glyphs.length <= 24 && usualGap >= WIDE_SET.from && usualGap <= WIDE_SET.to;
 
   const words = [glyphs.slice(0, 1)];
   gaps.forEach((gap, index) => {

@@ -27,6 +27,9 @@ export interface SeenWord {
 /** How far a character may reach from the column at which it was read. */
 const GLYPH_REACH = 0.42 * STRIP_HEIGHT;
 
+/** In the picture's pixels, the height of a line whose letters stand clear of one another. */
+const LEGIBLE_HEIGHT = 26;
+
 const textOf = (glyphs: Glyph[]) => glyphs.map((glyph) => glyph.text).join('');
 
 export async function readWords(picture: Picture, region: Region, recognise: Recognise): Promise<SeenWord[]> {
@@ -45,7 +48,7 @@ export async function readWords(picture: Picture, region: Region, recognise: Rec
 
 async function wordsIn(strip: Strip, ink: Ink, glyphs: MarkedGlyph[], recognise: Recognise) {
   if (glyphs.length === 0) return [];
-  for (const line of findStrikes(ink)) glyphs = await withStrike(glyphs, line, ink, recognise);
+  for (const line of findStrikes(ink)) glyphs = await withStrike(glyphs, line, ink, strip, recognise);
 
   const groups = groupIntoWords(glyphs, ink);
   const cuts = groups.slice(1).map((group, index) => gapBetween(groups[index]!.at(-1)!, group[0]!, ink));
@@ -58,17 +61,12 @@ async function wordsIn(strip: Strip, ink: Ink, glyphs: MarkedGlyph[], recognise:
 }
 
 /** A line through a price garbles it, so it is read again alone and the surest reading wins. */
-async function withStrike(glyphs: MarkedGlyph[], line: Rect, ink: Ink, recognise: Recognise) {
+async function withStrike(glyphs: MarkedGlyph[], line: Rect, ink: Ink, strip: Strip, recognise: Recognise) {
   // Characters are read a little to the right of where they stand.
   const before = glyphs.filter((glyph) => glyph.x < line.left + 2);
   const after = glyphs.filter((glyph) => glyph.x > line.right + 9);
   const first = glyphs.slice(before.length, glyphs.length - after.length);
-  // Small bold letters can run together into what looks like a short line.
-  const isWholeWords = [before.length > 0 && first[0], after[0]].every(
-    (glyph) => !glyph || glyph.spaced > 0.4,
-  );
-  const isStruckText = isWholeWords && /\p{L}{6}/u.test(textOf(first));
-  if (!isStruckText && !/[\d\p{Sc}][.,]?\d/u.test(textOf(first))) return glyphs;
+  if (!isPlausiblyStruck(before, first, after, strip)) return glyphs;
 
   const margin = 12;
   const readings = [first];
@@ -80,6 +78,21 @@ async function withStrike(glyphs: MarkedGlyph[], line: Rect, ink: Ink, recognise
   const merit = (reading: Glyph[]) => reading.reduce((sum, glyph) => sum + glyph.confidence - 0.55, 0);
   const best = readings.reduce((a, b) => (merit(b) > merit(a) ? b : a));
   return [...before, ...best.map((glyph) => ({ ...glyph, struck: true })), ...after];
+}
+
+/** Small letters can run together into what looks like a line, but it seldom starts and ends with a word. */
+function isPlausiblyStruck(before: Glyph[], struck: Glyph[], after: Glyph[], { region }: Strip): boolean {
+  const cutsNumber = (a?: Glyph, b?: Glyph) =>
+    a && b && b.spaced < 0.002 && /^\d\d$/.test(a.text + b.text) && b.x - a.x < 26;
+  if (/[\d\p{Sc}][.,]?\d/u.test(textOf(struck))) {
+    // The bars of fours line up by themselves.
+    const hasOtherDigits = /[^\D4]/.test(textOf(struck));
+    return hasOtherDigits && !cutsNumber(before.at(-1), struck[0]) && !cutsNumber(struck.at(-1), after[0]);
+  }
+  const isWholeWords = [before.length > 0 && struck[0], after[0]].every(
+    (glyph) => !glyph || glyph.spaced > 0.4,
+  );
+  return isWholeWords && region.height >= LEGIBLE_HEIGHT && /\p{L}{4}/u.test(textOf(struck));
 }
 
 /** "$42⁹⁹" is read as "$4299". The cents become a word of their own, which layout joins with a point. */
