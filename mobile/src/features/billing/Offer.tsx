@@ -7,7 +7,7 @@ import { billing, till } from './billing';
 import { ManageButton } from './ManageButton';
 import { OutcomeNotice } from './OutcomeNotice';
 import { PlanCard } from './PlanCard';
-import { useStatusText } from './statusStrings';
+import { useStatusText } from './status.strings';
 import { useText } from './strings';
 import { TestSheet } from './TestSheet';
 

@@ -1,5 +1,6 @@
 import { isSubscribed } from '@contract';
-import { useEffect, useRef } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef } from 'react';
 import { Linking, View } from 'react-native';
 import { freeChecksLeft, useMe } from '@/api';
 import { legalUrls } from '@/config';
@@ -7,7 +8,7 @@ import { resumeWaitingCheck } from '@/features/check';
 import { useCommonText, useDateText } from '@/i18n';
 import { Button, CentredMessage, goBack, Page, showToast, Text, TopBar, Touchable } from '@/ui';
 import { Offer } from './Offer';
-import { useStatusText } from './statusStrings';
+import { useStatusText } from './status.strings';
 import { useText } from './strings';
 
 const moveOn = () => resumeWaitingCheck() || goBack();
@@ -72,11 +73,13 @@ export function PaywallScreen() {
 function useWhenSubscribing(subscribed: boolean) {
   const message = useText()('thanks');
   const before = useRef(subscribed);
-  useEffect(() => {
-    if (subscribed && !before.current) {
-      showToast(message);
-      moveOn();
-    }
-    before.current = subscribed;
-  }, [subscribed, message]);
+  useFocusEffect(
+    useCallback(() => {
+      if (subscribed && !before.current) {
+        showToast(message);
+        moveOn();
+      }
+      before.current = subscribed;
+    }, [subscribed, message]),
+  );
 }

@@ -10,13 +10,13 @@ export const useText = defineStrings('paywall', {
   freeUsed: {
     en: "You've used this week's free check. The next one arrives {{date}}.",
     es: 'Ya usaste la revisión gratis de esta semana. La próxima llega el {{date}}.',
-    de: 'Die kostenlose Prüfung dieser Woche ist verbraucht. Die nächste gibt es am {{date}}.',
+    de: 'Die Gratis-Prüfung dieser Woche ist verbraucht. Die nächste gibt es am {{date}}.',
     fr: 'L’analyse gratuite de cette semaine est utilisée. La prochaine arrive le {{date}}.',
   },
   freeStillThere: {
     en: "You still have this week's free check. It resets {{date}}.",
     es: 'Aún tienes la revisión gratis de esta semana. Se renueva el {{date}}.',
-    de: 'Die kostenlose Prüfung dieser Woche hast du noch. Die nächste gibt es am {{date}}.',
+    de: 'Die Gratis-Prüfung dieser Woche hast du noch. Die nächste gibt es am {{date}}.',
     fr: 'Il vous reste l’analyse gratuite de cette semaine. La prochaine arrive le {{date}}.',
   },
   'per.day_one': { en: 'per day', es: 'al día', de: 'pro Tag', fr: 'par jour' },
@@ -74,7 +74,7 @@ export const useText = defineStrings('paywall', {
   withoutIt: {
     en: 'Without it you keep {{count}} free check a week.',
     es: 'Sin ella conservas {{count}} revisión gratis a la semana.',
-    de: 'Ohne Abo bleibt dir {{count}} kostenlose Prüfung pro Woche.',
+    de: 'Ohne Abo bleibt dir {{count}} Gratis-Prüfung pro Woche.',
     fr: 'Sans abonnement, vous gardez {{count}} analyse gratuite par semaine.',
   },
   noPlan: {

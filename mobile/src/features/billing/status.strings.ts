@@ -6,7 +6,7 @@ export const useStatusText = defineStrings('subscription', {
   freePlan: {
     en: '{{count}} free check a week',
     es: '{{count}} revisión gratis a la semana',
-    de: '{{count}} kostenlose Prüfung pro Woche',
+    de: '{{count}} Gratis-Prüfung pro Woche',
     fr: '{{count}} analyse gratuite par semaine',
   },
   subscribeOrRestore: {
