@@ -20,10 +20,9 @@ const sellerSays = ({ passage, role }: Line, ...labels: Label[]) =>
   passage && SELLERS_VOICE.includes(role) ? chanceOf(passage, ...labels) : 0;
 
 const payment: Grounds = (line) => {
-  if (sellerSays(line, 'pay_demand', 'pay_push') > PLAUSIBLE) return 'high';
-  const isRisky =
-    sellerSays(line, 'pay_demand', 'pay_push', 'pay_risky', 'pay_discount', 'pay_unavailable') > CONCEIVABLE;
-  return isRisky ? 'medium' : undefined;
+  const chance = sellerSays(line, 'pay_demand', 'pay_push');
+  if (chance <= CONCEIVABLE) return undefined;
+  return chance > PLAUSIBLE ? 'high' : 'medium';
 };
 
 const identity: Grounds = (line, scene) => {
@@ -75,5 +74,5 @@ export const GROUNDS: Record<FlagCategory, Grounds> = {
   pressure_tactic: pressure,
   implausible_discount: discount,
   templated_reviews: reviews,
-  random_seller_name: ({ facts }) => facts.hasNoiseName && 'medium',
+  random_seller_name: ({ facts }, { retailer }) => facts.hasNoiseName && (retailer ? 'low' : 'medium'),
 };

@@ -1,4 +1,4 @@
-import { bySeverity, FlagCategory } from '#contract';
+import { bySeverity, FlagCategory, type Severity } from '#contract';
 import { evidenceGate } from '../evidence-gate.ts';
 import type { Finding, Judgement } from '../judgement.ts';
 import type { Scene } from '../scene.ts';
@@ -37,18 +37,16 @@ function summaryOf(
   }
 }
 
-/** The claim as a finding on the first line that holds its quote and can bear it, made no graver than that line allows. */
+const atMost = (finding: Finding, severity: Severity): Finding =>
+  bySeverity(finding, { severity }) < 0 ? { ...finding, severity } : finding;
+
+/** The claim as a finding on the first line that holds its quote, made no graver than that line can bear. */
 function onItsLine(claim: Claim, lines: Line[], scene: Scene): Finding[] {
   for (const [index, line] of lines.entries()) {
     // A timer or an old price often runs on into the next line.
     const at = `${line.text} ${lines[index + 1]?.text ?? ''}`.indexOf(claim.quote);
     const ceiling = at >= 0 && at < line.text.length && GROUNDS[claim.category](line, scene);
-    if (!ceiling) continue;
-    const capped = {
-      ...claim,
-      severity: bySeverity(claim, { severity: ceiling }) < 0 ? ceiling : claim.severity,
-    };
-    return [{ ...capped, block: line.block, ...summaryOf(capped, line) }];
+    if (ceiling) return [atMost({ ...claim, block: line.block, ...summaryOf(claim, line) }, ceiling)];
   }
   return [];
 }
@@ -75,7 +73,12 @@ export function reconcile(builtIn: Judgement, opinion: Opinion, lines: Line[], s
     quote: claim.quote.replace(/\s+/g, ' ').trim(),
     ...summaryOf(claim),
   }));
-  const upheld = claims.flatMap((claim) => onItsLine(claim, lines, scene)).filter(gate);
+  // No seller is condemned on the model's word alone.
+  const isSuspect = builtIn.findings.some(({ severity }) => severity !== 'low');
+  const upheld = claims
+    .flatMap((claim) => onItsLine(claim, lines, scene))
+    .filter(gate)
+    .map((finding) => (isSuspect ? finding : atMost(finding, 'medium')));
   // Left for the conclusion to drop, which then knows that a suspicion went unproven.
   const unproven = claims.filter((claim) => !gate(claim));
 

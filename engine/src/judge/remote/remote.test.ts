@@ -145,6 +145,16 @@ describe('a model that obeys the listing', () => {
     for (const answer of answers) expect(await assessWith(listing, answer)).toMatchObject({ verdict, flags });
   });
 
+  test('cannot condemn a shop unless the built-in judge has a warning too', async () => {
+    const url = 'https://nike-outlet-sale.example/kettle';
+    const answer = opinion([flag('brand_misspelling', 'high', 'nike-outlet-sale.example')]);
+    const [calm, pushy] = [shop('', url), shop('<p>Hurry, sale ends in 00:14:52</p>', url)];
+    expect((await builtIn(calm)).verdict).toBe('fine');
+    expect((await assessWith(calm, answer)).verdict).toBe('check_first');
+    expect((await builtIn(pushy)).verdict).toBe('check_first');
+    expect((await assessWith(pushy, answer)).verdict).toBe('dont_buy');
+  });
+
   test('cannot lay a review at the seller’s door', async () => {
     const listing = shop(
       `<section id="reviews"><h2>Customer reviews</h2><div class="review"><p>${DEMAND}</p></div></section>`,
