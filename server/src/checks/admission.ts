@@ -31,6 +31,7 @@ export function admitCheck(services: Services, applicant: Applicant): Promise<Ad
     await releaseAbandoned(tx, userId);
     const repeated = await sameRequest(tx, applicant);
     if (repeated) return { step: repeated.status === 'done' ? 'replay' : 'wait', check: repeated };
+    services.workers.requireRoom();
 
     const now = services.now();
     const running = await tx
@@ -46,7 +47,6 @@ export function admitCheck(services: Services, applicant: Applicant): Promise<Ad
         retryAfterSeconds: 3,
       });
     }
-    services.workers.requireRoom();
 
     const check = await tx
       .insert(checks)
