@@ -36,14 +36,16 @@ export function toBlocks(passages: Passage[], screen: Screen): Block[] {
 /** Level 1 is the largest wording; a large price or timer is no heading. */
 function findHeadings(passages: Passage[], screen: Screen): Map<Passage, number> {
   const worded = passages.filter(
-    ({ role, text, tokens }) => role === 'main' && wordCount(text) >= Math.min(2, tokens.length / 2),
+    ({ role, text, tokens }) =>
+      role === 'main' && !/^\d+ \S+ \d+ /.test(text) && wordCount(text) >= Math.min(2, tokens.length / 2),
   );
   const sizes = worded.map((passage) => passage.size).sort((a, b) => a - b);
   const body = sizes[(sizes.length - 1) >> 1] ?? 0;
   // Large letters on another ground belong to a button, a banner or the goods in the photo.
-  const page = medianColour(worded.flatMap((passage) => passage.tokens.map((token) => token.ground)));
+  const grounds = [screen.pageColour(), medianColour(worded.map((passage) => passage.ground))];
   const isOnPage = (passage: Passage) =>
-    colourDistance(passage.ground, page) < 16 || (screen.isPhone && !screen.isBoxed(passage));
+    grounds.some((ground) => colourDistance(passage.ground, ground) < 16) ||
+    (screen.isPhone && !screen.isBoxed(passage));
   const large = worded.filter(
     (passage) => passage.size > HEADING_MIN * body && passage.lines.length <= 4 && isOnPage(passage),
   );

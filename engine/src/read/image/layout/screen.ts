@@ -1,6 +1,6 @@
 import { boundsOf, centreY, type Point, type Rect, turn } from '../geometry.ts';
 import type { SeenWord } from '../ocr/words.ts';
-import { type Colour, colourAt, colourDistance, type Picture } from '../picture.ts';
+import { type Colour, colourAt, colourDistance, medianColour, type Picture } from '../picture.ts';
 import type { Run, Token } from './text.ts';
 
 /** The least change of colour that is an edge rather than compression noise or a gradient. */
@@ -37,6 +37,12 @@ export class Screen {
   colourAt(x: number, y: number): Colour {
     const point = turn({ x, y }, this.skew, this.centre);
     return colourAt(this.picture, point.x + this.shift.x, point.y + this.shift.y);
+  }
+
+  /** The ground of the page's margins. */
+  pageColour(): Colour {
+    const rows = Array.from({ length: 20 }, (_, index) => ((index + 0.5) * this.height) / 20);
+    return medianColour(rows.flatMap((y) => [0.02, 0.98].map((x) => this.colourAt(x * this.width, y))));
   }
 
   /** Where the bubble, button, card or page that a line stands on ends, to its left (-1) or right (1). */

@@ -84,7 +84,7 @@ async function withStrike(glyphs: MarkedGlyph[], line: Rect, ink: Ink, strip: St
 function isPlausiblyStruck(before: Glyph[], struck: Glyph[], after: Glyph[], { region }: Strip): boolean {
   const cutsNumber = (a?: Glyph, b?: Glyph) =>
     a && b && b.spaced < 0.002 && /^\d\d$/.test(a.text + b.text) && b.x - a.x < 26;
-  if (/[\d\p{Sc}][.,]?\d/u.test(textOf(struck))) {
+  if (struck.length >= 3 && /[\d\p{Sc}][.,]?\d/u.test(textOf(struck))) {
     // The bars of fours line up by themselves.
     const hasOtherDigits = /[^\D4]/.test(textOf(struck));
     return hasOtherDigits && !cutsNumber(before.at(-1), struck[0]) && !cutsNumber(struck.at(-1), after[0]);
