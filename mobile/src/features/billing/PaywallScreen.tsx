@@ -38,9 +38,13 @@ export function PaywallScreen() {
       <View className="gap-2">
         <Text variant="title" level={2}>
           {t('headline')}
+          {'\n'}
+          <Text variant="title" color="action">
+            {t('headlineAccent')}
+          </Text>
         </Text>
         {me && (
-          <Text color="muted">
+          <Text variant="small" color="muted">
             {t(freeChecksLeft(me, now) > 0 ? 'freeStillThere' : 'freeUsed', {
               date: dateText(me.quota.resetsAt, 'moment'),
             })}

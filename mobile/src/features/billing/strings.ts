@@ -1,11 +1,12 @@
 import { defineStrings } from '@/i18n';
 
 export const useText = defineStrings('paywall', {
-  headline: {
-    en: 'Keep checking before you buy',
-    es: 'Sigue revisando antes de comprar',
-    de: 'Weiter prüfen, bevor du kaufst',
-    fr: 'Continuez à analyser avant d’acheter',
+  headline: { en: 'Keep checking', es: 'Sigue revisando', de: 'Weiter prüfen,', fr: 'Analysez encore' },
+  headlineAccent: {
+    en: 'before you buy',
+    es: 'antes de comprar',
+    de: 'bevor du kaufst',
+    fr: 'avant d’acheter',
   },
   freeUsed: {
     en: "You've used this week's free check. The next one arrives {{date}}.",
@@ -66,16 +67,16 @@ export const useText = defineStrings('paywall', {
     fr: 'Se renouvelle automatiquement jusqu’à résiliation sur Google Play.',
   },
   'renews.test': {
-    en: 'A real subscription renews automatically until you cancel. This test ends by itself.',
-    es: 'Una suscripción real se renueva automáticamente hasta que la canceles. Esta prueba termina sola.',
-    de: 'Ein echtes Abo verlängert sich automatisch, bis du kündigst. Dieser Test endet von selbst.',
-    fr: 'Un vrai abonnement se renouvelle automatiquement jusqu’à résiliation. Ce test s’arrête tout seul.',
+    en: 'Outside test mode, it renews automatically until you cancel.',
+    es: 'Fuera del modo de prueba, se renueva automáticamente hasta que la canceles.',
+    de: 'Außerhalb des Testmodus verlängert es sich automatisch, bis du kündigst.',
+    fr: 'Hors mode test, il se renouvelle automatiquement jusqu’à résiliation.',
   },
   withoutIt: {
-    en: 'Without it you keep {{count}} free check a week.',
-    es: 'Sin ella conservas {{count}} revisión gratis a la semana.',
-    de: 'Ohne Abo bleibt dir {{count}} Gratis-Prüfung pro Woche.',
-    fr: 'Sans abonnement, vous gardez {{count}} analyse gratuite par semaine.',
+    en: 'Without it: {{count}} free check a week.',
+    es: 'Sin ella: {{count}} revisión gratis a la semana.',
+    de: 'Ohne Abo: {{count}} Gratis-Prüfung pro Woche.',
+    fr: 'Sans abonnement : {{count}} analyse gratuite par semaine.',
   },
   noPlan: {
     en: "We couldn't get the price from the store. Check your connection and that you're signed in to the store.",
