@@ -31,7 +31,7 @@ module.exports = {
   // metro.config.js resolves the aliases; tsconfig.json's other paths are for types only.
   experiments: { tsconfigPaths: false },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     ['expo-localization', { supportedLocales: languages }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [

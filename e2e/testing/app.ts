@@ -1,19 +1,11 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { chromium } from 'playwright-core';
 import { afterAll, afterEach, beforeAll, expect } from 'vitest';
+import { findChromium } from '../../scripts/chromium.ts';
 import { useTestServer } from '../../server/src/testing/test-server.ts';
 import { Phone } from './phone.ts';
 
 const WEB_DIR = process.env.WEB_DIR ?? fileURLToPath(new URL('../../mobile/dist', import.meta.url));
-
-/** Undefined leaves Playwright to use a Chromium that it installed itself. */
-const executablePath =
-  process.env.CHROMIUM_PATH ??
-  ['chromium', 'chromium-browser', 'google-chrome']
-    .flatMap((name) => process.env.PATH.split(delimiter).map((folder) => join(folder, name)))
-    .find(existsSync);
 
 /** Gives a suite the real server, serving the web build, and `openPhone` for a fresh install of the app. */
 export function useApp(env = {}) {
@@ -23,7 +15,10 @@ export function useApp(env = {}) {
 
   beforeAll(async () => {
     // Skia draws through WebGL, which a machine with no GPU has only in software.
-    browser = await chromium.launch({ executablePath, args: ['--enable-unsafe-swiftshader'] });
+    browser = await chromium.launch({
+      executablePath: findChromium(),
+      args: ['--enable-unsafe-swiftshader'],
+    });
   });
   afterEach(async () => {
     const used = phones.splice(0);

@@ -26,11 +26,12 @@ export class Phone {
   openTab = (name) => this.page.getByRole('tab', { name }).click();
   tap = (name) => this.button(name).click();
   confirm = (name) => this.page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
-  historyRows = () => this.page.getByRole('button', { name: /^(Looks fine|Check first|Don't buy|Not enough)/ });
+  historyRows = () =>
+    this.page.getByRole('button', { name: /, (Looks fine|Check first|Don't buy|Not enough)/ });
 
   /** Starts the app, or restarts it, and waits until it has heard from the server. */
   async launch(path = '/') {
-    const answered = this.page.waitForResponse((response) => response.url().endsWith('/me'));
+    const answered = this.page.waitForResponse(path === '/' ? /\/me$/ : /\/checks\?/);
     await this.page.goto(path);
     await answered;
   }
@@ -88,7 +89,8 @@ export class Phone {
   /** The pictures in the app's storage, byte for byte as they were sent. */
   async storedPictures() {
     const pictures = await this.page.evaluate(async () => {
-      const result = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+      const result = (request) =>
+        new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
       const database = await result(indexedDB.open('trust-check'));
       const blobs = await result(database.transaction('screenshots').objectStore('screenshots').getAll());
       return Promise.all(blobs.map(async (blob) => new Uint8Array(await blob.arrayBuffer())));

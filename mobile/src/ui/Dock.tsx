@@ -44,7 +44,7 @@ export function Dock({ state, navigation }: BottomTabBarProps) {
     >
       <View
         role="tablist"
-        className="h-dock w-full max-w-[400px] flex-row items-center rounded-full border border-hairline bg-card px-[6px]"
+        className="h-dock w-full max-w-[400px] flex-row items-center rounded-full border border-grey-tint bg-card px-[6px]"
         style={{ boxShadow: tokens.shadow.floating }}
       >
         {TABS.map(({ route, label, icon }) => {

@@ -17,7 +17,7 @@ export function Field({ label, error, trailing, ...input }: Props) {
   const [focused, setFocused] = useState(false);
   const palette = usePalette();
   useAnnouncement(error);
-  const border = error ? 'border-red' : focused ? 'border-action' : 'border-hairline';
+  const border = error ? 'border-red' : focused ? 'border-action' : 'border-grey-tint';
   return (
     <View className="gap-2">
       <Text variant="label">{label}</Text>

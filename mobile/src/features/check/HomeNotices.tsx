@@ -4,7 +4,7 @@ import { useSessionEnded } from '@/auth/session';
 import { useCommonText, useFailureText } from '@/i18n';
 import { useOnline } from '@/lib/connection';
 import { Button, Notice } from '@/ui';
-import { clearDraft } from './draft';
+import { useDraft } from './draft';
 import { useText } from './strings';
 import { useArrivedVerdict } from './verdictArrival';
 
@@ -35,7 +35,7 @@ export function LateVerdictNotice() {
 
   const open = () => {
     router.navigate(`/result/${check.id}`);
-    clearDraft();
+    useDraft.setState({ attempt: null });
   };
   return (
     <Notice tone="action" icon="checkmark-done" message={t('arrivedAnyway')}>

@@ -2,7 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { View } from 'react-native';
 import { useCommonText } from '@/i18n';
 import { useOnline } from '@/lib/connection';
-import { Button, Card, Icon, Page, Text } from '@/ui';
+import { Button, Card, Page, Text } from '@/ui';
 import { useDraft } from './draft';
 import { LateVerdictNotice, ServerNotice } from './HomeNotices';
 import { LinkInput } from './LinkInput';
@@ -10,6 +10,7 @@ import { ChosenPicture, PictureButtons } from './PictureInput';
 import { QuotaLine } from './QuotaLine';
 import { checkDraft } from './start';
 import { useText } from './strings';
+import { Tips } from './Tips';
 
 /** Back on Home, the paywall was declined, so a later purchase must not start that check. */
 const dropWaitingCheck = () => useDraft.setState({ waiting: null });
@@ -52,12 +53,7 @@ export function HomeScreen() {
         />
         <QuotaLine />
       </Card>
-      <View className="flex-row gap-3 px-1">
-        <Icon name="share-outline" />
-        <Text variant="small" color="muted" className="flex-1">
-          {t('shareTip')}
-        </Text>
-      </View>
+      <Tips />
     </Page>
   );
 }

@@ -9,11 +9,23 @@ export const useText = defineStrings('check', {
     de: 'Eine zweite Meinung zu jedem Angebot, mit Belegen, in etwa zehn Sekunden.',
     fr: 'Un verdict sur n’importe quelle annonce, preuves à l’appui, en dix secondes environ.',
   },
+  evidenceTip: {
+    en: 'Every warning quotes the listing, so you can see it for yourself.',
+    es: 'Cada aviso cita el anuncio, para que lo veas con tus ojos.',
+    de: 'Jede Warnung zitiert das Angebot, damit du es selbst siehst.',
+    fr: 'Chaque alerte cite l’annonce, pour que vous jugiez par vous-même.',
+  },
+  anywhereTip: {
+    en: 'Any shop, marketplace or social post. No account needed.',
+    es: 'Cualquier tienda, marketplace o red social. Sin cuenta.',
+    de: 'Für jeden Shop, Marktplatz oder Post. Ohne Konto.',
+    fr: 'Toute boutique, marketplace ou publication. Sans compte.',
+  },
   shareTip: {
-    en: 'From a shop, marketplace or social app, tap Share and pick Trust Check.',
-    es: 'En una tienda, un marketplace o una red social, toca Compartir y elige Trust Check.',
-    de: 'Tippe in einem Shop, Marktplatz oder sozialen Netzwerk auf Teilen und wähle Trust Check.',
-    fr: 'Dans une boutique, une marketplace ou un réseau social, touchez Partager, puis Trust Check.',
+    en: 'In another app, tap Share and pick Trust Check.',
+    es: 'En otra app, toca Compartir y elige Trust Check.',
+    de: 'Tippe in einer anderen App auf Teilen und wähle Trust Check.',
+    fr: 'Dans une autre app, touchez Partager, puis Trust Check.',
   },
   linkLabel: {
     en: 'Link to the listing',

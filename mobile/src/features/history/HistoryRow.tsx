@@ -55,7 +55,7 @@ export function HistoryRow({ check }: { check: Check }) {
     >
       <Pressable
         role="button"
-        aria-label={[verdict, source, item, date].filter(Boolean).join(', ')}
+        aria-label={[source, item, verdict, date].filter(Boolean).join(', ')}
         accessibilityActions={[{ name: 'delete', label: common('delete') }]}
         onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && void remove()}
         onPress={() => !swiping.current && router.navigate(`/result/${check.id}`)}

@@ -26,7 +26,7 @@ test('History stored in format 1 opens offline', async () => {
   keyValues.setItem('offline-copy', JSON.stringify(formatOne));
   device.connected = false;
   await launch('/history');
-  await tap(/^Check first, lamps\.example/);
+  await tap(/^lamps\.example, Check first/);
   expect(screen.getByText('“Ends in 00:04:10”')).toBeTruthy();
 });
 

@@ -1,10 +1,11 @@
-import { bySeverity, type Check } from '@contract';
+import type { Check } from '@contract';
 import { View } from 'react-native';
 import { useScreenshot } from '@/api';
 import { useCommonText } from '@/i18n';
 import { Page, Text, TopBar } from '@/ui';
 import { Actions } from './Actions';
 import { FlagCard } from './FlagCard';
+import { groupFlags } from './groupFlags';
 import { LookedFor } from './LookedFor';
 import { Notes } from './Notes';
 import { useText } from './strings';
@@ -17,7 +18,7 @@ function Result({ check }: { check: Check }) {
   const t = useText();
   const common = useCommonText();
   const screenshot = useScreenshot(check);
-  const flags = [...check.flags].sort(bySeverity);
+  const { flags } = check;
 
   return (
     <Page top={<TopBar title={check.domain ?? common('screenshot')} />}>
@@ -32,13 +33,13 @@ function Result({ check }: { check: Check }) {
               {t('flagCount', { count: flags.length })}
             </Text>
           </View>
-          {flags.map((flag) => (
-            <FlagCard key={flag.id} flag={flag} screenshot={screenshot} />
+          {groupFlags(flags).map((group) => (
+            <FlagCard key={group[0].id} flags={group} screenshot={screenshot} />
           ))}
         </View>
       )}
-      {flags.length === 0 && check.verdict === 'fine' && <LookedFor />}
       <Notes check={check} hasScreenshot={screenshot !== null} />
+      {flags.length === 0 && check.verdict === 'fine' && <LookedFor />}
       <Text variant="caption" color="muted" className="px-1">
         {t('disclaimer')}
       </Text>

@@ -46,7 +46,7 @@ export default function SkiaPicture({ uri, width, mark }: MarkedPictureProps) {
   return (
     <Canvas style={{ width, height }}>
       {screenshot}
-      {marks.length > 0 && <Fill color={palette.scrim} opacity={0.42} />}
+      {marks.length > 0 && <Fill color={palette.scrim} opacity={0.26} />}
       {marks.map((shape, index) => (
         <Group key={index}>
           <Group clip={shape}>{screenshot}</Group>

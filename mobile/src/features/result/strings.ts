@@ -22,10 +22,10 @@ export const useText = defineStrings('result', {
     fr: '{{count}} signaux d’alerte',
   },
   lookedFor: {
-    en: 'We saw no sign of',
-    es: 'No vimos indicios de',
-    de: 'Das fiel uns nicht auf',
-    fr: 'Nous n’avons pas relevé',
+    en: 'What we looked for',
+    es: 'Lo que buscamos',
+    de: 'Worauf wir geachtet haben',
+    fr: 'Ce que nous avons cherché',
   },
   wholeScreenshot: {
     en: 'See the whole screenshot',
