@@ -1,4 +1,5 @@
 import { Session, type Language, type Me, type SignInProof } from '@contract';
+import { forgetMailedAddress } from '@/auth/mailedAddress';
 import { borrowedToken, replaceSession } from '@/auth/session';
 import { screenshots } from '@/storage/screenshots';
 import { keys, queryClient } from './cache';
@@ -31,6 +32,7 @@ export async function signIn(proof: SignInProof) {
 /** Leaves nothing of the user on the device. The next call starts a new anonymous one. */
 export async function forgetUser() {
   await replaceSession(null);
+  forgetMailedAddress();
   await screenshots.removeWhere(() => true);
   void queryClient.resetQueries();
 }

@@ -29,7 +29,7 @@ export const useCommonText = defineStrings('common', {
   privacy: {
     en: 'Privacy policy',
     es: 'Política de privacidad',
-    de: 'Datenschutzerklärung',
+    de: 'Datenschutz',
     fr: 'Politique de confidentialité',
   },
   checkDeleted: {

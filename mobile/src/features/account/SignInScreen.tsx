@@ -2,12 +2,12 @@ import { useMutation } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { failedWith, forgetUser, signIn } from '@/api';
+import { useMailedAddress } from '@/auth/mailedAddress';
 import { useSessionEnded } from '@/auth/session';
 import { useCommonText, useFailureText } from '@/i18n';
 import { Button, ConfirmSheet, goBack, Notice, Page, showToast, Skeleton, TopBar } from '@/ui';
 import { CodeForm } from './CodeForm';
 import { EmailForm } from './EmailForm';
-import { useMailedAddress } from './mailedAddress';
 import { useText } from './strings';
 
 /** The mail's link carries its token in the query on a phone, and in the fragment on the web. */

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
-import { Linking, View } from 'react-native';
+import { Linking, useWindowDimensions, View } from 'react-native';
 import type { Picture } from '@/features/picture';
 import { useFailureText } from '@/i18n';
 import { tokens } from '@/theme';
@@ -60,15 +60,17 @@ export function PictureButtons() {
   const t = useText();
   const failureText = useFailureText();
   const { denied, pictureProblem, preparing } = useDraft();
+  // With large text, half the card is narrower than a word.
+  const sideBySide = useWindowDimensions().fontScale < 1.3;
   return (
     <>
-      <View className="flex-row gap-2">
+      <View className={`gap-2 ${sideBySide ? 'flex-row' : ''}`}>
         {SOURCES.map(({ source, icon }) => (
           <Touchable
             key={source}
             disabled={preparing}
             onPress={() => void choosePicture(source)}
-            outerStyle={{ flex: 1 }}
+            outerStyle={sideBySide && { flex: 1 }}
             className="grow items-center justify-center gap-1 rounded-md bg-inset px-1 py-3"
           >
             <Icon name={icon} size={24} color="action-ink" />

@@ -108,7 +108,7 @@ export const useText = defineStrings('result', {
   share: {
     en: 'Share summary',
     es: 'Compartir resumen',
-    de: 'Zusammenfassung teilen',
+    de: 'Ergebnis teilen',
     fr: 'Partager le résumé',
   },
   copied: { en: 'Summary copied', es: 'Resumen copiado', de: 'Zusammenfassung kopiert', fr: 'Résumé copié' },

@@ -4,10 +4,12 @@ import { keyValues } from '@/storage/keyValues';
 const KEY = 'sign-in-mail';
 const CODE_LIFETIME_MS = 10 * 60_000;
 
+export const forgetMailedAddress = () => keyValues.removeItem(KEY);
+
 function remembered(): string | null {
   const mail = JSON.parse(keyValues.getItem(KEY) ?? 'null') as { address: string; sentAt: number } | null;
   if (mail && Date.now() - mail.sentAt < CODE_LIFETIME_MS) return mail.address;
-  keyValues.removeItem(KEY);
+  forgetMailedAddress();
   return null;
 }
 
@@ -16,7 +18,7 @@ export function useMailedAddress() {
   const [address, setAddress] = useState(remembered);
   const remember = (next: string | null) => {
     if (next) keyValues.setItem(KEY, JSON.stringify({ address: next, sentAt: Date.now() }));
-    else keyValues.removeItem(KEY);
+    else forgetMailedAddress();
     setAddress(next);
   };
   return [address, remember] as const;
