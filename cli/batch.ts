@@ -1,7 +1,10 @@
 import { z } from 'zod';
 import { Problem } from '#contract';
 import { type Checker, engineSettings, parseSettings, SetupError, type Source } from '#engine';
-import { openLocalChecker, readBytes, savedSource } from './inputs.ts';
+import { openLocalChecker } from './checker.ts';
+import { readBytes } from './files.ts';
+import { savedSource } from './inputs.ts';
+import { print, printable, printableJson } from './terminal.ts';
 
 const Job = z.union([
   z.object({ page: z.string(), url: z.string().nullish() }),
@@ -10,11 +13,11 @@ const Job = z.union([
 
 export async function checkBatch(path: string): Promise<void> {
   const bytes = await readBytes(path).catch((problem: Problem) => {
-    throw new SetupError(problem.message);
+    throw new SetupError(printable(problem.message));
   });
   const checker = await openLocalChecker(parseSettings(engineSettings, process.env));
   for (const line of new TextDecoder().decode(bytes).split('\n')) {
-    if (line.trim()) console.log(JSON.stringify(await answer(line, checker)));
+    if (line.trim()) await print(printableJson(await answer(line, checker)));
   }
 }
 

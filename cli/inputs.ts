@@ -1,36 +1,42 @@
-import { readFile } from 'node:fs/promises';
-import { availableParallelism } from 'node:os';
+import { existsSync } from 'node:fs';
 import { findLink, Problem } from '#contract';
-import {
-  type Checker,
-  type EngineSettings,
-  openChecker,
-  prepareModels,
-  type Source,
-  sourceOf,
-} from '#engine';
+import { type EngineSettings, fetchLink, type Source, sourceOf } from '#engine';
+import { readBytes } from './files.ts';
 
-const MAX_THREADS = 4;
+const PICTURE_NAME = /\.(?:png|jpe?g|webp|hei[cf]|avif|gif|bmp|tiff?)$/i;
+const PAGE_NAME = /\.x?html?$/i;
+const PATH_START = /^(?:\.{0,2}[/\\]|~\/|[a-z]:\\)/i;
 
-export async function openLocalChecker(settings: EngineSettings): Promise<Checker> {
-  await prepareModels(settings);
-  return openChecker(settings, { threads: Math.min(MAX_THREADS, availableParallelism()) });
+/** What the command's INPUT stands for: a file, or the link in it. */
+export async function sourceOfInput(
+  input: string,
+  address: string | undefined,
+  settings: EngineSettings,
+): Promise<Source> {
+  if (namesFile(input)) return savedSource(input, address);
+  const link = linkIn(input, `“${input}” is neither a file nor a valid link.`);
+  if (address) throw new Problem('invalid_request', `--url is for a saved page, and “${input}” is no file.`);
+  return fetchLink(link, { allowHosts: settings.ALLOW_FETCH_HOSTS });
 }
 
-export function linkIn(text: string, noLinkMessage: string): string {
-  const found = findLink(text);
-  if (found.ok) return found.url;
-  const message = found.reason === 'no_link' ? noLinkMessage : 'There is more than one link. Give just one.';
-  throw new Problem('invalid_link', message, { reason: found.reason });
-}
-
-export async function readBytes(path: string): Promise<Buffer> {
-  return readFile(path).catch((error: NodeJS.ErrnoException) => {
-    throw new Problem('invalid_request', `Cannot read ${path} (${error.code}).`);
-  });
+/** Browsers name saved files after the site ("Kettle - shop.com - Offer.html"), and a mistyped one is no link to it. */
+function namesFile(input: string): boolean {
+  if (existsSync(input) || PATH_START.test(input)) return true;
+  const [ending] = PICTURE_NAME.exec(input) ?? PAGE_NAME.exec(input) ?? [];
+  const found = findLink(input);
+  return ending !== undefined && !(found.ok && found.url.endsWith(ending));
 }
 
 export async function savedSource(path: string, address?: string | null): Promise<Source> {
   const url = address ? linkIn(address, 'The address given for the page is not a valid link.') : null;
-  return sourceOf(await readBytes(path), { url });
+  const bytes = await readBytes(path);
+  // Text under a picture's name is a failed download, and judging it as a page would hide that.
+  return PICTURE_NAME.test(path) ? { kind: 'image', bytes, url } : sourceOf(bytes, { url });
+}
+
+function linkIn(text: string, noLinkMessage: string): string {
+  const found = findLink(text);
+  if (found.ok) return found.url;
+  const message = found.reason === 'no_link' ? noLinkMessage : 'There is more than one link. Give just one.';
+  throw new Problem('invalid_link', message, { reason: found.reason });
 }

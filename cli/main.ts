@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { SetupError } from '#engine';
 import { checkBatch } from './batch.ts';
@@ -10,7 +11,10 @@ const USAGE = `Usage:
   trust-check serve                            start the API
 
   --json   print JSON
-  --url    the address that a saved page came from`;
+  --url    the address that a saved page came from
+
+The exit code is 0 for any verdict, 1 if the input could not be checked, and 2 for a wrong call or set-up.
+A batch reports each job's error on its line. Its paths start from the current folder.`;
 
 function readArguments() {
   try {
@@ -28,14 +32,22 @@ function readArguments() {
   }
 }
 
+/** npm runs a script in the package's root, wherever it was called. Another package's scripts expect just that. */
+function returnToCallersFolder(): void {
+  const { INIT_CWD, npm_lifecycle_event: script, npm_package_json: manifest } = process.env;
+  const isOurScript = script === 'check' && manifest === join(import.meta.dirname, '../package.json');
+  if (isOurScript && INIT_CWD) process.chdir(INIT_CWD);
+}
+
 async function run(): Promise<void> {
   const { values, positionals } = readArguments();
   // A shared sentence arrives as several arguments when it is pasted without quotes.
   const input = positionals.join(' ');
   if (values.help) return console.log(USAGE);
+  if (values.batch ? input || values.url : !input) throw new SetupError(USAGE);
+  returnToCallersFolder();
   if (values.batch) return checkBatch(values.batch);
   if (input === 'serve') return (await import('../server/src/index.ts')).serve(process.env);
-  if (!input) throw new SetupError(USAGE);
   if (!(await checkOne(input, values))) process.exitCode = 1;
 }
 

@@ -1,5 +1,6 @@
 import { styleText } from 'node:util';
 import type { Assessment, FlagCategory, UnseenPart, Verdict } from '#contract';
+import { printable } from './terminal.ts';
 
 const VERDICTS: Record<Verdict, [string, 'green' | 'yellow' | 'red' | 'gray']> = {
   fine: ['Looks fine to buy', 'green'],
@@ -24,15 +25,12 @@ const UNSEEN: Record<UnseenPart, string> = {
   rest_of_page: 'the rest of the page',
 };
 
-/** Control and direction characters in a listing could otherwise redraw the terminal. */
-export const printable = (text: string): string => text.replace(/[\p{Cc}\p{Bidi_Control}]/gu, ' ');
-
-export function report(assessment: Assessment): string {
+export function report(assessment: Assessment, inColour: boolean): string {
   const { verdict, summary, knownRetailer, flags, suggestReadReviews, notSeen } = assessment;
   const [title, colour] = VERDICTS[verdict];
   const paragraphs = [
     [
-      styleText(['bold', colour], title),
+      inColour ? styleText(['bold', colour], title) : title,
       printable(summary),
       knownRetailer && `Known retailer: ${knownRetailer}`,
     ],

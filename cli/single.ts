@@ -1,24 +1,22 @@
-import { existsSync } from 'node:fs';
 import { Problem } from '#contract';
-import { engineSettings, fetchLink, parseSettings } from '#engine';
-import { linkIn, openLocalChecker, savedSource } from './inputs.ts';
-import { printable, report } from './report.ts';
+import { engineSettings, parseSettings } from '#engine';
+import { openLocalChecker } from './checker.ts';
+import { sourceOfInput } from './inputs.ts';
+import { report } from './report.ts';
+import { print, printable, printableJson } from './terminal.ts';
 
 /** Prints the verdict, or why there is none, and tells whether there was one. */
 export async function checkOne(input: string, options: { json?: boolean; url?: string }): Promise<boolean> {
   const settings = parseSettings(engineSettings, process.env);
   try {
-    const source = existsSync(input)
-      ? await savedSource(input, options.url)
-      : await fetchLink(linkIn(input, `“${input}” is neither a file nor a valid link.`), {
-          allowHosts: settings.ALLOW_FETCH_HOSTS,
-        });
+    const source = await sourceOfInput(input, options.url, settings);
     const assessment = await (await openLocalChecker(settings)).assess(source);
-    console.log(options.json ? JSON.stringify(assessment, null, 2) : report(assessment));
+    const inColour = process.stdout.isTTY && process.stdout.hasColors();
+    await print(options.json ? printableJson(assessment, 2) : report(assessment, inColour));
     return true;
   } catch (error) {
     if (!(error instanceof Problem)) throw error;
-    if (options.json) console.log(JSON.stringify({ errorCode: error.body.code, ...error.body }, null, 2));
+    if (options.json) await print(printableJson({ errorCode: error.body.code, ...error.body }, 2));
     else console.error(printable(error.message));
     return false;
   }
