@@ -128,7 +128,9 @@ test('Delete account warns about the subscription, then clears the server and th
 
   expect((await shopper.call('GET', '/me')).status).toBe(401);
   expect(await phone.storedPictures()).toEqual([]);
-  await expect.poll(() => phone.page.evaluate(() => JSON.stringify(localStorage))).not.toContain(shopper.userId);
+  await expect
+    .poll(() => phone.page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toContain(shopper.userId);
 });
 
 test('a first launch with no server shows a retry', async () => {

@@ -16,7 +16,10 @@ test('acceptance 1: a fresh install has one free check and an empty History', as
 
 test('acceptance 2: a pasted shop link gets a verdict, and the quota shows 0', async () => {
   const phone = await app.openPhone();
-  await phone.page.evaluate((text) => navigator.clipboard.writeText(text), `Look!\n${app.shop.link('/fine')}.`);
+  await phone.page.evaluate(
+    (text) => navigator.clipboard.writeText(text),
+    `Look!\n${app.shop.link('/fine')}.`,
+  );
   await phone.tap('Paste');
   await expect.poll(() => phone.field('Link to the listing').inputValue()).toBe(app.shop.link('/fine'));
   await phone.tap('Check');
@@ -36,7 +39,8 @@ test('acceptance 4: Cancel returns to Home, with the quota unchanged and no chec
   await page.visited();
   await phone.tap('Cancel');
 
-  const rows = async () => (await app.db.select().from(checks)).filter((row) => row.userId === shopper.userId);
+  const rows = async () =>
+    (await app.db.select().from(checks)).filter((row) => row.userId === shopper.userId);
   await expect.poll(rows).toMatchObject([{ status: 'canceled', countedAgainst: 'none' }]);
   page.release('/fine');
   await expect(phone.text('1 free check left this week')).toBeShown();

@@ -16,7 +16,12 @@ async function expectHighlightOn(canvas, box) {
   await expect.poll(async () => highlightIn(await canvas.screenshot())).not.toBeNull();
   const drawn = await canvas.screenshot();
   const { left, top, width, height } = await highlightIn(drawn);
-  const inside = { left: left + OUTLINE, top: top + OUTLINE, width: width - 2 * OUTLINE, height: height - 2 * OUTLINE };
+  const inside = {
+    left: left + OUTLINE,
+    top: top + OUTLINE,
+    width: width - 2 * OUTLINE,
+    height: height - 2 * OUTLINE,
+  };
 
   const source = await sharp(SCREENSHOT).metadata();
   const words = {

@@ -9,6 +9,8 @@ const variables = (scheme) =>
 module.exports = {
   content: ['./app/**/*.tsx', './src/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
+  // No `dark:` class is used, as the variables follow the system; the default, 'media', crashes NativeWind's web dev build.
+  darkMode: 'class',
   // A weight is a font file of its own, so `font-bold` names a family.
   corePlugins: { fontWeight: false },
   theme: {

@@ -29,7 +29,12 @@ export async function highlightIn(png) {
 export async function likeness(...areas) {
   const [a, b] = await Promise.all(
     areas.map(async ([png, area]) => {
-      const levels = await sharp(png).extract(area).resize(48, 8, { fit: 'fill' }).greyscale().raw().toBuffer();
+      const levels = await sharp(png)
+        .extract(area)
+        .resize(48, 8, { fit: 'fill' })
+        .greyscale()
+        .raw()
+        .toBuffer();
       const mean = levels.reduce((sum, level) => sum + level, 0) / levels.length;
       return Array.from(levels, (level) => level - mean);
     }),
