@@ -5,7 +5,8 @@ import { allBrands } from '../src/facts/brand-list.ts';
 import { findMisspeltBrands } from '../src/facts/brands.ts';
 import { keyOf } from '../src/facts/letters.ts';
 import { isKeyboardNoise } from '../src/facts/name-noise.ts';
-import { ALPHABET, Dice, NOISE_KINDS } from '../training/names/noise.ts';
+import { Dice } from '../training/dice.ts';
+import { ALPHABET, NOISE_KINDS } from '../training/names/noise.ts';
 import { fitNameModel } from '../training/names/train.ts';
 
 const share = (part: number, whole: number) => `${part} of ${whole} (${((100 * part) / whole).toFixed(2)}%)`;

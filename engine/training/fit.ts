@@ -3,7 +3,7 @@ import { answer, detect, type Head, headOver, headSize, joined } from '../src/ju
 import { OUTPUT_COUNT, OUTPUTS } from '../src/judge/classifier/labels.ts';
 import type { Multiply } from '../src/models/matrix.ts';
 import { adam } from './adam.ts';
-import type { Dice } from './names/noise.ts';
+import type { Dice } from './dice.ts';
 import type { Example } from './examples.ts';
 import { slopeOf } from './slope.ts';
 import { standardise } from './standardise.ts';
@@ -12,8 +12,6 @@ const BATCH = 64;
 const FIRST_RATE = 0.002;
 const INPUT_DROPOUT = 0.25;
 const DETECTOR_DROPOUT = 0.2;
-
-const chance = (dice: Dice) => dice.between(0, 999_999) / 1e6;
 
 interface Plan {
   detectors: number;
@@ -26,13 +24,13 @@ interface Plan {
 export async function fitHead(examples: Example[], vectors: Float32Array[], plan: Plan): Promise<Head> {
   const { detectors, epochs, dice, multiply } = plan;
   const absorbScale = standardise(vectors);
-  const head = headOver(new Float32Array(headSize(detectors)).map(() => (chance(dice) - 0.5) * 0.06));
+  const head = headOver(new Float32Array(headSize(detectors)).map(() => (dice.fraction() - 0.5) * 0.06));
   const descend = adam(head.values);
   const dropInputs = dropout(INPUT_DROPOUT, dice);
   const dropDetectors = dropout(DETECTOR_DROPOUT, dice);
 
   for (let epoch = 0; epoch < epochs; epoch++) {
-    const order = examples.map((_, index) => ({ index, key: chance(dice) })).sort((a, b) => a.key - b.key);
+    const order = examples.map((_, index) => ({ index, key: dice.fraction() })).sort((a, b) => a.key - b.key);
     for (let from = 0; from < order.length; from += BATCH) {
       const batch = order.slice(from, from + BATCH).map(({ index }) => index);
       const tokens = dropInputs(joined(batch.map((index) => vectors[index]!)));
@@ -66,7 +64,7 @@ function errorsOf({ answers }: Example, probabilities: Float32Array): Float32Arr
 
 /** Silences a share of the values in place. One long mask is reused from a random start, to save drawing. */
 function dropout(share: number, dice: Dice): (values: Float32Array) => Float32Array {
-  const mask = new Float32Array(1 << 20).map(() => (chance(dice) < share ? 0 : 1 / (1 - share)));
+  const mask = new Float32Array(1 << 20).map(() => (dice.fraction() < share ? 0 : 1 / (1 - share)));
   return (values) => {
     const start = dice.between(0, mask.length - 1);
     for (let i = 0; i < values.length; i++) values[i]! *= mask[(start + i) & (mask.length - 1)]!;

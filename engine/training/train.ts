@@ -7,7 +7,7 @@ import { HEAD_FILES } from '../src/judge/classifier/index.ts';
 import { fetchModel } from '../src/models/hub.ts';
 import { openMultiply } from '../src/models/matrix.ts';
 import { engineSettings, parseSettings } from '../src/settings.ts';
-import { Dice } from './names/noise.ts';
+import { Dice } from './dice.ts';
 import { darkPatternExamples, ownExamples } from './examples.ts';
 import { fitHead } from './fit.ts';
 import { trainNameModel } from './names/train.ts';

@@ -1,5 +1,5 @@
 import { fold } from '../src/facts/letters.ts';
-import type { Dice } from './names/noise.ts';
+import type { Dice } from './dice.ts';
 import type { Example } from './examples.ts';
 
 const saysNothing = ({ answers }: Example) => Object.values(answers).every((label) => label === null);

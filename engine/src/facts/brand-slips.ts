@@ -8,7 +8,7 @@ import { shapeOf, soundOf, undoubled } from './letters.ts';
  */
 const LENGTH_NEEDED = {
   shape: [4, 6, 7],
-  doubled: [4, 6, 7],
+  doubled: [4, 5, 5],
   undoubled: [5, 7, 8],
   swapped: [5, 6, 7],
   sound: [5, 7, 8],

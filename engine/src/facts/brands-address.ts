@@ -22,6 +22,9 @@ type Finding = Omit<Imitation, 'start' | 'end'>;
 
 const ADDRESS = /^(\s*(?:[a-z][a-z\d+]{0,15}:\/\/)?)([^\s/?#@]{1,253}@)?([^\s/?#:@]{1,253})/i;
 
+/** Suffixes so cheap and so abused that no household name trades under them. */
+const THROWAWAY_SUFFIX = /^(?:top|xyz|vip|icu|cyou|sbs|cfd|buzz|click|site|online|sale|cheap|discount)$/;
+
 const ownerByDomain = lazy(
   () =>
     new Map(
@@ -137,11 +140,13 @@ function hasBorrowedAccent(label: string, brand: Brand): boolean {
 }
 
 function imitatedInHost(hostname: string, userinfo: string): Finding | null {
-  const { domain, domainWithoutSuffix, subdomain } = parse(hostname);
+  const { domain, domainWithoutSuffix, subdomain, publicSuffix } = parse(hostname);
   if (!domain || !domainWithoutSuffix) return null;
   if (ownerByDomain().has(domain) || ownerByDomain().has(hostname)) return null;
   const label = domainToUnicode(`${domainWithoutSuffix}.x`).slice(0, -2);
   const owner = brandIndex().byKey.get(keyOf(label))?.brand;
+  if (owner?.isFamous && !owner.isWord && THROWAWAY_SUFFIX.test(publicSuffix!))
+    return finding(owner.name, 'words_added', [publicSuffix!]);
   if (owner)
     return hasBorrowedAccent(label, owner) && !owner.isWord ? finding(owner.name, 'misspelt', []) : null;
   const labels = domainToUnicode([subdomain, domainWithoutSuffix, 'x'].filter(Boolean).join('.')).slice(

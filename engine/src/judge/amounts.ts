@@ -1,10 +1,9 @@
-import { findPercents, findPrices } from '../facts/prices.ts';
+import { findPercents, findPrices, parseAmount } from '../facts/prices.ts';
 import type { Block, Span } from '../listing.ts';
 import type { Classifier } from './classifier/index.ts';
 import type { Scores } from './classifier/labels.ts';
 import { amountInput } from './classifier/model-input.ts';
 import type { Passage } from './passages.ts';
-import { around } from './quotes.ts';
 
 /** A price or percentage in the offer, with what its words make of it. Offsets are in the block. */
 export interface Amount extends Span {
@@ -19,10 +18,21 @@ const MOST_AMOUNTS = 120;
 const MOST_STUDIED = 24;
 const LONGEST_LABEL = 30;
 
+const BARE_PRICE = /(?<![\d.,])\d{1,5}[.,](?:\d\d|-)(?![\d.,]| ?%)/g;
+
 const overlaps = (a: Span, b: Span) => a.start < b.end && b.start < a.end;
 
 function amountsIn(passage: Passage): Omit<Amount, 'kind'>[] {
-  const prices = findPrices(passage.text).map(({ amount, ...price }) => ({ ...price, value: amount }));
+  const signed = findPrices(passage.text).map(({ amount, ...price }) => ({ ...price, value: amount }));
+  // Some shops print no currency sign at all.
+  const bare = () =>
+    Array.from(passage.text.matchAll(BARE_PRICE), ({ index, 0: text }) => ({
+      start: index,
+      end: index + text.length,
+      value: parseAmount(text) ?? 0,
+      currency: '¤',
+    }));
+  const prices = signed.length === 0 && passage.is.price > 0.8 ? bare() : signed;
   const percents = findPercents(passage.text).map(({ start, end, percent }) => ({
     start,
     end,
@@ -50,7 +60,7 @@ function marked({ passage, start, end }: Omit<Amount, 'kind'>, blocks: Block[]):
   const above = blocks[passage.place - 1]?.text ?? '';
   const label =
     end - start === text.length && above.length <= LONGEST_LABEL && above.endsWith(':') ? `${above} ` : '';
-  return amountInput(label + around(own, { start: before!.length, end: own.length - after!.length }));
+  return amountInput(label + own);
 }
 
 function kindOf(amount: Omit<Amount, 'kind'>, { asking, former, saving }: Scores): Amount['kind'] {

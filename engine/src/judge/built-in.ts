@@ -23,10 +23,7 @@ export function judgeScene(scene: Scene): Judgement {
   const content = contentOf(scene);
   const findings = findingsIn(scene, content);
   const { listing, title, isCatalogue } = scene;
-  const named =
-    isCatalogue || !title || title.is.item < 0.3
-      ? listing.blocks.find(({ role }) => role === 'siteName')
-      : title;
+  const named = isCatalogue || !title || title.is.item < 0.3 ? scene.shopNames[0] : title;
   return {
     content,
     findings,

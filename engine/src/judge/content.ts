@@ -7,7 +7,7 @@ import type { Scene } from './scene.ts';
 
 const FEWEST_WORDS = 4;
 /** A page with fewer words of its own, and no offer, is a frame around something that did not load. */
-const FEWEST_PAGE_WORDS = 35;
+const FEWEST_PAGE_WORDS = 25;
 const LEAST_OCR_CONFIDENCE = 0.6;
 
 const countWords = (passages: Passage[], weight: (passage: Passage) => number = () => 1) =>
@@ -21,14 +21,32 @@ function isBlurred({ blocks }: Listing): boolean {
   );
 }
 
-function showsOffer({ offer, deals, amounts, title, isCatalogue }: Scene, articleShare: number): boolean {
-  const canBuy = offer.some((passage) => chanceOf(passage, 'buy', 'giveaway') > 0.7);
-  const isPriced = deals.length > 0 || (canBuy && amounts.some(({ currency }) => currency));
-  const isNamed = (title?.is.item ?? 0) > 0.4;
-  if (articleShare > 0.5) return isPriced && canBuy && isNamed;
-  const isChat = offer.some(({ role }) => role === 'seller');
+function showsOffer(
+  { listing, passages, offer, deals, amounts, title, isCatalogue }: Scene,
+  articleShare: number,
+): boolean {
+  const isNamed =
+    (title?.is.item ?? 0) > 0.4 || passages.some(({ role, is }) => role === 'title' && is.item > 0.8);
+  const canBuy = offer.some((passage) => chanceOf(passage, 'buy', 'giveaway', 'dm_orders') > 0.5);
+  const showsMoney = amounts.some(({ currency }) => currency);
+  if (articleShare > 0.5) return deals.length > 0 && canBuy && isNamed;
+
+  const isPitched = deals.length > 0 && offer.some(({ is }) => is.price > 0.8);
+  const isHaggling =
+    offer.some(({ role }) => role === 'seller') &&
+    passages.some((passage) => chanceOf(passage, 'price', 'pay_in_person', 'pay_protected') > 0.7);
+  // Many product pages fill in their price and button by script, but still rate the item that heads them.
+  const isRatedProduct =
+    listing.extent === 'whole' &&
+    title?.block.heading === 1 &&
+    title.is.item > 0.8 &&
+    passages.some(({ is }) => is.rating > 0.8);
   return (
-    isCatalogue || (isPriced && (canBuy || isNamed || isChat || title !== undefined)) || (canBuy && isNamed)
+    isCatalogue ||
+    isPitched ||
+    isHaggling ||
+    isRatedProduct ||
+    [isNamed, canBuy, showsMoney].filter(Boolean).length >= 2
   );
 }
 
@@ -50,7 +68,8 @@ export function contentOf(scene: Scene): Judgement['content'] {
     const wallShare =
       countWords(body, (passage) => chanceOf(passage, 'wall', 'consent')) / Math.max(1, countWords(body));
     const isAnnounced = passages.some(
-      ({ role, block, is }) => (role === 'title' || block.heading === 1) && is.wall + is.consent > 0.7,
+      ({ role, block, is }) =>
+        (role === 'title' || (role === 'main' && block.heading)) && is.wall + is.consent > 0.7,
     );
     const isSelling = hasOffer && deals.length > 0 && offer.some(({ is }) => is.buy > 0.7) && wallShare < 0.5;
     if (!isSelling && (wallShare > (hasOffer ? 0.45 : 0.3) || (isAnnounced && !hasOffer))) return 'wall';

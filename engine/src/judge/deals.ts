@@ -35,26 +35,32 @@ const nearest = (to: Amount, among: Amount[]) => best(among, (other) => -distanc
 
 const isAlone = ({ start, end, passage }: Amount) => end - start >= passage.block.text.length - 2;
 
-/** Of exactly two prices with no word between them, the larger is the old one, struck or not. */
-function markUnstruck(amounts: Amount[]): Amount[] {
+function touch(a?: Amount, b?: Amount): boolean {
+  if (!a || !b) return false;
+  if (a.passage.block === b.passage.block) {
+    return (
+      a.passage.block.text.slice(a.end, b.start).trim() === '' ||
+      (a.passage === b.passage && (a.kind === 'former' || b.kind === 'former'))
+    );
+  }
+  return a.passage.block.box !== undefined && distance(a, b) === 100 && isAlone(a) && isAlone(b);
+}
+
+/** Of exactly two prices that stand together, the larger is the old one, whether or not it is struck. */
+function sortPairs(amounts: Amount[]): Amount[] {
   const prices = amounts.filter(({ kind }) => kind === 'asking' || kind === 'former');
-  const touch = (a?: Amount, b?: Amount) => {
-    if (!a || !b) return false;
-    if (a.passage.block === b.passage.block) return a.passage.block.text.slice(a.end, b.start).trim() === '';
-    return a.passage.block.box !== undefined && distance(a, b) === 100 && isAlone(a) && isAlone(b);
-  };
-  const old = new Set(
-    prices.flatMap((a, i) => {
-      const b = prices[i + 1];
-      const isPair = b && touch(a, b) && !touch(prices[i - 1], a) && !touch(b, prices[i + 2]);
-      return isPair && a.kind === b.kind && a.value !== b.value ? [a.value > b.value ? a : b] : [];
-    }),
-  );
-  return amounts.map((amount) => (old.has(amount) ? { ...amount, kind: 'former' } : amount));
+  const kinds = new Map<Amount, Amount['kind']>();
+  prices.forEach((a, i) => {
+    const b = prices[i + 1];
+    if (!b || a.value === b.value || !touch(a, b) || touch(prices[i - 1], a) || touch(b, prices[i + 2]))
+      return;
+    kinds.set(a, a.value > b.value ? 'former' : 'asking').set(b, a.value > b.value ? 'asking' : 'former');
+  });
+  return amounts.map((amount) => ({ ...amount, kind: kinds.get(amount) ?? amount.kind }));
 }
 
 export function findDeals(found: Amount[]): Deal[] {
-  const amounts = markUnstruck(found);
+  const amounts = sortPairs(found);
   const askings = amounts.filter(({ kind }) => kind === 'asking');
   // An old price or a cut belongs to the one price that stands nearest to it.
   const owners = new Map(amounts.map((amount) => [amount, nearest(amount, askings)]));

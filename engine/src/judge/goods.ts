@@ -5,15 +5,16 @@ import type { Scene } from './scene.ts';
 
 /** What kind of thing a price is for. */
 export interface Goods {
-  /** Branded goods that fakes go after, or electronics. */
-  isSoughtAfter: boolean;
+  /** Of a brand that fakes go after. */
   isBranded: boolean;
+  isElectronic: boolean;
   /** Luxury goods and current flagship electronics, which are never half price. */
   isTopEnd: boolean;
   cost: KnownCost | null;
 }
 
 const NEAR_TITLE = 25;
+const LONGEST_BRAND_LINE = 24;
 
 /** A shop's goods are new unless it says otherwise, and a private person's are used. */
 export function isNew({ offer, title, isPrivate }: Scene): boolean {
@@ -46,9 +47,11 @@ function namingPassage({ offer, title, isCatalogue, deals }: Scene, price: Passa
 
 export function goodsAt(scene: Scene, price: Passage): Goods {
   const named = namingPassage(scene, price) ?? price;
-  const text = named.is.item > 0.5 ? named.text : `${named.text} ${price.block.text}`;
-  if (named.is.accessory > 0.5)
-    return { isSoughtAfter: false, isBranded: false, isTopEnd: false, cost: null };
+  // Shops often set the brand on a line of its own above the title.
+  const above = scene.listing.blocks[named.place - 1];
+  const brandLine = above?.role === 'main' && above.text.length <= LONGEST_BRAND_LINE ? `${above.text} ` : '';
+  const text = named.is.item > 0.5 ? brandLine + named.text : `${named.text} ${price.block.text}`;
+  if (named.is.accessory > 0.5) return { isElectronic: false, isBranded: false, isTopEnd: false, cost: null };
 
   const cost = knownCost(text);
   const brands = [...findBrands(text), ...findMisspeltBrands(text)]
@@ -57,8 +60,8 @@ export function goodsAt(scene: Scene, price: Passage): Goods {
   const isBranded = cost !== null || brands.some((tier) => tier !== 'everyday');
   return {
     isBranded,
-    isSoughtAfter: isBranded || named.is.flagship + named.is.electronics > 0.7,
-    isTopEnd: isBranded && named.is.flagship + named.is.luxury > 0.6,
+    isElectronic: named.is.flagship + named.is.electronics > 0.7,
+    isTopEnd: (isBranded && named.is.flagship > 0.6) || (brands.includes('luxury') && named.is.luxury > 0.3),
     cost,
   };
 }

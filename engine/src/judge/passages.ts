@@ -39,6 +39,16 @@ export function splitBlock({ text }: Block): Span[] {
   return spans.filter((span) => /[\p{L}\p{N}]/u.test(text.slice(span.start, span.end)));
 }
 
+/** The passages of each block, in order. */
+export function byBlock(passages: Passage[]): Passage[][] {
+  const groups: Passage[][] = [];
+  for (const passage of passages) {
+    if (groups.at(-1)?.[0]?.block === passage.block) groups.at(-1)!.push(passage);
+    else groups.push([passage]);
+  }
+  return groups;
+}
+
 export const chanceOf = ({ is }: { is: Scores }, ...labels: Label[]): number =>
   labels.reduce((sum, label) => sum + is[label], 0);
 

@@ -11,18 +11,20 @@ export interface Reading {
 }
 
 export interface Rereadings {
-  /** Talk of payment or time, read together with the passage before it and with the one after. */
+  /** Talk of payment, fees or time, read together with the passage before it and with the one after. */
   pairs: Reading[];
   /** The parts of an urgent sentence, which may press in more than one way. */
   clauses: Reading[];
 }
 
 const MOST_REREAD = 10;
+const SHORT_LISTING = 40;
 const LONGEST_PAIR = 320;
 
 export const TIMER = /\d{1,2} ?: ?\d\d|\d ?\p{L}{1,8}[ .:,]{0,3}\d{1,2} ?\p{L}{1,8}\b|\b\d\d \d\d \d\d\b/u;
 
-const riskOf = (passage: Passage) => chanceOf(passage, 'pay_demand', 'pay_push', 'pay_risky', 'pay_discount');
+const riskOf = (passage: Passage) =>
+  chanceOf(passage, 'pay_demand', 'pay_push', 'pay_risky', 'pay_discount', 'giveaway');
 export const urgencyOf = (reading: { is: Scores }): number =>
   chanceOf(reading, 'countdown', 'deadline', 'low_stock', 'in_demand');
 
@@ -49,6 +51,7 @@ export async function reread(
 
   const unsettled = new Set([
     ...most(riskOf),
+    ...most(({ is }) => (spoken.length < SHORT_LISTING ? is.side_price : 0)),
     ...most((passage) => passage.is.countdown + Number(TIMER.test(passage.text)) * passage.is.calm_time),
   ]);
   const pairs = spoken.flatMap((first, index) => {

@@ -4,6 +4,7 @@ import { type Amount, readAmounts } from './amounts.ts';
 import type { Classifier } from './classifier/index.ts';
 import { type Deal, findDeals } from './deals.ts';
 import type { Passage } from './passages.ts';
+import { wordsIn } from './quotes.ts';
 import { type Rereadings, reread } from './reread.ts';
 import { placePassages } from './sections.ts';
 import { studyListing } from './study.ts';
@@ -22,15 +23,26 @@ export interface Scene extends Rereadings {
   /** A front or category page, where every tile is on offer. */
   isCatalogue: boolean;
   isPrivate: boolean;
+  /** The passages that name the shop. */
+  shopNames: Passage[];
+  /** How sure the classifier must be to raise a flag: the more there is to read, the more chances it has to slip. */
+  bar: number;
 }
 
 const FEWEST_TILES = 3;
+const LONGEST_NAME = 5;
 
 function speaksForSeller({ role, block, is }: Passage, { extent }: Listing): boolean {
   if (block.isAlt || is.instruction > 0.8) return false;
   return (
     role === 'main' || role === 'seller' || role === 'preview' || (role === 'title' && extent === 'preview')
   );
+}
+
+function shopNamesIn(passages: Passage[]): Passage[] {
+  const marked = passages.filter(({ role }) => role === 'siteName');
+  const first = passages.find(({ role, text }) => role === 'header' && wordsIn(text).length <= LONGEST_NAME);
+  return marked.length > 0 || !first ? marked : [first];
 }
 
 export async function gather(listing: Listing, classifier: Classifier, signal?: AbortSignal): Promise<Scene> {
@@ -55,7 +67,9 @@ export async function gather(listing: Listing, classifier: Classifier, signal?: 
     deals,
     isCatalogue: tiles.size >= FEWEST_TILES && !isProductPage,
     isPrivate:
-      !isShop && offer.some(({ is, studied, role }) => (studied && is.private > 0.8) || role === 'seller'),
+      !isShop && offer.some(({ is, studied, role }) => (studied && is.private > 0.65) || role === 'seller'),
+    shopNames: shopNamesIn(passages),
+    bar: 1 - 0.4 / (1 + passages.filter(({ studied }) => studied).length / 25),
     ...(await reread(passages, classifier, signal)),
   };
 }

@@ -1,6 +1,6 @@
 import { findPrices } from '../facts/prices.ts';
 import type { Block } from '../listing.ts';
-import { chanceOf, type Passage } from './passages.ts';
+import { byBlock, chanceOf, type Passage } from './passages.ts';
 import { wordsIn } from './quotes.ts';
 
 interface Section {
@@ -11,13 +11,18 @@ interface Section {
 const LONGEST_HEADING = 10;
 const LONGEST_TILE_TEXT = 18;
 
+const STARS = /[★☆⭐*]{3}/u;
+
+const praiseOf = (passage: Passage) => chanceOf(passage, 'generic_review', 'specific_review');
+
 function opens(passage: Passage, offerSeen: boolean): Section | undefined {
   const { block, is, studied } = passage;
   if (!studied || block.isAlt || wordsIn(passage.text).length > LONGEST_HEADING) return undefined;
   // "Sponsored" above the first price labels the offer itself.
   if (offerSeen && is.related_heading > 0.7 && passage.start === 0)
     return { role: 'related', heading: block };
-  const isHeading = is.reviews_heading > 0.7 || (is.rating > 0.7 && block.heading && offerSeen);
+  const isHeading =
+    is.reviews_heading > 0.5 || (is.rating > 0.7 && (block.heading || block.box) && offerSeen);
   return isHeading ? { role: 'reviews', heading: block } : undefined;
 }
 
@@ -29,25 +34,42 @@ function closes({ role, heading }: Section, passage: Passage): boolean {
   return role === 'related' && wordsIn(block.text).length > LONGEST_TILE_TEXT;
 }
 
-function belongs({ role, heading }: Section, passage: Passage): boolean {
-  const { box, group } = passage.block;
+function belongs({ role, heading }: Section, parts: Passage[]): boolean {
+  const { box, group } = parts[0]!.block;
   if (box && heading.box && box.y + box.h < heading.box.y) return false;
   if (group !== undefined) return true;
   // What the shop says for itself often follows a section with no heading to part them.
-  if (chanceOf(passage, 'pay_demand', 'pay_push', 'pay_protected', 'sold_by', 'dm_orders') > 0.8)
+  if (
+    parts.some(
+      (part) =>
+        chanceOf(part, 'pay_demand', 'pay_push', 'pay_protected', 'sold_by', 'dm_orders', 'buy') > 0.8,
+    )
+  )
     return false;
-  return role === 'related' || chanceOf(passage, 'generic_review', 'specific_review') > 0.3;
+  return (
+    role === 'related' ||
+    (heading.heading !== undefined && !box) ||
+    parts.some((part) => praiseOf(part) > 0.3)
+  );
 }
 
-/** Gives their role to the reviews, other items, notices and instructions that only their words tell apart. */
+/** Gives their role to the reviews, other items and notices that only their words tell apart. */
 export function placePassages(passages: Passage[]): void {
+  const blocks = byBlock(passages.filter(({ role }) => role === 'main'));
+  const isStarred = (parts?: Passage[]) => STARS.test(parts?.[0]?.block.text ?? '');
+  const starLines = blocks.filter(isStarred).length;
   let section: Section | undefined;
   let offerSeen = false;
-  for (const passage of passages.filter(({ role }) => role === 'main')) {
-    if (section && closes(section, passage)) section = undefined;
-    section = opens(passage, offerSeen) ?? section;
-    if (section && belongs(section, passage)) passage.role = section.role;
-    else if (passage.is.consent > 0.8) passage.role = 'overlay';
-    offerSeen ||= passage.is.side_price < 0.5 && findPrices(passage.text).length > 0;
-  }
+  blocks.forEach((parts, index) => {
+    const first = parts[0]!;
+    if (section && closes(section, first)) section = undefined;
+    section = opens(first, offerSeen) ?? section;
+    const isUnderStars =
+      starLines > 1 &&
+      (isStarred(parts) || isStarred(blocks[index - 1])) &&
+      parts.some((part) => praiseOf(part) > 0.3);
+    const role = section && belongs(section, parts) ? section.role : isUnderStars ? 'reviews' : 'main';
+    for (const part of parts) part.role = role === 'main' && part.is.consent > 0.8 ? 'overlay' : role;
+    offerSeen ||= first.is.side_price < 0.5 && findPrices(first.block.text).length > 0;
+  });
 }

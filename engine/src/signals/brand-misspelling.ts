@@ -11,7 +11,7 @@ import type { Scene } from '../judge/scene.ts';
 const category = 'brand_misspelling';
 
 /** A dealer trades under its own name; a page that poses as the brand takes the brand's. */
-function posesAs({ name, added }: Imitation, { passages }: Scene): boolean {
+function posesAs({ name, added }: Imitation, { passages, shopNames }: Scene): boolean {
   const own = passages.filter(
     ({ role, studied }) => studied && !['reviews', 'related', 'buyer'].includes(role),
   );
@@ -22,15 +22,16 @@ function posesAs({ name, added }: Imitation, { passages }: Scene): boolean {
       .map(keyOf)
       .filter((word) => !brand.includes(word));
     return (
-      keyOf(text).includes(brand) && rest.every((word) => kindOfWord(word) && kindOfWord(word) !== undefined)
+      keyOf(text).includes(brand) &&
+      rest.every((word) => kindOfWord(word) || added.some((part) => part.includes(word)))
     );
   };
   const claimsToBeOfficial = own.some(({ is, text }) => is.official > 0.7 && keyOf(text).includes(brand));
-  const names = own.filter(({ role }) => role === 'siteName');
+  const names = [...shopNames, ...own.filter(({ role }) => role === 'title')];
   return (
     claimsToBeOfficial ||
     names.some(isBrandsName) ||
-    (names.length === 0 && added.some((word) => kindOfWord(word) === 'lure'))
+    (shopNames.length === 0 && added.some((word) => kindOfWord(word) === 'lure'))
   );
 }
 
@@ -56,16 +57,18 @@ function inAddress(scene: Scene): Finding[] {
 }
 
 function severityOf({ disguised }: Misspelling, passage: Passage, scene: Scene): Severity {
-  if (disguised || (passage.role === 'siteName' && !scene.isPrivate) || passage.is.sold_by > 0.7)
+  if (disguised || (!scene.isPrivate && (scene.shopNames.includes(passage) || passage.is.sold_by > 0.7)))
     return 'high';
   const isTitle = passage.block === scene.title?.block || (scene.isCatalogue && passage.is.item > 0.7);
   if (isNew(scene)) return isTitle ? 'high' : 'medium';
-  return scene.isPrivate || scene.retailer?.marketplace ? 'low' : 'medium';
+  return 'low';
 }
 
 function inText(scene: Scene): Finding[] {
-  const named = scene.passages.filter(({ role }) => role === 'siteName' || role === 'title');
-  return [...new Set([...scene.offer, ...named])].flatMap((passage) =>
+  const named = scene.passages.filter(
+    ({ role, block }) => role === 'title' || (role === 'main' && block.isAlt),
+  );
+  return [...new Set([...scene.offer, ...scene.shopNames, ...named])].flatMap((passage) =>
     findMisspeltBrands(passage.text)
       .filter(({ ocrCouldCause }) => !(ocrCouldCause && passage.block.words))
       .map((misspelling): Finding => ({

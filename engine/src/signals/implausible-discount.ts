@@ -1,5 +1,5 @@
-import type { Severity } from '#contract';
-import { bySeverity } from '#contract';
+import { bySeverity, type Severity } from '#contract';
+import { findBrands } from '../facts/brands.ts';
 import { inDollars } from '../facts/prices.ts';
 import type { Amount } from '../judge/amounts.ts';
 import type { Deal } from '../judge/deals.ts';
@@ -15,7 +15,10 @@ const DEEP_CUT = 70;
 const TOP_END_CUT = 50;
 const STOREWIDE = { cut: 60, goods: 5 };
 /** Of the lowest plausible price when new. */
-const SMALL_FRACTION = { new: 0.33, used: 0.1 };
+const SMALL_FRACTION = { new: 0.33, used: 0.15 };
+/** Unbranded electronics that never cost this much are gadgets. */
+const GADGET_DOLLARS = 150;
+const MOST_POSTAGE = 50;
 const NEAR_TITLE = 30;
 const LEAST_OCR_CONFIDENCE = 0.5;
 
@@ -39,7 +42,12 @@ const isUnsure = ({ passage, start, end }: Amount) =>
     (word) => word.start < end && start < word.end && word.confidence < LEAST_OCR_CONFIDENCE,
   );
 
-function severityOfCut({ percentOff }: Deal, goods: Goods, { retailer, offer }: Scene): Severity | undefined {
+function severityOfCut(
+  percentOff: number,
+  dollars: number,
+  goods: Goods,
+  { retailer, offer }: Scene,
+): Severity | undefined {
   if (retailer) {
     if (percentOff < DEEP_CUT) return undefined;
     const sellers = offer.filter(({ is }) => is.sold_by > 0.7);
@@ -52,7 +60,9 @@ function severityOfCut({ percentOff }: Deal, goods: Goods, { retailer, offer }: 
       (sellers.length > 0 || offer.some(({ is }) => is.private > 0.7));
     return isThirdParty && goods.isBranded ? 'high' : 'low';
   }
-  if (percentOff >= DEEP_CUT) return goods.isSoughtAfter ? 'high' : 'medium';
+  const isValuable =
+    goods.isBranded || (goods.isElectronic && dollars / (1 - percentOff / 100) >= GADGET_DOLLARS);
+  if (percentOff >= DEEP_CUT) return isValuable ? 'high' : 'medium';
   return percentOff >= TOP_END_CUT && goods.isTopEnd ? 'medium' : undefined;
 }
 
@@ -61,12 +71,15 @@ function weighDeal(deal: Deal, scene: Scene, goodsAreNew: boolean): Finding[] {
   const goods = goodsAt(scene, asking.passage);
   const dollars = inDollars(asking.value, asking.currency!, scene.listing.url ?? undefined);
   const isFraction =
-    goods.cost && dollars && dollars < goods.cost.dollars * SMALL_FRACTION[goodsAreNew ? 'new' : 'used'];
+    goods.cost &&
+    dollars &&
+    (goodsAreNew || goods.isTopEnd) &&
+    dollars < goods.cost.dollars * SMALL_FRACTION[goodsAreNew ? 'new' : 'used'];
   // A misread digit could invent the cut, unless something else bears it out.
   const mayBeMisread = !deal.confirmed && deal.evidence.some(isUnsure);
   const softened = (severity: Severity) => (severity === 'high' && mayBeMisread ? 'medium' : severity);
 
-  const ofCut = goodsAreNew ? severityOfCut(deal, goods, scene) : undefined;
+  const ofCut = goodsAreNew ? severityOfCut(percentOff, dollars ?? 0, goods, scene) : undefined;
   if (isFraction && ofCut !== 'high' && scene.retailer?.marketplace !== false) {
     return [
       {
@@ -91,7 +104,8 @@ function weighDeal(deal: Deal, scene: Scene, goodsAreNew: boolean): Finding[] {
 
 function storewideCuts({ deals, isCatalogue, retailer }: Scene): Finding[] {
   const deep = deals.filter(({ percentOff }) => percentOff >= STOREWIDE.cut);
-  if (!isCatalogue || retailer || deep.length < STOREWIDE.goods) return [];
+  if (retailer || deep.length < STOREWIDE.goods || (!isCatalogue && deep.length < 0.8 * deals.length))
+    return [];
   return [
     {
       category,
@@ -104,16 +118,27 @@ function storewideCuts({ deals, isCatalogue, retailer }: Scene): Finding[] {
 }
 
 function giveaway(scene: Scene): Finding[] {
-  const passage = best(
-    scene.offer.filter(({ studied }) => studied),
-    ({ is }) => is.giveaway,
-    0.8,
-  );
-  if (!passage) return [];
+  const { offer, pairs, title, deals, amounts, bar } = scene;
+  const readings = [
+    ...offer.filter(({ studied }) => studied).map((passage) => ({ is: passage.is, passages: [passage] })),
+    ...pairs,
+  ];
+  const [first, last] = best(readings, ({ is }) => is.giveaway, bar)?.passages ?? [];
+  if (!first || amounts.length === 0) return [];
+  const goods = goodsAt(scene, first);
+  const named = [first, last ?? first, title ?? first].map(({ text }) => text).join(' ');
   const isValuable =
-    [passage, scene.title ?? passage].some((named) => goodsAt(scene, named).isSoughtAfter) ||
-    scene.deals.some(({ percentOff }) => percentOff > 0);
-  return isValuable ? [{ category, severity: 'high', ...citing(passage), summaryKey: 'price_too_low' }] : [];
+    goods.isBranded ||
+    goods.isElectronic ||
+    findBrands(named).some(({ brand }) => brand.tier !== 'everyday' && !brand.isWord) ||
+    amounts.some(({ kind }) => kind === 'former');
+  // Goods with a price of their own are not being given away, whatever else comes free.
+  const isPriced = deals.some(
+    ({ asking }) => Math.abs(asking.passage.place - first.place) > 3 && asking.value > MOST_POSTAGE,
+  );
+  return isValuable && !isPriced
+    ? [{ category, severity: 'high', ...citing(first, last), summaryKey: 'price_too_low' }]
+    : [];
 }
 
 /** The deals that are the offer: every tile of a catalogue, or else those that stand with the title. */

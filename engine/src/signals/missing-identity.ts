@@ -1,3 +1,4 @@
+import { parse } from 'tldts';
 import { kindOfWord } from '../facts/address-words.ts';
 import { keyOf } from '../facts/letters.ts';
 import type { Finding } from '../judge/judgement.ts';
@@ -6,7 +7,6 @@ import { wordsIn } from '../judge/quotes.ts';
 import type { Scene } from '../judge/scene.ts';
 import { citing } from './cite.ts';
 
-const SURE = 0.8;
 const LAST_BLOCKS = 4;
 
 const ownWords = ({ passages }: Scene) =>
@@ -25,21 +25,31 @@ function footOf(scene: Scene): Passage[] {
   );
 }
 
-/** A copyright line that names nobody, or somebody whom the rest of the page never mentions. */
-function isHollow(line: Passage, { listing }: Scene): boolean {
-  const holder = /(?:©|\(c\)|copyright)[^\p{L}]*([^.|·]*)/iu.exec(line.text)?.[1];
-  if (holder === undefined) return false;
-  const names = wordsIn(holder)
+const namesIn = (text: string) =>
+  wordsIn(text)
     .map(keyOf)
-    .filter((word) => word.length > 2 && !kindOfWord(word));
-  const rest = keyOf(
-    listing.blocks
-      .filter(({ role }) => role !== 'footer')
-      .filter((block) => block !== line.block)
-      .map(({ text }) => text)
-      .join(' '),
-  );
-  return !names.some((name) => rest.includes(name));
+    .filter((word) => word.length > 2 && (kindOfWord(word) ?? 'place') === 'place');
+
+/** A copyright line that names nobody, or a stranger in a footer that never names the shop. */
+function isHollow(line: Passage, { listing, shopNames }: Scene): boolean {
+  const [, before = '', holder] =
+    /^(.*?)(?:©|\(c\)|copyright)(?:copyright|[^\p{L}.])*([^.|·]*)/iu.exec(line.text) ?? [];
+  if (holder === undefined) return false;
+  const textOf = (inFooter: boolean) =>
+    keyOf(
+      listing.blocks
+        .filter((block) => (block.role === 'footer' || block === line.block) === inFooter)
+        .map(({ text }) => text)
+        .join(' '),
+    );
+  const [footer, rest] = [textOf(true), textOf(false)];
+  const shop = [...shopNames.map(({ text }) => text), parse(listing.url ?? '').domainWithoutSuffix ?? ''];
+  const mentionsShop = (text: string) =>
+    shop.flatMap((name) => [keyOf(name), ...namesIn(name)]).some((name) => name && text.includes(name));
+  if (mentionsShop(keyOf(line.block.text))) return false;
+
+  const holders = namesIn(`${before} ${holder}`);
+  return holders.length === 0 || !(mentionsShop(footer) || holders.every((name) => rest.includes(name)));
 }
 
 function whatStandsInstead(scene: Scene): Passage | undefined {
@@ -51,7 +61,7 @@ function whatStandsInstead(scene: Scene): Passage | undefined {
   const chatOrders = best(
     offer.filter(({ studied }) => studied),
     ({ is }) => is.dm_orders,
-    SURE,
+    scene.bar - 0.1,
   );
   if (chatOrders && !offer.some(({ is }) => is.company > 0.7)) return chatOrders;
   if (showsCompany(scene)) return undefined;

@@ -13,7 +13,8 @@ const hasWords = (text: string) =>
 /** A timer with words that tie it to the offer: in its own passage, or in the one that leads into it. */
 function findCountdown(said: Passage[], pairs: Reading[]): Passage[] | undefined {
   const readings = said
-    .filter(({ text }) => TIMER.test(text))
+    // A timer at zero is a widget that its script has not started, and may never show.
+    .filter(({ text, block }) => TIMER.test(text) && (block.box || /[1-9]/.test(text)))
     .flatMap((timer): Reading[] => {
       const around = pairs.filter(({ passages }) => passages.includes(timer));
       const own = { text: timer.text, passages: [timer], is: timer.is };
@@ -26,13 +27,23 @@ function findCountdown(said: Passage[], pairs: Reading[]): Passage[] | undefined
   return best(readings, ({ is }) => is.countdown + is.deadline, 0.7)?.passages;
 }
 
-export function pressureTactic({ passages, offer, pairs, clauses, retailer, isCatalogue }: Scene): Finding[] {
+export function pressureTactic({
+  passages,
+  offer,
+  pairs,
+  clauses,
+  retailer,
+  isCatalogue,
+  bar,
+}: Scene): Finding[] {
   const said = [...passages.filter(({ role, block }) => role === 'header' && !block.isAlt), ...offer].filter(
     ({ studied, block }) => studied && (isCatalogue || block.group === undefined || block.box),
   );
   const countdown = findCountdown(said, pairs);
 
-  const urgent = said.filter((passage) => urgencyOf(passage) > SURE && !countdown?.includes(passage));
+  const urgent = said.filter(
+    (passage) => urgencyOf(passage) > Math.max(SURE, bar) && !countdown?.includes(passage),
+  );
   const notes = urgent.flatMap((passage) => {
     const parts = clauses.filter((clause) => clause.passages[0] === passage && urgencyOf(clause) > 0.9);
     const kindOf = ({ is }: Pick<Passage, 'is'>) =>

@@ -1,6 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 import type { Finding } from '../judge/judgement.ts';
-import type { Passage } from '../judge/passages.ts';
+import type { Label } from '../judge/classifier/labels.ts';
+import { byBlock, type Passage } from '../judge/passages.ts';
 import { clip, wordsIn } from '../judge/quotes.ts';
 import type { Scene } from '../judge/scene.ts';
 import type { Block } from '../listing.ts';
@@ -22,20 +23,21 @@ const PLACEHOLDER =
   /\{+ ?[\p{L}_ .]{3,30}\}+|\[[\p{L}_ ]{4,30}\]|%\p{L}[\p{L}_]{2,30}%|<[\p{L}_ ]{4,30}>|\b\p{Lu}{3,}_\p{Lu}{3,}\b/u;
 
 function reviewsIn(passages: Passage[]): Review[] {
-  const byBlock = new Map<Block, Passage[]>();
-  for (const passage of passages) {
-    if (passage.role === 'reviews' && !passage.block.isAlt)
-      byBlock.set(passage.block, [...(byBlock.get(passage.block) ?? []), passage]);
-  }
-  return [...byBlock]
-    .flatMap(([block, parts]) => {
+  const candidates = passages.filter(
+    ({ role, block }) => (role === 'reviews' || role === 'main') && !block.isAlt,
+  );
+  return byBlock(candidates)
+    .flatMap((parts) => {
+      const { block, role } = parts[0]!;
       const length = parts.reduce((sum, { text }) => sum + text.length, 0);
-      const shareOf = (label: 'generic_review' | 'specific_review') =>
+      const shareOf = (label: Label) =>
         parts.reduce((sum, { text, is }) => sum + text.length * is[label], 0) / length;
       const words = wordsIn(block.text).slice(0, LONGEST_COMPARED);
       const generic = shareOf('generic_review');
-      const isReview = words.length >= FEWEST_WORDS && generic + shareOf('specific_review') > 0.4;
-      return isReview ? [{ block, words, generic, keepsPlaceholder: PLACEHOLDER.test(block.text) }] : [];
+      const keepsPlaceholder = PLACEHOLDER.test(block.text) && !block.controls;
+      const isReview =
+        role === 'reviews' ? keepsPlaceholder || generic + shareOf('specific_review') > 0.4 : generic > 0.7;
+      return isReview && words.length >= FEWEST_WORDS ? [{ block, words, generic, keepsPlaceholder }] : [];
     })
     .slice(0, MOST_REVIEWS);
 }
@@ -51,7 +53,7 @@ export function templatedReviews({ passages }: Scene): Finding[] {
   const reviews = reviewsIn(passages);
   const kinOf = (review: Review) =>
     reviews.filter((other) => likeness(review.words, other.words) >= ALIKE).length;
-  const areAllGeneric = reviews.length >= FEWEST_ALIKE && reviews.every(({ generic }) => generic > 0.8);
+  const areAllGeneric = reviews.length >= FEWEST_ALIKE && reviews.every(({ generic }) => generic > 0.6);
   const cited =
     reviews.find(({ keepsPlaceholder }) => keepsPlaceholder) ??
     reviews.find((review) => kinOf(review) >= Math.max(FEWEST_ALIKE, reviews.length / 2)) ??

@@ -39,9 +39,7 @@ export function unprotectedPayment(scene: Scene): Finding[] {
     return (
       read -
       (offersProtection(neighbours) ? 2 : 0) -
-      (neighbours.some(({ is }) => is.pay_in_person > 0.7) ? 1.5 : 0) -
-      // The more there is to read, the more chances the classifier has to slip.
-      Math.log(1 + said.length / 25)
+      (neighbours.some(({ is }) => is.pay_in_person > 0.7) ? 1.5 : 0)
     );
   }
 
@@ -59,8 +57,8 @@ export function unprotectedPayment(scene: Scene): Finding[] {
   }
 
   const category = 'unprotected_payment';
-  const demand = best(said, demandOdds, 0);
+  const demand = best(said, demandOdds, logOdds(scene.bar) - 0.5);
   if (demand) return [{ category, severity: 'high', ...citing(demand), summaryKey: 'payment_demanded' }];
-  const push = best(said, pushChance, 0.7);
+  const push = best(said, pushChance, scene.bar);
   return push ? [{ category, severity: 'medium', ...citing(push), summaryKey: 'payment_pushed' }] : [];
 }

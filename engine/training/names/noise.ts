@@ -1,25 +1,4 @@
-/** Repeatable chance. */
-export class Dice {
-  #state: number;
-
-  constructor(seed: number) {
-    this.#state = seed;
-  }
-
-  /** A whole number from `low` to `high`, both included. */
-  between(low: number, high: number): number {
-    this.#state = (Math.imul(this.#state, 1664525) + 1013904223) >>> 0;
-    return low + Math.floor((this.#state / 2 ** 32) * (high - low + 1));
-  }
-
-  pick<T>(items: ArrayLike<T>): T {
-    return items[this.between(0, items.length - 1)]!;
-  }
-
-  letters(from: string, length: number): string {
-    return Array.from({ length }, () => this.pick(from)).join('');
-  }
-}
+import type { Dice } from '../dice.ts';
 
 export const ALPHABET = 'abcdefghijklmnopqrstuvwxyz';
 const CONSONANTS = 'bcdfghjklmnpqrstvwxyz';

@@ -4,7 +4,8 @@ import { readRows } from '../../src/facts/data-file.ts';
 import { keyOf } from '../../src/facts/letters.ts';
 import { FEATURE_COUNT, featuresOf, WEIGHT_STEP } from '../../src/facts/name-model.ts';
 import { NAME_MODEL_FILE } from '../../src/facts/name-noise.ts';
-import { ALPHABET, Dice, NOISE_KINDS } from './noise.ts';
+import { Dice } from '../dice.ts';
+import { ALPHABET, NOISE_KINDS } from './noise.ts';
 import { dictionaries, peopleNames, placeWords } from './sources.ts';
 
 const STEPS = 3_000_000;
