@@ -1,5 +1,11 @@
 import { Check, CheckPage } from '@contract';
-import { infiniteQueryOptions, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import {
+  infiniteQueryOptions,
+  skipToken,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+} from '@tanstack/react-query';
 import type { InfiniteData } from '@tanstack/react-query';
 import { screenshots } from '@/storage/screenshots';
 import { keys, queryClient } from './cache';
@@ -78,16 +84,16 @@ export const useDeleteHistory = () =>
     },
   });
 
-/** The address of the picture behind a check, or null when it was taken on another device. */
-export function useScreenshot({ sourceType, idempotencyKey }: Check): string | null {
+/** The address of the picture behind a check, null when this device has none, or undefined while looking. */
+export function useScreenshot({ sourceType, idempotencyKey }: Check): string | null | undefined {
   // The key is only ours to use as a file name if it looks like one that the app made.
   const name = sourceType === 'screenshot' && /^[\w-]+$/.test(idempotencyKey ?? '') ? idempotencyKey : null;
   const { data } = useQuery({
     queryKey: keys.screenshot(name),
-    queryFn: () => (name ? screenshots.find(name) : null),
+    queryFn: name ? () => screenshots.find(name).catch(() => null) : skipToken,
     networkMode: 'always',
     staleTime: Infinity,
     gcTime: 0,
   });
-  return data ?? null;
+  return name ? data : null;
 }

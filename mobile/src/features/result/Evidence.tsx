@@ -3,16 +3,17 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '@/ui';
+import { MIN_HEIGHT } from './framing';
 import { MarkedPicture } from './MarkedPicture';
 import { useText } from './strings';
 
-/** Fills its parent's width. */
+/** Fills its parent's width, and holds its place so that the page does not jump under a thumb as it loads. */
 export function FittedPicture({ uri, mark }: { uri: string; mark: EvidenceBox | EvidenceBox[] }) {
   const [width, setWidth] = useState(0);
   return (
     <View
       aria-hidden
-      style={{ pointerEvents: 'none' }}
+      style={{ minHeight: MIN_HEIGHT, pointerEvents: 'none' }}
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
     >
       {width > 0 && <MarkedPicture uri={uri} width={width} mark={mark} />}

@@ -19,9 +19,11 @@ function Result({ check }: { check: Check }) {
   const common = useCommonText();
   const screenshot = useScreenshot(check);
   const { flags } = check;
+  const top = <TopBar title={check.domain ?? common('screenshot')} />;
+  if (screenshot === undefined) return <Page top={top} />;
 
   return (
-    <Page top={<TopBar title={check.domain ?? common('screenshot')} />}>
+    <Page top={top}>
       <VerdictCard check={check} />
       {flags.length > 0 && (
         <View className="gap-3">

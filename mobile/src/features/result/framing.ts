@@ -17,7 +17,8 @@ export interface Framing {
 }
 
 const CONTEXT = 30;
-const MIN_HEIGHT = 96;
+/** Also the height of nearly every crop, since most quotes are one line. */
+export const MIN_HEIGHT = 96;
 const MAX_HEIGHT = 280;
 const HIGHLIGHT_PADDING = 4;
 /** Small words are enlarged towards this height, but never so far that the picture turns to blur. */
