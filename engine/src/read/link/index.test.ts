@@ -60,6 +60,7 @@ test('endless redirects stop at the hop limit', async () => {
 
 test.each([
   ['<meta http-equiv="refresh" content="0; url=/item">', '/item'],
+  ['<meta http-equiv="refresh" content="0.5; url=/item">', '/item'],
   [`<META HTTP-EQUIV=Refresh CONTENT="2,URL='item?a=1&amp;b=2'">`, '/item?a=1&b=2'],
   ['<noscript><meta http-equiv="refresh" content="0;url=/item"></noscript>', '/'],
   ['<!-- <meta http-equiv="refresh" content="0;url=/item"> -->', '/'],
@@ -69,6 +70,11 @@ test.each([
 ])('%s ends at %s', async (head, path) => {
   const { pathname, search } = new URL((await fetchFrom(head + PAGE)).url);
   expect(pathname + search).toBe(path);
+});
+
+test('a meta refresh that is one endless number is passed over', async () => {
+  const source = await fetchFrom(`<meta http-equiv="refresh" content="${'1'.repeat(2_000_000)}">${PAGE}`);
+  expect(new URL(source.url).pathname).toBe('/');
 });
 
 test.each([

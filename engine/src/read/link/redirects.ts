@@ -20,7 +20,7 @@ const REDIRECTORS: [RegExp, string[]][] = [
 
 /** A longer wait is a session timeout or a periodic reload, and the shopper sees the page itself. */
 const MAX_REFRESH_SECONDS = 5;
-const REFRESH = /^\s*(\d+)[\d.]*[\s;,]+(?:url\s*=\s*)?(?:"([^"]*)|'([^']*)|([^]*))/i;
+const REFRESH = /^\s*(\d+)(?:\.[\d.]*)?[\s;,]+(?:url\s*=\s*)?(?:"([^"]*)|'([^']*)|([^]*))/i;
 
 export function redirectorTarget(url: URL): URL | null {
   const names = REDIRECTORS.find(([pattern]) => pattern.test(url.hostname + url.pathname))?.[1] ?? [];
