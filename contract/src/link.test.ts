@@ -18,6 +18,7 @@ test.each([
   ['[shop.com](https://shop.example/a)', 'https://shop.example/a'],
   ['看看https://shop.example/a，很好', 'https://shop.example/a'],
   ['\u200ehttps://shop.example/a🔥', 'https://shop.example/a'],
+  ['https://shop.com/products/backfix™-pro®', 'https://shop.com/products/backfix%E2%84%A2-pro%C2%AE'],
   ['https://shop.example/red-\nkettle?size=2\nThanks', 'https://shop.example/red-kettle?size=2'],
   ['https://shop.example/https://shop.example/', 'https://shop.example/'],
   ['https://shop.example/a and again http://www.shop.example/a/', 'https://shop.example/a'],

@@ -3,7 +3,9 @@ import { parse } from 'tldts';
 export type FoundLink = { ok: true; url: string } | { ok: false; reason: 'no_link' | 'several_links' };
 
 const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
-const SEPARATORS = /[\s\p{Cc}<>"“”„«»‹›，。、！？；：（）【】「」『』《》\p{Extended_Pictographic}\ufe0f]+/u;
+/** Unicode counts ™, ® and © as emoji, but shops put them in their addresses. */
+const SEPARATORS =
+  /(?![™®©])[\s\p{Cc}<>"“”„«»‹›，。、！？；：（）【】「」『』《》\p{Extended_Pictographic}\ufe0f]/u;
 const SCHEME = /^https?:\/\//i;
 /** A scheme after `=` or `/` belongs to the link around it, as in a redirector or an archive. */
 const BEFORE_SCHEME = /(?<![=/?])(?=https?:\/\/)/i;
