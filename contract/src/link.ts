@@ -57,7 +57,7 @@ function candidatesIn(text: string): string[] {
     .replace(/(https?) ?: ?\/\/? ?/gi, '$1://')
     .replaceAll('](', ' ')
     .split(SEPARATORS)
-    .flatMap((word) => withoutRepeat(word).split(BEFORE_SCHEME))
+    .flatMap((word) => withoutLeadIn(withoutRepeat(word)).split(BEFORE_SCHEME))
     .map(trimPunctuation);
 }
 
@@ -83,6 +83,12 @@ function rejoinWrappedLink(text: string): string {
 function withoutRepeat(word: string): string {
   const half = word.slice(0, word.length / 2);
   return half + half === word ? half : word;
+}
+
+/** A word glued to the front of a link, as in "real?https://…", unless it is a link itself. */
+function withoutLeadIn(word: string): string {
+  const start = word.search(/https?:\/\//i);
+  return start > 0 && !toLink(trimPunctuation(word.slice(0, start))) ? word.slice(start) : word;
 }
 
 function trimPunctuation(word: string): string {
