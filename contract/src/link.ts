@@ -10,6 +10,8 @@ const SCHEME = /^https?:\/\//i;
 /** A scheme after `=` or `/` belongs to the link around it, as in a redirector or an archive. */
 const BEFORE_SCHEME = /(?<![=/?])(?=https?:\/\/)/i;
 const BARE_LINK = /^([\p{L}\p{M}\p{N}.-]+)(:\d{1,5})?([/?#].*)?$/u;
+/** What fits in this was not wrapped, so "H&M" or a date under a short link is no part of it. */
+const NARROWEST_LINE = 40;
 const TRAILING_PUNCTUATION = ".,;:!?…'‘’*`|";
 const OPENER_OF: Record<string, string> = { ')': '(', ']': '[', '}': '{' };
 
@@ -63,17 +65,18 @@ function candidatesIn(text: string): string[] {
 
 /** Mail and terminals break long links; a following line of ordinary words is left alone. */
 function rejoinWrappedLink(text: string): string {
-  let inLink = false;
+  let link = '';
   return text
     .split(/\r\n?|\n/)
     .map((line) => {
       const piece = line.trim();
       const continues =
-        inLink &&
+        SCHEME.test(link) &&
+        (link.length + piece.length > NARROWEST_LINE || piece.includes('=')) &&
         /^[\w%&=?/#+.~-]+$/.test(piece) &&
         /[/=&%_]|\w-\w+-\w|\.html?$/.test(piece) &&
         !toLink(piece);
-      inLink = continues || SCHEME.test(piece.slice(piece.lastIndexOf(' ') + 1));
+      link = continues ? link + piece : piece.slice(piece.lastIndexOf(' ') + 1);
       return continues ? piece : ` ${piece}`;
     })
     .join('');
