@@ -44,6 +44,12 @@ describe.each(DATABASES)('e-mail sign-in on the %s database', (database) => {
       expect(outcome(await shopper.verify({ code }))).toBe('200');
     });
 
+    test('gets 401 when its session ends while it is being sent', async () => {
+      const shopper = await world.signUp();
+      world.mailbox.duringNextMail(() => shopper.call('DELETE', '/account'));
+      expect(outcome(await shopper.askForMail(newAddress()))).toBe('401 unauthorized');
+    });
+
     test('is limited for each address and each user', async () => {
       const email = newAddress();
       const toOne = await times(7, async () => (await world.signUp()).askForMail(email));

@@ -5,8 +5,8 @@ import { Problem } from '#contract';
 import { SetupError } from '#engine';
 import type { Logger } from '../log.ts';
 import type { Db, OpenDatabase } from './database.ts';
+import { DatabaseUnreachable } from './errors.ts';
 import { drizzleOptions, migrationOptions } from './options.ts';
-import { DatabaseUnreachable } from './outage.ts';
 
 const PATIENCE_MS = 5000;
 const MIGRATION_LOCK = "hashtext('trust-check migrations')";

@@ -1,7 +1,8 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { Problem, PROBLEM_STATUS, type ProblemBody } from '#contract';
+import { signedOut } from '../accounts/users.ts';
 import { Cancelled } from '../checks/deadline.ts';
-import { isDatabaseOutage } from '../db/outage.ts';
+import { isCallerGone, isDatabaseOutage } from '../db/errors.ts';
 
 export const NOT_FOUND: ProblemBody = { code: 'not_found', message: 'There is nothing at this address.' };
 
@@ -20,6 +21,7 @@ export function answerError(error: FastifyError, request: FastifyRequest, reply:
 
 function toProblem(error: FastifyError, request: FastifyRequest): ProblemBody {
   if (error instanceof Problem) return error.body;
+  if (isCallerGone(error)) return signedOut().body;
   if (isDatabaseOutage(error)) {
     request.log.error({ err: error }, 'database unavailable');
     return {

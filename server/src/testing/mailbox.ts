@@ -14,6 +14,7 @@ export function secretsIn(text) {
 /** A real SMTP server on loopback. It refuses `unknown@` for good and `full@` for now. */
 export async function openMailbox() {
   const received = [];
+  const interludes = [];
   const smtp = new SMTPServer({
     disabledCommands: ['STARTTLS'],
     allowInsecureAuth: true,
@@ -32,6 +33,7 @@ export async function openMailbox() {
         ...secretsIn(mail.text),
         recipients: envelope.rcptTo.map(({ address }) => address),
       });
+      await interludes.shift()?.();
       done();
     },
   });
@@ -40,6 +42,8 @@ export async function openMailbox() {
     url: `smtp://app:p%40ss@127.0.0.1:${port}`,
     received,
     lastTo: (address) => received.findLast(({ recipients }) => recipients.includes(address)),
+    /** Runs `act` while the sender of the next mail waits for it to be accepted. */
+    duringNextMail: (act) => interludes.push(act),
     close: () => new Promise((resolve) => smtp.close(resolve)),
   };
 }
