@@ -24,6 +24,11 @@ export async function renewLeases(db: Db, checkIds: string[]): Promise<void> {
   await db.update(checks).set({ leaseUntil: freshLease }).where(inArray(checks.id, unlocked));
 }
 
+/** For a server that knows itself to be the only one, so that no check can still be running. */
+export async function endLeases(db: Db): Promise<void> {
+  await db.update(checks).set(uncounted('failed', 'interrupted')).where(isPending);
+}
+
 /** The columns of a check that ended without a verdict. */
 export const uncounted = (status: 'failed' | 'canceled', errorCode: string | null) =>
   ({ status, errorCode, countedAgainst: 'none', subscriptionId: null, leaseUntil: null }) as const;
