@@ -82,6 +82,13 @@ describe.each(DATABASES)('checks on the %s database', (database) => {
       expect(outcome(await shopper.check(world.shop.link()))).toBe('200');
     });
 
+    test('a link to a damaged picture, which fails as a link', async () => {
+      const shopper = await world.signUp();
+      const { body } = await shopper.check(world.shop.link('/damaged.png'));
+      expect(body).toMatchObject({ code: 'fetch_failed', reason: 'not_a_page' });
+      expect(await shopper.freeLeft()).toBe(1);
+    });
+
     test('a private address that is not allowed', async () => {
       const answer = await (await world.signUp()).check(`${world.url}/legal/terms`);
       expect(outcome(answer)).toMatch(/invalid_link|fetch_failed/);

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { and, eq } from 'drizzle-orm';
 import { type Check, displayDomain } from '#contract';
-import { fetchLink, type Source } from '#engine';
+import { asLinkFailure, fetchLink, type Source } from '#engine';
 import { type CheckRow, checks } from '../db/schema.ts';
 import { digest } from '../digest.ts';
 import { repeat } from '../repeat.ts';
@@ -68,7 +68,9 @@ export class CheckRunner {
       const started = performance.now();
       const source = await untilAborted(this.#gather(input, signal), signal);
       const gathered = performance.now();
-      const assessment = await workers.assess(source, signal);
+      const assessment = await workers.assess(source, signal).catch((error: unknown) => {
+        throw input.sourceType === 'link' ? asLinkFailure(error, source.url) : error;
+      });
       const timings = {
         fetchMs: Math.round(gathered - started),
         assessMs: Math.round(performance.now() - gathered),

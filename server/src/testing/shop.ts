@@ -22,6 +22,7 @@ export async function openShop() {
     if (path === '/short') response.writeHead(302, { location: searchParams.get('to') }).end();
     else if (path === '/gone') response.writeHead(404).end();
     else if (path === '/blocked') response.writeHead(403).end();
+    else if (path === '/damaged.png') response.end(SCREENSHOT.subarray(0, 3000));
     else if (path === '/fine' || path === '/dont-buy') {
       response.writeHead(200, { 'content-type': 'text/html' }).end(example(`${path.slice(1)}.html`));
     } else response.writeHead(404).end();

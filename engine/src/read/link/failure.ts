@@ -25,3 +25,9 @@ export function reasonForStatus(status: number): FailureReason {
   // Bot walls answer 503 as often as 403, and some use codes of their own past 599.
   return (status >= 400 && status < 500) || status === 503 || status > 599 ? 'blocked' : 'unreachable';
 }
+
+/** A linked picture that cannot be read is the link's failure: the shopper sent no image to correct. */
+export function asLinkFailure(error: unknown, url: string | null): unknown {
+  const isBadPicture = error instanceof Problem && ['invalid_image', 'too_large'].includes(error.body.code);
+  return isBadPicture ? fetchFailure('not_a_page', url) : error;
+}

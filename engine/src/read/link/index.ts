@@ -8,6 +8,7 @@ import { redirectorTarget, refreshTarget } from './redirects.ts';
 import { type Answer, isSuccess, request, type Visit } from './request.ts';
 import { MAX_BYTES, sourceOf } from './source.ts';
 
+export { asLinkFailure } from './failure.ts';
 export { sourceOf };
 
 export interface FetchOptions {
