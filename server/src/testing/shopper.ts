@@ -47,7 +47,7 @@ export class Shopper {
     return this.call('POST', '/checks', { ...options, body: form });
   }
 
-  sendReceipt(receipt, { restore, store = 'test' } = {}) {
+  sendReceipt(receipt, { restore = false, store = 'test' } = {}) {
     return this.call('POST', '/billing/verify', { json: { store, receipt, restore } });
   }
 
