@@ -1,8 +1,9 @@
 // Turns the held-out listings into a folder that can be scored: tsx engine/measure/render-listings.ts OUT_DIR
-import { existsSync } from 'node:fs';
+
 import { copyFile, mkdir, readFile, writeFile } from 'node:fs/promises';
-import { delimiter, join } from 'node:path';
+import { join } from 'node:path';
 import { chromium, type Page } from 'playwright-core';
+import { findChromium } from '../../scripts/chromium.ts';
 
 interface Evidence {
   category: string;
@@ -21,16 +22,6 @@ interface Case {
 const LISTINGS = join(import.meta.dirname, '../training/held-out/listings');
 const PHONE = { width: 390, height: 844 };
 const IMAGE_HEIGHT = 1600;
-const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-
-function findChromium(): string {
-  const onPath = (process.env.PATH ?? '')
-    .split(delimiter)
-    .flatMap((folder) => BROWSER_NAMES.map((name) => join(folder, name)));
-  const found = process.env.CHROMIUM_PATH ?? onPath.find((path) => existsSync(path));
-  if (!found) throw new Error('Chromium is not on PATH. Install it or set CHROMIUM_PATH.');
-  return found;
-}
 
 async function copyPage(page: Page, listing: Case, outDir: string): Promise<Case> {
   await copyFile(join(LISTINGS, listing.file), join(outDir, listing.file));

@@ -1,6 +1,6 @@
 const MOMENTUM = 0.9;
 const SMOOTHING = 0.999;
-const WEIGHT_DECAY = 0.1;
+const WEIGHT_DECAY = 0.05;
 
 /** AdamW. Returns a function that moves the values one step down a slope. */
 export function adam(values: Float32Array): (slope: Float32Array, rate: number) => void {

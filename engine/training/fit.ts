@@ -6,12 +6,11 @@ import { adam } from './adam.ts';
 import type { Dice } from './dice.ts';
 import type { Example } from './examples.ts';
 import { slopeOf } from './slope.ts';
-import { standardise } from './standardise.ts';
 
 const BATCH = 64;
 const FIRST_RATE = 0.002;
-const INPUT_DROPOUT = 0.25;
-const DETECTOR_DROPOUT = 0.2;
+const INPUT_DROPOUT = 0.2;
+const DETECTOR_DROPOUT = 0.15;
 
 interface Plan {
   detectors: number;
@@ -20,10 +19,10 @@ interface Plan {
   multiply: Multiply;
 }
 
-/** Trains a head on each example's token vectors, which it overwrites. */
+/** Trains a head on each example's standardised token vectors. */
 export async function fitHead(examples: Example[], vectors: Float32Array[], plan: Plan): Promise<Head> {
   const { detectors, epochs, dice, multiply } = plan;
-  const absorbScale = standardise(vectors);
+
   const head = headOver(new Float32Array(headSize(detectors)).map(() => (dice.fraction() - 0.5) * 0.06));
   const descend = adam(head.values);
   const dropInputs = dropout(INPUT_DROPOUT, dice);
@@ -45,7 +44,7 @@ export async function fitHead(examples: Example[], vectors: Float32Array[], plan
       descend(slope, FIRST_RATE * (1 - (epoch + from / order.length) / epochs));
     }
   }
-  absorbScale(head);
+
   return head;
 }
 

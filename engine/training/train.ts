@@ -9,20 +9,21 @@ import { openMultiply } from '../src/models/matrix.ts';
 import { engineSettings, parseSettings } from '../src/settings.ts';
 import { Dice } from './dice.ts';
 import { darkPatternExamples, ownExamples } from './examples.ts';
+import { ensemble } from './ensemble.ts';
 import { fitHead } from './fit.ts';
 import { trainNameModel } from './names/train.ts';
+import { standardise } from './standardise.ts';
 import { variations } from './variations.ts';
 
 const { 'dark-patterns': darkPatterns } = parseArgs({
   options: { 'dark-patterns': { type: 'string' } },
 }).values;
 const threads = availableParallelism();
-const dice = new Dice(1);
 
 const own = ownExamples();
 const examples = [
   ...own,
-  ...variations(own, dice),
+  ...variations(own, new Dice(1)),
   ...(darkPatterns ? darkPatternExamples(darkPatterns) : []),
 ];
 console.log(`Training on ${own.length} examples of our own, ${examples.length} in all`);
@@ -34,23 +35,26 @@ const encoder = await openEncoder(
 const multiply = await openMultiply(threads);
 const sequences = examples.map(({ text }) => encoder.tokenize(text));
 
+async function train(
+  file: URL,
+  vectors: Float32Array[],
+  plan: { members: number; detectors: number; epochs: number },
+) {
+  const absorbScale = standardise(vectors);
+  const members = [];
+  for (let seed = 1; seed <= plan.members; seed++) {
+    members.push(await fitHead(examples, vectors, { ...plan, dice: new Dice(seed), multiply }));
+  }
+  const head = ensemble(members);
+  absorbScale(head);
+  await writeFile(file, head.values);
+}
+
 console.log('1/3 the head that skims');
-const skim = await fitHead(examples, sequences.map(encoder.lookUp), {
-  detectors: 256,
-  epochs: 6,
-  dice,
-  multiply,
-});
+await train(HEAD_FILES.skim, sequences.map(encoder.lookUp), { members: 1, detectors: 256, epochs: 4 });
 
 console.log('2/3 the head that studies');
-const study = await fitHead(examples, await encoder.encode(sequences), {
-  detectors: 1024,
-  epochs: 12,
-  dice,
-  multiply,
-});
-await writeFile(HEAD_FILES.skim, skim.values);
-await writeFile(HEAD_FILES.study, study.values);
+await train(HEAD_FILES.study, await encoder.encode(sequences), { members: 3, detectors: 640, epochs: 12 });
 
 console.log('3/3 the model of names');
 trainNameModel();

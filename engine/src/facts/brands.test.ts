@@ -137,3 +137,10 @@ test('any text gives spans that lie within it', () => {
     { seed: 7, numRuns: 1000 },
   );
 });
+
+// Fails when the slips or the brands change and `write-words.ts` is not run again.
+test('everyday words next to a brand are no misspellings', () => {
+  expect(
+    findMisspeltBrands('School Tissue Channel Marshal Stella Canon Omen Brown Apply Lever Diesel Sonic'),
+  ).toEqual([]);
+});

@@ -4,6 +4,7 @@ import { knownCost } from './known-costs.ts';
 test.each([
   ['Apple iPhone 16 Pro Max 256GB, sealed', 'iPhone 16 Pro Max'],
   ['For sale: IPHONE16 pro', 'iPhone 16 Pro'],
+  ['Apple iPad Pro 13 M4', 'iPad Pro'],
   ['Samsung Galaxy S25+ 5G', 'Galaxy S25 Plus'],
   ['Dyson Airwrap™ Complete Long', 'Dyson Airwrap'],
   ['Drohne DJI Mini 4 Pro Fly More Combo', 'DJI Mini 4 Pro'],

@@ -95,6 +95,13 @@ function namesPlatformItself(words: string[], at: number): boolean {
 }
 
 function isNarrower(match: Match, than: Match): boolean {
+  // "iPad Pro" goes on from where "Apple iPad" ends.
+  const goesOn =
+    match.covers[0] === than.covers.at(-1) &&
+    match.covers.length > 1 &&
+    than.covers.length > 1 &&
+    than.covers[0]! < match.covers[0]!;
+  if (goesOn) return true;
   const extra = match.covers.length - than.covers.length || Number(match.isKind) - Number(than.isKind);
   return extra > 0 && than.covers.every((position) => match.covers.includes(position));
 }

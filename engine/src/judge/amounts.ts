@@ -12,7 +12,11 @@ export interface Amount extends Span {
   /** Absent for a percentage. */
   currency?: string;
   kind: 'asking' | 'former' | 'saving' | 'other';
+  /** The chance that its words call it an old price. */
+  oldness: number;
 }
+
+type Figure = Omit<Amount, 'kind' | 'oldness'>;
 
 const MOST_AMOUNTS = 120;
 const MOST_STUDIED = 24;
@@ -22,7 +26,7 @@ const BARE_PRICE = /(?<![\d.,])\d{1,5}[.,](?:\d\d|-)(?![\d.,]| ?%)/g;
 
 const overlaps = (a: Span, b: Span) => a.start < b.end && b.start < a.end;
 
-function amountsIn(passage: Passage): Omit<Amount, 'kind'>[] {
+function amountsIn(passage: Passage): Figure[] {
   const signed = findPrices(passage.text).map(({ amount, ...price }) => ({ ...price, value: amount }));
   // Some shops print no currency sign at all.
   const bare = () =>
@@ -50,7 +54,7 @@ function amountsIn(passage: Passage): Omit<Amount, 'kind'>[] {
 }
 
 /** The amount, marked, among its words. A lone amount takes the short label that stands above it. */
-function marked({ passage, start, end }: Omit<Amount, 'kind'>, blocks: Block[]): string {
+function marked({ passage, start, end }: Figure, blocks: Block[]): string {
   const { text } = passage.block;
   const from = start + text.slice(start, end).search(/[^-–−\s]/);
   const [before, after] = [text.slice(passage.start, from), text.slice(end, passage.end)].map((part) =>
@@ -63,7 +67,7 @@ function marked({ passage, start, end }: Omit<Amount, 'kind'>, blocks: Block[]):
   return amountInput(label + own);
 }
 
-function kindOf(amount: Omit<Amount, 'kind'>, { asking, former, saving }: Scores): Amount['kind'] {
+function kindOf(amount: Figure, { asking, former, saving }: Scores): Amount['kind'] {
   if (!amount.currency) return saving > 0.6 ? 'saving' : 'other';
   if (amount.passage.block.struck?.some((span) => overlaps(span, amount))) return 'former';
   const other = 1 - asking - former - saving;
@@ -84,6 +88,6 @@ export async function readAmounts(
   const scores = await classifier.study(distinct, signal);
   return found.flatMap((amount, index) => {
     const is = scores[distinct.indexOf(texts[index]!)];
-    return is ? [{ ...amount, kind: kindOf(amount, is) }] : [];
+    return is ? [{ ...amount, kind: kindOf(amount, is), oldness: is.former }] : [];
   });
 }

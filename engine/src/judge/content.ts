@@ -31,7 +31,9 @@ function showsOffer(
   const showsMoney = amounts.some(({ currency }) => currency);
   if (articleShare > 0.5) return deals.length > 0 && canBuy && isNamed;
 
-  const isPitched = deals.length > 0 && offer.some(({ is }) => is.price > 0.8);
+  const isPitched =
+    !offer.some(({ is }) => is.article > 0.7) &&
+    deals.some(({ percentOff, asking }) => percentOff > 0 || asking.passage.is.price > 0.7);
   const isHaggling =
     offer.some(({ role }) => role === 'seller') &&
     passages.some((passage) => chanceOf(passage, 'price', 'pay_in_person', 'pay_protected') > 0.7);

@@ -13,6 +13,7 @@ export interface Deal {
 }
 
 const AGREEMENT = 3;
+const SEEMS_OLD = 0.25;
 
 function areNear({ box: a }: Block, { box: b }: Block): boolean {
   if (!a || !b) return true;
@@ -40,7 +41,7 @@ function touch(a?: Amount, b?: Amount): boolean {
   if (a.passage.block === b.passage.block) {
     return (
       a.passage.block.text.slice(a.end, b.start).trim() === '' ||
-      (a.passage === b.passage && (a.kind === 'former' || b.kind === 'former'))
+      (a.passage === b.passage && a.oldness + b.oldness > SEEMS_OLD)
     );
   }
   return a.passage.block.box !== undefined && distance(a, b) === 100 && isAlone(a) && isAlone(b);
@@ -56,6 +57,9 @@ function sortPairs(amounts: Amount[]): Amount[] {
       return;
     kinds.set(a, a.value > b.value ? 'former' : 'asking').set(b, a.value > b.value ? 'asking' : 'former');
   });
+  // With no other price in sight, an "old" price that is not struck through is the price.
+  const [only, another] = prices;
+  if (only && !another && !only.passage.block.struck) kinds.set(only, 'asking');
   return amounts.map((amount) => ({ ...amount, kind: kinds.get(amount) ?? amount.kind }));
 }
 

@@ -18,13 +18,14 @@ const LONGEST_BRAND_LINE = 24;
 
 /** A shop's goods are new unless it says otherwise, and a private person's are used. */
 export function isNew({ offer, title, isPrivate }: Scene): boolean {
+  if (title && Math.max(title.is.new, title.is.used) > 0.85) return title.is.new > title.is.used;
   const said = offer.filter(
     ({ studied, place }) => studied && Math.abs(place - (title?.place ?? place)) <= NEAR_TITLE,
   );
   const [fresh, worn] = (['new', 'used'] as const).map((label) =>
     Math.max(0, ...said.map(({ is }) => is[label])),
-  );
-  return Math.max(fresh!, worn!) < 0.8 ? !isPrivate : fresh! > worn! || (fresh! > 0.95 && !isPrivate);
+  ) as [number, number];
+  return isPrivate ? fresh > Math.max(0.7, worn) : worn < 0.9 || fresh > Math.min(0.95, worn);
 }
 
 function namingPassage({ offer, title, isCatalogue, deals }: Scene, price: Passage): Passage | undefined {

@@ -17,9 +17,9 @@ export interface Passage extends Span {
 
 const LONGEST_PASSAGE = 280;
 
-/** A full stop after a short word ("Rs. 499", "inkl. MwSt.", "Ltd.") is more often an abbreviation. */
+/** A full stop before a figure, or after a short word, is often an abbreviation's: "Rs. 499", "incl. tax". */
 const BREAK =
-  /(?<=[\p{L}\p{N})"”]{5}\.|\s\p{Ll}{2,4}\.(?=\s\p{Lu}\p{Ll}*\s)|\d\.(?=\s\p{Lu})|[!?…])\s+|\s[·•|]\s/gu;
+  /(?<=[\p{L}\p{N})"”]{5}\.(?!\s\d)|(?:\p{L}{3}|\s\p{Ll}{2}|[\d€%])\.(?=\s\p{Lu})|[!?…])\s+|\s[·•|]\s/gu;
 
 export function splitBlock({ text }: Block): Span[] {
   const spans: Span[] = [];

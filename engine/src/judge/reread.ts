@@ -21,7 +21,8 @@ const MOST_REREAD = 10;
 const SHORT_LISTING = 40;
 const LONGEST_PAIR = 320;
 
-export const TIMER = /\d{1,2} ?: ?\d\d|\d ?\p{L}{1,8}[ .:,]{0,3}\d{1,2} ?\p{L}{1,8}\b|\b\d\d \d\d \d\d\b/u;
+export const TIMER =
+  /\d{1,2} ?: ?\d\d|\d ?\p{L}{1,8}[ .:,]{0,3}(?:\p{L}{1,3} )?\d{1,2} ?\p{L}{1,8}\b|\b\d\d \d\d \d\d\b/u;
 
 const riskOf = (passage: Passage) =>
   chanceOf(passage, 'pay_demand', 'pay_push', 'pay_risky', 'pay_discount', 'giveaway');

@@ -8,6 +8,7 @@ import { wordsIn } from './quotes.ts';
 import { type Rereadings, reread } from './reread.ts';
 import { placePassages } from './sections.ts';
 import { studyListing } from './study.ts';
+import { isPrivateSale } from './seller.ts';
 import { findTitle } from './title.ts';
 
 /** All that was gathered about a listing. Each signal is a pure function of it. */
@@ -56,7 +57,7 @@ export async function gather(listing: Listing, classifier: Classifier, signal?: 
   const tiles = new Set(deals.map(({ asking }) => asking.passage.block.group));
   const hasOwnButton = offer.some(({ is, block }) => is.buy > 0.8 && block.group === undefined);
   const isProductPage = title?.block.heading === 1 && title.is.item > 0.7 && hasOwnButton;
-  const isShop = offer.some(({ is }) => is.shop_account + is.dm_orders > 0.8);
+
   return {
     listing,
     retailer: listing.url ? retailerAt(listing.url) : null,
@@ -66,8 +67,7 @@ export async function gather(listing: Listing, classifier: Classifier, signal?: 
     amounts,
     deals,
     isCatalogue: tiles.size >= FEWEST_TILES && !isProductPage,
-    isPrivate:
-      !isShop && offer.some(({ is, studied, role }) => (studied && is.private > 0.65) || role === 'seller'),
+    isPrivate: isPrivateSale(passages, offer),
     shopNames: shopNamesIn(passages),
     bar: 1 - 0.4 / (1 + passages.filter(({ studied }) => studied).length / 25),
     ...(await reread(passages, classifier, signal)),

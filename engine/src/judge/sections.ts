@@ -11,13 +11,18 @@ interface Section {
 const LONGEST_HEADING = 10;
 const LONGEST_TILE_TEXT = 18;
 
-const STARS = /[★☆⭐*]{3}/u;
+export const STARS = /[★☆⭐*]{3}/u;
 
 const praiseOf = (passage: Passage) => chanceOf(passage, 'generic_review', 'specific_review');
 
+/** A line that labels itself as an advert and goes on with its pitch. */
+const isAdvert = ({ is, text, studied }: Passage) =>
+  studied && is.related_heading > 0.95 && /\d/.test(text) && wordsIn(text).length >= 5;
+
 function opens(passage: Passage, offerSeen: boolean): Section | undefined {
   const { block, is, studied } = passage;
-  if (!studied || block.isAlt || wordsIn(passage.text).length > LONGEST_HEADING) return undefined;
+  if (!studied || block.isAlt || isAdvert(passage) || wordsIn(passage.text).length > LONGEST_HEADING)
+    return undefined;
   // "Sponsored" above the first price labels the offer itself.
   if (offerSeen && is.related_heading > 0.7 && passage.start === 0)
     return { role: 'related', heading: block };
@@ -42,7 +47,8 @@ function belongs({ role, heading }: Section, parts: Passage[]): boolean {
   if (
     parts.some(
       (part) =>
-        chanceOf(part, 'pay_demand', 'pay_push', 'pay_protected', 'sold_by', 'dm_orders', 'buy') > 0.8,
+        chanceOf(part, 'pay_demand', 'pay_push', 'pay_protected', 'sold_by', 'dm_orders') > 0.8 ||
+        (part.is.buy > 0.8 && parts.length === 1),
     )
   )
     return false;
@@ -68,7 +74,13 @@ export function placePassages(passages: Passage[]): void {
       starLines > 1 &&
       (isStarred(parts) || isStarred(blocks[index - 1])) &&
       parts.some((part) => praiseOf(part) > 0.3);
-    const role = section && belongs(section, parts) ? section.role : isUnderStars ? 'reviews' : 'main';
+    const role = isAdvert(first)
+      ? 'related'
+      : section && belongs(section, parts)
+        ? section.role
+        : isUnderStars
+          ? 'reviews'
+          : 'main';
     for (const part of parts) part.role = role === 'main' && part.is.consent > 0.8 ? 'overlay' : role;
     offerSeen ||= first.is.side_price < 0.5 && findPrices(first.block.text).length > 0;
   });

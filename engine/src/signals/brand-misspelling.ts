@@ -7,11 +7,13 @@ import type { Finding } from '../judge/judgement.ts';
 import type { Passage } from '../judge/passages.ts';
 import { around, clip, wordsIn } from '../judge/quotes.ts';
 import type { Scene } from '../judge/scene.ts';
+import { showsCompany } from './missing-identity.ts';
 
 const category = 'brand_misspelling';
 
 /** A dealer trades under its own name; a page that poses as the brand takes the brand's. */
-function posesAs({ name, added }: Imitation, { passages, shopNames }: Scene): boolean {
+function posesAs({ name, added }: Imitation, scene: Scene): boolean {
+  const { passages, shopNames } = scene;
   const own = passages.filter(
     ({ role, studied }) => studied && !['reviews', 'related', 'buyer'].includes(role),
   );
@@ -21,15 +23,14 @@ function posesAs({ name, added }: Imitation, { passages, shopNames }: Scene): bo
     const rest = wordsIn(text)
       .map(keyOf)
       .filter((word) => !brand.includes(word));
-    return (
-      keyOf(text).includes(brand) &&
-      rest.every((word) => kindOfWord(word) || added.some((part) => part.includes(word)))
-    );
+    return keyOf(text).includes(brand) && rest.every((word) => kindOfWord(word));
   };
   const claimsToBeOfficial = own.some(({ is, text }) => is.official > 0.7 && keyOf(text).includes(brand));
+  const hidesBehindBrand = !showsCompany(scene) && shopNames.some(({ text }) => keyOf(text).includes(brand));
   const names = [...shopNames, ...own.filter(({ role }) => role === 'title')];
   return (
     claimsToBeOfficial ||
+    hidesBehindBrand ||
     names.some(isBrandsName) ||
     (shopNames.length === 0 && added.some((word) => kindOfWord(word) === 'lure'))
   );

@@ -134,7 +134,8 @@ function giveaway(scene: Scene): Finding[] {
     amounts.some(({ kind }) => kind === 'former');
   // Goods with a price of their own are not being given away, whatever else comes free.
   const isPriced = deals.some(
-    ({ asking }) => Math.abs(asking.passage.place - first.place) > 3 && asking.value > MOST_POSTAGE,
+    ({ asking }) =>
+      asking.passage !== first && (inDollars(asking.value, asking.currency!) ?? 0) > MOST_POSTAGE,
   );
   return isValuable && !isPriced
     ? [{ category, severity: 'high', ...citing(first, last), summaryKey: 'price_too_low' }]

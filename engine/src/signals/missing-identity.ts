@@ -55,25 +55,32 @@ function isHollow(line: Passage, { listing, shopNames }: Scene): boolean {
 function whatStandsInstead(scene: Scene): Passage | undefined {
   const { listing, offer, passages } = scene;
   const foot = footOf(scene);
-  const leftover = best(foot, ({ is }) => is.placeholder, 0.9);
+  // On a screenshot, one such line outside a footer is more often a form field's hint.
+  const leftovers = foot.filter(({ is }) => is.placeholder > Math.max(0.8, scene.bar));
+  const leftover = leftovers.find(
+    ({ role, block }) => role === 'footer' || !block.box || leftovers.length > 1,
+  );
   if (leftover) return leftover;
 
   const chatOrders = best(
     offer.filter(({ studied }) => studied),
     ({ is }) => is.dm_orders,
-    scene.bar - 0.1,
+    scene.bar,
   );
-  if (chatOrders && !offer.some(({ is }) => is.company > 0.7)) return chatOrders;
+  if (chatOrders && !offer.some(({ is }) => is.company > 0.7 || is.basket > 0.7)) return chatOrders;
   if (showsCompany(scene)) return undefined;
 
-  const emptyLabels = best(foot, ({ is }) => is.empty_label, 0.9);
+  // A label's value may stand in the next block.
+  const isFollowedByValue = ({ place }: Passage) =>
+    /[\d@]/.test(listing.blocks[place + 1]?.text.replace(/©.*/, '') ?? '');
+  const emptyLabels = best(foot, (label) => (isFollowedByValue(label) ? 0 : label.is.empty_label), 0.9);
   if (emptyLabels) return emptyLabels;
   const copyright = best(foot, ({ is }) => is.copyright, 0.6);
   const hasPolicies = passages.some(({ is, role }) => is.policy_link > 0.6 && role !== 'overlay');
   if (hasPolicies)
     return copyright && listing.source === 'page' && isHollow(copyright, scene) ? copyright : undefined;
 
-  const contact = best(foot, ({ is }) => is.informal_contact, 0.6);
+  const contact = best(foot, (line) => (/[@\s]/.test(line.text) ? line.is.informal_contact : 0), 0.5);
   const reachedEnd = listing.extent === 'whole' || (listing.source === 'image' && copyright);
   return reachedEnd ? (contact ?? best(foot, (passage) => chanceOf(passage, 'copyright'), 0.6)) : undefined;
 }

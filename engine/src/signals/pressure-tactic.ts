@@ -6,12 +6,13 @@ import { citing } from './cite.ts';
 
 const KINDS = ['deadline', 'low_stock', 'in_demand'] as const;
 const SURE = 0.8;
+const NEAR_BIDS = 5;
 
 const hasWords = (text: string) =>
   (text.replace(/\d+[ :]*\p{L}*/gu, '').match(/\p{L}{2,}/gu)?.length ?? 0) > 0;
 
 /** A timer with words that tie it to the offer: in its own passage, or in the one that leads into it. */
-function findCountdown(said: Passage[], pairs: Reading[]): Passage[] | undefined {
+function findCountdown(said: Passage[], { pairs, bar }: Scene): Passage[] | undefined {
   const readings = said
     // A timer at zero is a widget that its script has not started, and may never show.
     .filter(({ text, block }) => TIMER.test(text) && (block.box || /[1-9]/.test(text)))
@@ -24,37 +25,42 @@ function findCountdown(said: Passage[], pairs: Reading[]): Passage[] | undefined
         passages.some((other) => other !== timer && urgencyOf(other) > 0.3),
       );
     });
-  return best(readings, ({ is }) => is.countdown + is.deadline, 0.7)?.passages;
+  return best(readings, ({ is }) => is.countdown + is.deadline, Math.max(0.7, bar - 0.1))?.passages;
 }
 
-export function pressureTactic({
-  passages,
-  offer,
-  pairs,
-  clauses,
-  retailer,
-  isCatalogue,
-  bar,
-}: Scene): Finding[] {
-  const said = [...passages.filter(({ role, block }) => role === 'header' && !block.isAlt), ...offer].filter(
+export function pressureTactic(scene: Scene): Finding[] {
+  const { passages, offer, clauses, retailer, isCatalogue, bar } = scene;
+  const shown = [...passages.filter(({ role, block }) => role === 'header' && !block.isAlt), ...offer].filter(
     ({ studied, block }) => studied && (isCatalogue || block.group === undefined || block.box),
   );
-  const countdown = findCountdown(said, pairs);
+  // An auction's clock is how the sale works.
+  const isAuctionTime = (passage: Passage) =>
+    passage.is.countdown + passage.is.deadline > 0.5 &&
+    offer.some(({ is, place }) => is.auction > 0.7 && Math.abs(place - passage.place) <= NEAR_BIDS);
+  const said = shown.filter((passage) => !isAuctionTime(passage));
+  const countdown = findCountdown(said, scene);
 
-  const urgent = said.filter(
-    (passage) => urgencyOf(passage) > Math.max(SURE, bar) && !countdown?.includes(passage),
-  );
-  const notes = urgent.flatMap((passage) => {
-    const parts = clauses.filter((clause) => clause.passages[0] === passage && urgencyOf(clause) > 0.9);
-    const kindOf = ({ is }: Pick<Passage, 'is'>) =>
-      best([...KINDS], (kind) => is[kind] + (kind === 'deadline' ? is.countdown : 0), 0)!;
-    const isMixed = new Set(parts.map(kindOf)).size > 1;
-    return (isMixed ? parts : [passage]).map((part) => ({
-      kind: kindOf(part),
-      chance: urgencyOf(part),
-      cited: isMixed ? { quote: part.text, block: passage.block } : citing(passage),
-    }));
-  });
+  const kindOf = ({ is }: Pick<Passage, 'is'>) =>
+    best([...KINDS], (kind) => is[kind] + (kind === 'deadline' ? is.countdown : 0), 0)!;
+  const notes = said
+    .filter((passage) => !countdown?.includes(passage))
+    .flatMap((passage) => {
+      const parts = clauses.filter(
+        (clause) => clause.passages[0] === passage && urgencyOf(clause) > Math.max(0.9, bar),
+      );
+      const isMixed = new Set(parts.map(kindOf)).size > 1;
+      if (isMixed)
+        return parts.map((part) => ({
+          kind: kindOf(part),
+          chance: urgencyOf(part),
+          cited: { quote: part.text, block: passage.block },
+        }));
+      // A plain clause can get lost in a long sentence, so each has a say.
+      const chance = parts[0] ? (urgencyOf(passage) + 2 * urgencyOf(parts[0])) / 3 : urgencyOf(passage);
+      return chance > Math.max(SURE, bar)
+        ? [{ kind: kindOf(parts[0] ?? passage), chance, cited: citing(passage) }]
+        : [];
+    });
   const distinct = KINDS.filter((kind) => !countdown || kind !== 'deadline').flatMap(
     (kind) =>
       best(

@@ -4,6 +4,7 @@ import type { Label } from '../judge/classifier/labels.ts';
 import { byBlock, type Passage } from '../judge/passages.ts';
 import { clip, wordsIn } from '../judge/quotes.ts';
 import type { Scene } from '../judge/scene.ts';
+import { STARS } from '../judge/sections.ts';
 import type { Block } from '../listing.ts';
 
 interface Review {
@@ -20,7 +21,11 @@ const LONGEST_COMPARED = 40;
 const ALIKE = 0.55;
 const FEWEST_ALIKE = 3;
 const PLACEHOLDER =
-  /\{+ ?[\p{L}_ .]{3,30}\}+|\[[\p{L}_ ]{4,30}\]|%\p{L}[\p{L}_]{2,30}%|<[\p{L}_ ]{4,30}>|\b\p{Lu}{3,}_\p{Lu}{3,}\b/u;
+  /(?<!\$)\{+ ?[\p{L}_ .]{3,30}\}+|\[[\p{L}_ ]{4,30}\]|%\p{L}[\p{L}_]{2,30}%|<[\p{L}_ ]{4,30}>|\b\p{Lu}{3,}_\p{Lu}{3,}\b/u;
+
+/** A whole sentence in a list of reviews is one of them, whatever it says. */
+const isStory = ({ block, is }: Passage) =>
+  block.group !== undefined && !block.controls && wordsIn(block.text).length >= 8 && is.rating < 0.5;
 
 function reviewsIn(passages: Passage[]): Review[] {
   const candidates = passages.filter(
@@ -34,9 +39,11 @@ function reviewsIn(passages: Passage[]): Review[] {
         parts.reduce((sum, { text, is }) => sum + text.length * is[label], 0) / length;
       const words = wordsIn(block.text).slice(0, LONGEST_COMPARED);
       const generic = shareOf('generic_review');
-      const keepsPlaceholder = PLACEHOLDER.test(block.text) && !block.controls;
+      const praise = generic + shareOf('specific_review');
+      const keepsPlaceholder =
+        PLACEHOLDER.test(block.text) && !block.controls && (praise > 0.2 || STARS.test(block.text));
       const isReview =
-        role === 'reviews' ? keepsPlaceholder || generic + shareOf('specific_review') > 0.4 : generic > 0.7;
+        role === 'reviews' ? keepsPlaceholder || praise > 0.4 || isStory(parts[0]!) : generic > 0.7;
       return isReview && words.length >= FEWEST_WORDS ? [{ block, words, generic, keepsPlaceholder }] : [];
     })
     .slice(0, MOST_REVIEWS);

@@ -6,59 +6,72 @@ import { citing } from './cite.ts';
 
 const CUSTOMARY_DISCOUNT = 10;
 const NEARBY_BLOCKS = 6;
+const CLEAR = 0.7;
+/** What each thing that the listing also says takes off the log-odds of a demand. */
+const DOUBT = { protectedWay: 2, inPerson: 2.5, basket: 0.7 };
+
+type Said = Pick<Passage, 'is' | 'text'>;
 
 const logOdds = (chance: number) => Math.log((chance + 1e-4) / (1 - chance + 1e-4));
+const namesRiskyWay = (said: Said) => chanceOf(said, 'pay_demand', 'pay_push', 'pay_risky', 'pay_discount');
 
-export function unprotectedPayment(scene: Scene): Finding[] {
-  const { passages, offer, pairs, isPrivate } = scene;
+function pushesIn(said: Said): number {
+  const [only, another] = findPercents(said.text).map(({ percent }) => percent);
+  const isBeyondCustom = only && !another && only > CUSTOMARY_DISCOUNT && only < 100;
+  return isBeyondCustom
+    ? chanceOf(said, 'pay_push', 'pay_discount', 'pay_demand')
+    : said.is.pay_push * (1 + said.is.pay_demand);
+}
+
+export function unprotectedPayment({ passages, offer, pairs, isPrivate, bar }: Scene): Finding[] {
   const banners = passages.filter(
     ({ role, block }) => (role === 'header' || role === 'footer') && !block.isAlt,
   );
   const said = [...offer, ...banners].filter(({ studied }) => studied);
-  const near = (passage: Passage) =>
-    said.filter((other) => other !== passage && Math.abs(other.place - passage.place) <= NEARBY_BLOCKS);
-  const pairsWith = (passage: Passage) => pairs.filter((pair) => pair.passages.includes(passage));
-  const isCheckoutDown = said.some(({ is }) => is.pay_unavailable > 0.7);
-  const offersProtection = (among: Passage[]) =>
-    !isCheckoutDown && among.some(({ is }) => is.pay_protected > 0.7);
-  const isChatShop = offer.some(({ is }) => is.dm_orders > 0.7);
+  const readingsOf = (passage: Passage): Said[] => [
+    passage,
+    ...pairs.filter((pair) => pair.passages.includes(passage)),
+  ];
+  const isNearby = ({ place }: Passage, label: 'pay_protected' | 'pay_in_person', among: Passage[]) =>
+    among.some((other) => other.is[label] > CLEAR && Math.abs(other.place - place) <= NEARBY_BLOCKS);
 
-  /** The classifier's odds, on the passage alone and with its neighbours, moved by what else the listing offers. */
+  // A fake shop leaves its card logos in the footer while it says that cards are down.
+  const isCheckoutDown = said.some(({ is }) => is.pay_unavailable > CLEAR);
+  const protectedWays = said.filter(
+    ({ is, role }) => is.pay_protected > CLEAR && !(isCheckoutDown && role === 'footer'),
+  );
+  const hasNoOtherWay =
+    protectedWays.length === 0 && (isCheckoutDown || offer.some(({ is }) => is.dm_orders > CLEAR));
+  const hasBasket = !isCheckoutDown && offer.some(({ is }) => is.basket > CLEAR);
+
   function demandOdds(passage: Passage): number {
-    const isOnlyWay = isCheckoutDown || (isChatShop && !offersProtection(said));
-    const chance = (reading: Pick<Passage, 'is'>) =>
-      isOnlyWay
-        ? chanceOf(reading, 'pay_demand', 'pay_push', 'pay_risky', 'pay_discount')
-        : reading.is.pay_demand;
-    const own = logOdds(chance(passage));
-    const inContext = pairsWith(passage).map((pair) => logOdds(chance(pair)));
-    const read = inContext.length
-      ? (own + inContext.reduce((sum, odds) => sum + odds) / inContext.length) / 2
-      : own;
-    const neighbours = near(passage);
+    const odds = readingsOf(passage).map((reading) =>
+      logOdds(hasNoOtherWay ? namesRiskyWay(reading) : reading.is.pay_demand),
+    );
+    // A neighbour may be unrelated, or be what makes the point, so the most telling reading counts double.
+    const read = (odds.reduce((sum, value) => sum + value) + Math.max(...odds)) / (odds.length + 1);
+    const others = said.filter((other) => other !== passage);
     return (
       read -
-      (offersProtection(neighbours) ? 2 : 0) -
-      (neighbours.some(({ is }) => is.pay_in_person > 0.7) ? 1.5 : 0)
+      DOUBT.protectedWay * Number(isNearby(passage, 'pay_protected', protectedWays)) -
+      DOUBT.inPerson * Number(isNearby(passage, 'pay_in_person', others)) -
+      DOUBT.basket * Number(hasBasket)
     );
   }
 
   function pushChance(passage: Passage): number {
-    const readings = [passage, ...pairsWith(passage)];
-    const chances = readings.map((reading) => {
-      const percents = findPercents(reading.text).map(({ percent }) => percent);
-      const isBeyondCustom = percents.length === 1 && percents[0]! > CUSTOMARY_DISCOUNT && percents[0]! < 100;
-      return isBeyondCustom
-        ? chanceOf(reading, 'pay_push', 'pay_discount', 'pay_demand')
-        : chanceOf(reading, 'pay_push') * (1 + reading.is.pay_demand);
-    });
-    const isInPerson = isPrivate && near(passage).some(({ is }) => is.pay_in_person > 0.7);
-    return isInPerson ? 0 : (chances[0]! + Math.max(...chances)) / 2;
+    if (isPrivate && isNearby(passage, 'pay_in_person', said)) return 0;
+    // The method is often named on one line and praised on the next.
+    const withNeighbour = Math.min(
+      Math.max(...readingsOf(passage).map(pushesIn)),
+      0.4 + namesRiskyWay(passage),
+    );
+    return Math.max(pushesIn(passage), withNeighbour);
   }
 
   const category = 'unprotected_payment';
-  const demand = best(said, demandOdds, logOdds(scene.bar) - 0.5);
+  const demand = best(said, demandOdds, logOdds(bar) - 0.5);
   if (demand) return [{ category, severity: 'high', ...citing(demand), summaryKey: 'payment_demanded' }];
-  const push = best(said, pushChance, scene.bar);
+  const push = best(said, pushChance, Math.max(0.75, bar));
   return push ? [{ category, severity: 'medium', ...citing(push), summaryKey: 'payment_pushed' }] : [];
 }

@@ -28,6 +28,7 @@ export const QUESTIONS = {
     'consent',
     'instruction',
   ],
+  sale: ['basket', 'auction'],
   goods: ['luxury', 'flagship', 'electronics', 'accessory'],
   amount: ['asking', 'former', 'saving'],
 } as const;

@@ -50,7 +50,8 @@ const discount: Grounds = (line, scene) => {
   const cut = Math.max(deal.percentOff, priceInDollars && usual ? 100 * (1 - priceInDollars / usual) : 0);
   if (scene.retailer?.marketplace === false) return cut >= CUT.deep ? 'low' : undefined;
   const mayBeMisread = scene.listing.source === 'image' && !deal.confirmed;
-  if (cut >= CUT.deep && !mayBeMisread && goodsAt(scene, deal.asking.passage).isSoughtAfter) return 'high';
+  const { isBranded, isElectronic } = goodsAt(scene, deal.asking.passage);
+  if (cut >= CUT.deep && !mayBeMisread && (isBranded || isElectronic)) return 'high';
   return cut >= CUT.notable ? 'medium' : undefined;
 };
 

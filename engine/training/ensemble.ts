@@ -1,0 +1,23 @@
+import { type Head, headOver, joined } from '../src/judge/classifier/head.ts';
+import { OUTPUT_COUNT } from '../src/judge/classifier/labels.ts';
+
+/** One head whose answers average those of the members, which evens out the quirks of each. */
+export function ensemble(members: Head[]): Head {
+  const share = (value: number) => value / members.length;
+  const outputs = Array.from({ length: OUTPUT_COUNT }, (_, output) =>
+    members.map(({ outputs, detectorBias: { length } }) =>
+      outputs.subarray(output * length, (output + 1) * length).map(share),
+    ),
+  );
+  const outputBias = new Float32Array(OUTPUT_COUNT).map((_, output) =>
+    members.reduce((sum, member) => sum + share(member.outputBias[output]!), 0),
+  );
+  return headOver(
+    joined([
+      ...members.map(({ detectors }) => detectors),
+      ...members.map(({ detectorBias }) => detectorBias),
+      ...outputs.flat(),
+      outputBias,
+    ]),
+  );
+}
