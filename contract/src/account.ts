@@ -64,7 +64,7 @@ export type SignInProof = z.infer<typeof SignInProof>;
 export const ReceiptRequest = z.object({
   store: Store,
   receipt: z.string().min(1).max(32_000),
-  /** True only on a tap on Restore, which may move the subscription from another user. */
-  restore: z.boolean().default(false),
+  /** Whether the subscription may move from another user. The app says no except on a tap on Restore. */
+  restore: z.boolean().default(true),
 });
 export type ReceiptRequest = z.input<typeof ReceiptRequest>;

@@ -42,6 +42,10 @@ test.each([
     'a consent wall',
     `<h1>Before you continue</h1>${COOKIE_TEXT}<p>Or read without ads for €2.99 a month.</p>`,
   ],
+  [
+    'a page in an encoding that browsers refuse',
+    '<meta charset="iso-2022-kr"><h1>Oak Hall Bench</h1><p>$140.00</p>',
+  ],
   ['an empty shell', '<title>Larchmere</title><div id="app"></div><script>render()</script>'],
 ])('%s answered with 200 is fetch_failed', async (_, page) => {
   await expect(checkServed(page)).rejects.toMatchObject({ body: { code: 'fetch_failed' } });

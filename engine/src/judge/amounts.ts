@@ -21,6 +21,7 @@ type Figure = Omit<Amount, 'kind' | 'oldness'>;
 const MOST_AMOUNTS = 120;
 const MOST_STUDIED = 24;
 const LONGEST_LABEL = 30;
+const SURE = 0.75;
 
 const BARE_PRICE = /(?<![\d.,])\d{1,5}[.,](?:\d\d|-)(?![\d.,]| ?%)/g;
 
@@ -70,9 +71,10 @@ function marked({ passage, start, end }: Figure, blocks: Block[]): string {
 function kindOf(amount: Figure, { asking, former, saving }: Scores): Amount['kind'] {
   if (!amount.currency) return saving > 0.6 ? 'saving' : 'other';
   if (amount.passage.block.struck?.some((span) => overlaps(span, amount))) return 'former';
-  const other = 1 - asking - former - saving;
-  const top = Math.max(asking, former, saving, other);
-  return top === asking ? 'asking' : top === former ? 'former' : top === saving ? 'saving' : 'other';
+  // A price wrongly taken for an old one or a saving invents a discount, so these need more than a majority.
+  if (former > SURE) return 'former';
+  if (saving > SURE) return 'saving';
+  return asking + former > 0.5 ? 'asking' : 'other';
 }
 
 export async function readAmounts(

@@ -22,7 +22,7 @@ function findingsIn(scene: Scene, content: Judgement['content']): Finding[] {
 export function judgeScene(scene: Scene): Judgement {
   const content = contentOf(scene);
   const findings = findingsIn(scene, content);
-  const { listing, title, isCatalogue } = scene;
+  const { title, isCatalogue } = scene;
   const named = isCatalogue || !title || title.is.item < 0.3 ? scene.shopNames[0] : title;
   return {
     content,

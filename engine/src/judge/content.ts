@@ -13,6 +13,9 @@ const LEAST_OCR_CONFIDENCE = 0.6;
 const countWords = (passages: Passage[], weight: (passage: Passage) => number = () => 1) =>
   passages.reduce((sum, passage) => sum + wordsIn(passage.text).length * weight(passage), 0);
 
+const shareOf = (passages: Passage[], weight: (passage: Passage) => number) =>
+  countWords(passages, weight) / Math.max(1, countWords(passages));
+
 function isBlurred({ blocks }: Listing): boolean {
   const words = blocks.flatMap(({ words = [] }) => words);
   return (
@@ -21,15 +24,12 @@ function isBlurred({ blocks }: Listing): boolean {
   );
 }
 
-function showsOffer(
-  { listing, passages, offer, deals, amounts, title, isCatalogue }: Scene,
-  articleShare: number,
-): boolean {
+function showsOffer({ listing, passages, offer, deals, amounts, title, isCatalogue }: Scene): boolean {
   const isNamed =
     (title?.is.item ?? 0) > 0.4 || passages.some(({ role, is }) => role === 'title' && is.item > 0.8);
   const canBuy = offer.some((passage) => chanceOf(passage, 'buy', 'giveaway', 'dm_orders') > 0.5);
   const showsMoney = amounts.some(({ currency }) => currency);
-  if (articleShare > 0.5) return deals.length > 0 && canBuy && isNamed;
+  if (shareOf(offer, ({ is }) => is.article) > 0.5) return deals.length > 0 && canBuy && isNamed;
 
   const isPitched =
     !offer.some(({ is }) => is.article > 0.7) &&
@@ -52,29 +52,33 @@ function showsOffer(
   );
 }
 
+function isWall({ passages, offer }: Scene, hasOffer: boolean): boolean {
+  const body = passages.filter(({ block }) => block.role === 'main' || block.role === 'preview');
+  const barring = (passage: Passage) => chanceOf(passage, 'wall', 'consent');
+  const share = shareOf(body, barring);
+  if (!hasOffer) {
+    const headings = passages.filter(
+      ({ role, block }) => role === 'title' || (role === 'main' && block.heading),
+    );
+    return share > 0.3 || headings.some((heading) => barring(heading) > 0.7);
+  }
+  // A parked domain has a price and a button too, and a record may be called "Access Denied".
+  const isHeadedAsWall = body.some(({ block, is }) => block.heading === 1 && is.wall > 0.95);
+  if (isHeadedAsWall && !offer.some(({ is }) => is.basket > 0.7 || is.item > 0.9)) return true;
+  return share > 0.5;
+}
+
 /** Whether an offer was read, and if not, what stood in its place. */
 export function contentOf(scene: Scene): Judgement['content'] {
   const { listing, passages, offer, deals } = scene;
   const words = countWords(offer);
-  const shareOf = (weight: (passage: Passage) => number) => countWords(offer, weight) / Math.max(1, words);
-  const hasOffer = showsOffer(
-    scene,
-    shareOf(({ is }) => is.article),
-  );
+  const hasOffer = showsOffer(scene);
 
   if (listing.source === 'image') {
     if (isBlurred(listing)) return 'unclear_image';
     if (!hasOffer && words < FEWEST_WORDS) return 'no_text';
   } else {
-    const body = passages.filter(({ block }) => block.role === 'main' || block.role === 'preview');
-    const wallShare =
-      countWords(body, (passage) => chanceOf(passage, 'wall', 'consent')) / Math.max(1, countWords(body));
-    const isAnnounced = passages.some(
-      ({ role, block, is }) =>
-        (role === 'title' || (role === 'main' && block.heading)) && is.wall + is.consent > 0.7,
-    );
-    const isSelling = hasOffer && deals.length > 0 && offer.some(({ is }) => is.buy > 0.7) && wallShare < 0.5;
-    if (!isSelling && (wallShare > (hasOffer ? 0.45 : 0.3) || (isAnnounced && !hasOffer))) return 'wall';
+    if (isWall(scene, hasOffer)) return 'wall';
     if (listing.extent === 'preview') return deals.length > 0 || hasOffer ? 'preview_only' : 'shell';
     if (!hasOffer && words < FEWEST_PAGE_WORDS) return listing.gates?.length ? 'wall' : 'shell';
   }

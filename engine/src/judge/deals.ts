@@ -13,7 +13,7 @@ export interface Deal {
 }
 
 const AGREEMENT = 3;
-const SEEMS_OLD = 0.25;
+const SEEMS_OLD = 0.4;
 
 function areNear({ box: a }: Block, { box: b }: Block): boolean {
   if (!a || !b) return true;

@@ -46,6 +46,8 @@ function shopNamesIn(passages: Passage[]): Passage[] {
   return marked.length > 0 || !first ? marked : [first];
 }
 
+const barFor = (passages: number) => Math.min(0.99, 1 - 0.35 / (1 + (passages / 18) ** 2));
+
 export async function gather(listing: Listing, classifier: Classifier, signal?: AbortSignal): Promise<Scene> {
   const passages = await studyListing(listing, classifier, signal);
   placePassages(passages);
@@ -69,7 +71,7 @@ export async function gather(listing: Listing, classifier: Classifier, signal?: 
     isCatalogue: tiles.size >= FEWEST_TILES && !isProductPage,
     isPrivate: isPrivateSale(passages, offer),
     shopNames: shopNamesIn(passages),
-    bar: 1 - 0.4 / (1 + passages.filter(({ studied }) => studied).length / 25),
+    bar: barFor(offer.length),
     ...(await reread(passages, classifier, signal)),
   };
 }

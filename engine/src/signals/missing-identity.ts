@@ -8,6 +8,8 @@ import type { Scene } from '../judge/scene.ts';
 import { citing } from './cite.ts';
 
 const LAST_BLOCKS = 4;
+/** What Cloudflare puts in place of an e-mail address until its script has run. */
+const HIDDEN_ADDRESS = /\[email\sprotected\]/i;
 
 const ownWords = ({ passages }: Scene) =>
   passages.filter(
@@ -56,7 +58,9 @@ function whatStandsInstead(scene: Scene): Passage | undefined {
   const { listing, offer, passages } = scene;
   const foot = footOf(scene);
   // On a screenshot, one such line outside a footer is more often a form field's hint.
-  const leftovers = foot.filter(({ is }) => is.placeholder > Math.max(0.8, scene.bar));
+  const leftovers = foot.filter(
+    ({ is, text }) => is.placeholder > Math.max(0.8, scene.bar) && !HIDDEN_ADDRESS.test(text),
+  );
   const leftover = leftovers.find(
     ({ role, block }) => role === 'footer' || !block.box || leftovers.length > 1,
   );

@@ -19,7 +19,12 @@ function findCountdown(said: Passage[], { pairs, bar }: Scene): Passage[] | unde
     .flatMap((timer): Reading[] => {
       const around = pairs.filter(({ passages }) => passages.includes(timer));
       const own = { text: timer.text, passages: [timer], is: timer.is };
-      if (hasWords(timer.text)) return [own];
+      // "Order within 02:10:00" may say "for delivery tomorrow" only on the next line.
+      const isExplained = around.some(
+        ({ passages, is }) =>
+          passages[0] === timer && is.calm_time > 0.9 && /^\p{Ll}/u.test(passages[1]!.text),
+      );
+      if (hasWords(timer.text)) return isExplained ? [] : [own];
       if (around.some(({ passages }) => passages[0] !== timer && passages[0]!.is.calm_time > SURE)) return [];
       return around.filter(({ passages }) =>
         passages.some((other) => other !== timer && urgencyOf(other) > 0.3),

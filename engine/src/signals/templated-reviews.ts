@@ -25,7 +25,11 @@ const PLACEHOLDER =
 
 /** A whole sentence in a list of reviews is one of them, whatever it says. */
 const isStory = ({ block, is }: Passage) =>
-  block.group !== undefined && !block.controls && wordsIn(block.text).length >= 8 && is.rating < 0.5;
+  block.group !== undefined &&
+  !block.controls &&
+  wordsIn(block.text).length >= 8 &&
+  /[.!?…]$/.test(block.text) &&
+  is.rating < 0.5;
 
 function reviewsIn(passages: Passage[]): Review[] {
   const candidates = passages.filter(

@@ -72,6 +72,6 @@ export function unprotectedPayment({ passages, offer, pairs, isPrivate, bar }: S
   const category = 'unprotected_payment';
   const demand = best(said, demandOdds, logOdds(bar) - 0.5);
   if (demand) return [{ category, severity: 'high', ...citing(demand), summaryKey: 'payment_demanded' }];
-  const push = best(said, pushChance, Math.max(0.75, bar));
+  const push = best(said, pushChance, Math.max(0.9, bar));
   return push ? [{ category, severity: 'medium', ...citing(push), summaryKey: 'payment_pushed' }] : [];
 }

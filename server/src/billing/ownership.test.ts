@@ -69,6 +69,14 @@ describe.each(DATABASES)('subscriptions on the %s database', (database) => {
     );
   });
 
+  test('a bare receipt, as sent after a reinstall, restores the subscription', async () => {
+    const receipt = randomUUID();
+    const before = await (await world.signUp()).subscribe(receipt);
+    const after = await world.signUp();
+    await after.call('POST', '/billing/verify', { json: { store: 'test', receipt } });
+    expect([await statusOf(before), await statusOf(after)]).toEqual(['none', 'active']);
+  });
+
   test('only Restore moves a subscription, and it moves nothing else', async () => {
     const receipt = randomUUID();
     const [first, second] = await times(2, world.signUp);
