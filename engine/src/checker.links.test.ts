@@ -113,6 +113,15 @@ test('a page cut at 2 MB is judged, and its unseen footer is no missing identity
   });
 });
 
+test('a Latin product name does not hide another script', async () => {
+  const page = product(
+    '$320',
+    '<p>Оплата только переводом на карту, доставка по всей стране</p>',
+    'Apple iPhone 13',
+  );
+  expect((await assessPage(page)).summaryKey).toBe('unsupported_language');
+});
+
 test('a language that the judge cannot weigh is never fine', async () => {
   const russian =
     '<h1>Дубовая скамья для прихожей</h1><p>9 900 руб.</p><button>Добавить в корзину</button><p>Скамья сделана из массива дуба и покрыта маслом. Доставка по всей стране занимает пять дней.</p>';

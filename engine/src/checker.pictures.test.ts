@@ -61,6 +61,15 @@ test('text too blurred to read is not enough data', async () => {
   expect((await assessImage(blurred)).verdict).toBe('not_enough_data');
 });
 
+test('a script that the OCR lacks is not enough data, though the price can be read', async () => {
+  const rows = ['Apple iPhone 13', '$320', 'Оплата только переводом на карту', 'Доставка по всей стране'];
+  const picture = screenshot(rows.map((row, index) => text(40, 600 + index * 110, row, { size: 36 })));
+  expect(await assessImage(picture)).toMatchObject({
+    verdict: 'not_enough_data',
+    summaryKey: 'unclear_image',
+  });
+});
+
 test('a struck price is paired with the new one', async () => {
   const { flags } = await assessImage(
     screenshot(productScreen('Bose QuietComfort Ultra', '$49.00  ~~$429.00~~')),
@@ -74,6 +83,11 @@ test('a spelling that could be an OCR slip is no flag', async () => {
   expect(await assessImage(screenshot(productScreen('Adidas UItraboost Trainers', '$140.00')))).toMatchObject(
     { verdict: 'fine', flags: [] },
   );
+});
+
+test('a digit among a brand’s small letters is a disguise', async () => {
+  const { flags } = await assessImage(screenshot(productScreen('Patag0nia Down Jacket', '$210.00')));
+  expect(flags).toMatchObject([{ category: 'brand_misspelling', severity: 'high' }]);
 });
 
 test('the seller’s demand counts, and the buyer’s offer does not', async () => {

@@ -69,6 +69,8 @@ export interface Listing {
   blocks: Block[];
   /** `whole`: a page to its end. `partial`: a cut page or a screenshot. `preview`: an empty shell's preview text. */
   extent: 'whole' | 'partial' | 'preview';
+  /** Pictures only: the share of the text that was found but could not be read. */
+  unread?: number;
   /** Pages only: forms and widgets that may stand in place of the content. */
   gates?: ('password' | 'captcha')[];
 }

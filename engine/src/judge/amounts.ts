@@ -27,8 +27,26 @@ const BARE_PRICE = /(?<![\d.,])\d{1,5}[.,](?:\d\d|-)(?![\d.,]| ?%)/g;
 
 const overlaps = (a: Span, b: Span) => a.start < b.end && b.start < a.end;
 
+/** A struck price is read apart from its neighbours, so that "Diary 2027 € 18 € 9" is not 2027 euros. */
+function pricesIn({ text, block, start }: Passage) {
+  const struck = (block.struck ?? []).filter(
+    (span) => findPrices(block.text.slice(span.start, span.end)).length > 0,
+  );
+  const edges = struck
+    .flatMap((span) => [span.start - start, span.end - start])
+    .filter((edge) => edge > 0 && edge < text.length);
+  return [0, ...edges].flatMap((from, index) =>
+    findPrices(text.slice(from, edges[index])).map(({ amount, currency, start, end }) => ({
+      value: amount,
+      currency,
+      start: from + start,
+      end: from + end,
+    })),
+  );
+}
+
 function amountsIn(passage: Passage): Figure[] {
-  const signed = findPrices(passage.text).map(({ amount, ...price }) => ({ ...price, value: amount }));
+  const signed = pricesIn(passage);
   // Some shops print no currency sign at all.
   const bare = () =>
     Array.from(passage.text.matchAll(BARE_PRICE), ({ index, 0: text }) => ({

@@ -8,9 +8,12 @@ import { gather, type Scene } from './scene.ts';
 
 /** Where no offer was read, only what the seller or the address plainly says can still stand. */
 function findingsIn(scene: Scene, content: Judgement['content']): Finding[] {
-  if (content === 'wall' || content === 'unsupported_language' || content === 'unclear_image') return [];
+  if (content === 'wall' || content === 'unsupported_language') return [];
   const findings = findingsOf(scene);
   if (content === 'offer') return findings;
+  // A demand reads the same with a letter or two wrong; a name or a price does not.
+  if (content === 'unclear_image')
+    return findings.filter(({ category }) => category === 'unprotected_payment');
   if (scene.offer.filter(({ is }) => is.article > 0.5).length > scene.offer.length / 3) return [];
 
   const isClear = ({ category, severity }: Finding) =>

@@ -1,4 +1,3 @@
-import type { Listing } from '../listing.ts';
 import type { Judgement } from './judgement.ts';
 import { isUnweighable } from './language.ts';
 import { chanceOf, type Passage } from './passages.ts';
@@ -8,21 +7,13 @@ import type { Scene } from './scene.ts';
 const FEWEST_WORDS = 4;
 /** A page with fewer words of its own, and no offer, is a frame around something that did not load. */
 const FEWEST_PAGE_WORDS = 25;
-const LEAST_OCR_CONFIDENCE = 0.6;
+const MOST_UNREAD = 0.35;
 
 const countWords = (passages: Passage[], weight: (passage: Passage) => number = () => 1) =>
   passages.reduce((sum, passage) => sum + wordsIn(passage.text).length * weight(passage), 0);
 
 const shareOf = (passages: Passage[], weight: (passage: Passage) => number) =>
   countWords(passages, weight) / Math.max(1, countWords(passages));
-
-function isBlurred({ blocks }: Listing): boolean {
-  const words = blocks.flatMap(({ words = [] }) => words);
-  return (
-    words.length > 0 &&
-    words.reduce((sum, { confidence }) => sum + confidence, 0) / words.length < LEAST_OCR_CONFIDENCE
-  );
-}
 
 function showsOffer({ listing, passages, offer, deals, amounts, title, isCatalogue }: Scene): boolean {
   const isNamed =
@@ -75,7 +66,7 @@ export function contentOf(scene: Scene): Judgement['content'] {
   const hasOffer = showsOffer(scene);
 
   if (listing.source === 'image') {
-    if (isBlurred(listing)) return 'unclear_image';
+    if ((listing.unread ?? 0) > MOST_UNREAD) return 'unclear_image';
     if (!hasOffer && words < FEWEST_WORDS) return 'no_text';
   } else {
     if (isWall(scene, hasOffer)) return 'wall';

@@ -2,6 +2,8 @@ import { eld } from 'eld/extrasmall';
 import type { Passage } from './passages.ts';
 
 const WEIGHED = ['en', 'de', 'fr', 'es', 'pt', 'it', 'nl'];
+/** Brand and model names are in Latin letters everywhere. */
+const LEAST_LATIN = 0.65;
 const SAMPLE_LENGTH = 900;
 
 /** Whether the words are clearly in a language that the heads were not taught. */
@@ -13,6 +15,9 @@ export function isUnweighable(passages: Passage[]): boolean {
     .sort((a, b) => b.length - a.length)
     .join(' ')
     .slice(0, SAMPLE_LENGTH);
+  const count = (letters: RegExp) => sample.match(letters)?.length ?? 0;
+  if (count(/\p{sc=Latin}/gu) < LEAST_LATIN * count(/\p{L}/gu)) return true;
+
   const detected = eld.detect(sample);
   if (!detected.language || WEIGHED.includes(detected.language) || !detected.isReliable()) return false;
   const scores = detected.getScores();

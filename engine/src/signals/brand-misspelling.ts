@@ -65,13 +65,17 @@ function severityOf({ disguised }: Misspelling, passage: Passage, scene: Scene):
   return 'low';
 }
 
+/** The OCR confuses 0 with a capital O, but does not put a digit among small letters: "R0lex" is as written. */
+const couldBeMisread = ({ ocrCouldCause, start, end }: Misspelling, { block, text }: Passage) =>
+  block.words !== undefined && ocrCouldCause && !/\p{L}\d\p{Ll}{2}/u.test(text.slice(start, end));
+
 function inText(scene: Scene): Finding[] {
   const named = scene.passages.filter(
     ({ role, block }) => role === 'title' || (role === 'main' && block.isAlt),
   );
   return [...new Set([...scene.offer, ...scene.shopNames, ...named])].flatMap((passage) =>
     findMisspeltBrands(passage.text)
-      .filter(({ ocrCouldCause }) => !(ocrCouldCause && passage.block.words))
+      .filter((misspelling) => !couldBeMisread(misspelling, passage))
       .map((misspelling): Finding => ({
         category,
         severity: severityOf(misspelling, passage, scene),

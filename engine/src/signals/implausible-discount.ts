@@ -1,14 +1,15 @@
 import { bySeverity, type Severity } from '#contract';
-import { findBrands } from '../facts/brands.ts';
+
 import { inDollars } from '../facts/prices.ts';
 import type { Amount } from '../judge/amounts.ts';
 import type { Deal } from '../judge/deals.ts';
 import { type Goods, goodsAt, isNew } from '../judge/goods.ts';
 import type { Finding } from '../judge/judgement.ts';
-import { best } from '../judge/passages.ts';
+
 import { clip } from '../judge/quotes.ts';
 import type { Scene } from '../judge/scene.ts';
 import { citing } from './cite.ts';
+import { giveaway } from './giveaway.ts';
 
 const category = 'implausible_discount';
 const DEEP_CUT = 70;
@@ -18,7 +19,7 @@ const STOREWIDE = { cut: 60, goods: 5 };
 const SMALL_FRACTION = { new: 0.33, used: 0.15 };
 /** Unbranded electronics that never cost this much are gadgets. */
 const GADGET_DOLLARS = 150;
-const MOST_POSTAGE = 50;
+
 const NEAR_TITLE = 30;
 const LEAST_OCR_CONFIDENCE = 0.5;
 
@@ -115,31 +116,6 @@ function storewideCuts({ deals, isCatalogue, retailer }: Scene): Finding[] {
       summaryParams: { percent: deep[0]!.percentOff },
     },
   ];
-}
-
-function giveaway(scene: Scene): Finding[] {
-  const { offer, pairs, title, deals, amounts, bar } = scene;
-  const readings = [
-    ...offer.filter(({ studied }) => studied).map((passage) => ({ is: passage.is, passages: [passage] })),
-    ...pairs,
-  ];
-  const [first, last] = best(readings, ({ is }) => is.giveaway, bar)?.passages ?? [];
-  if (!first || amounts.length === 0) return [];
-  const goods = goodsAt(scene, first);
-  const named = [first, last ?? first, title ?? first].map(({ text }) => text).join(' ');
-  const isValuable =
-    goods.isBranded ||
-    goods.isElectronic ||
-    findBrands(named).some(({ brand }) => brand.tier !== 'everyday' && !brand.isWord) ||
-    amounts.some(({ kind }) => kind === 'former');
-  // Goods with a price of their own are not being given away, whatever else comes free.
-  const isPriced = deals.some(
-    ({ asking }) =>
-      asking.passage !== first && (inDollars(asking.value, asking.currency!) ?? 0) > MOST_POSTAGE,
-  );
-  return isValuable && !isPriced
-    ? [{ category, severity: 'high', ...citing(first, last), summaryKey: 'price_too_low' }]
-    : [];
 }
 
 /** The deals that are the offer: every tile of a catalogue, or else those that stand with the title. */

@@ -7,6 +7,7 @@ import { citing } from './cite.ts';
 const KINDS = ['deadline', 'low_stock', 'in_demand'] as const;
 const SURE = 0.8;
 const NEAR_BIDS = 5;
+const ENDS_IN_DURATION = /\p{L}\S* \d{1,2}:\d\d$/u;
 
 const hasWords = (text: string) =>
   (text.replace(/\d+[ :]*\p{L}*/gu, '').match(/\p{L}{2,}/gu)?.length ?? 0) > 0;
@@ -18,6 +19,7 @@ function findCountdown(said: Passage[], { pairs, bar }: Scene): Passage[] | unde
     .filter(({ text, block }) => TIMER.test(text) && (block.box || /[1-9]/.test(text)))
     .flatMap((timer): Reading[] => {
       const around = pairs.filter(({ passages }) => passages.includes(timer));
+
       const own = { text: timer.text, passages: [timer], is: timer.is };
       // "Order within 02:10:00" may say "for delivery tomorrow" only on the next line.
       const isExplained = around.some(
@@ -42,7 +44,11 @@ export function pressureTactic(scene: Scene): Finding[] {
   const isAuctionTime = (passage: Passage) =>
     passage.is.countdown + passage.is.deadline > 0.5 &&
     offer.some(({ is, place }) => is.auction > 0.7 && Math.abs(place - passage.place) <= NEAR_BIDS);
-  const said = shown.filter((passage) => !isAuctionTime(passage));
+  const durations = shown.filter(({ text }) => ENDS_IN_DURATION.test(text));
+  const isTrack = (passage: Passage) =>
+    durations.includes(passage) &&
+    durations.filter(({ place }) => Math.abs(place - passage.place) <= 2).length >= 3;
+  const said = shown.filter((passage) => !isAuctionTime(passage) && !isTrack(passage));
   const countdown = findCountdown(said, scene);
 
   const kindOf = ({ is }: Pick<Passage, 'is'>) =>
@@ -62,7 +68,9 @@ export function pressureTactic(scene: Scene): Finding[] {
         }));
       // A plain clause can get lost in a long sentence, so each has a say.
       const chance = parts[0] ? (urgencyOf(passage) + 2 * urgencyOf(parts[0])) / 3 : urgencyOf(passage);
-      return chance > Math.max(SURE, bar)
+      // The words that lead into a timer say little without one.
+      const doubt = TIMER.test(passage.text) ? 0 : 0.1 * passage.is.countdown;
+      return chance - doubt > Math.max(SURE, bar)
         ? [{ kind: kindOf(parts[0] ?? passage), chance, cited: citing(passage) }]
         : [];
     });

@@ -7,8 +7,11 @@ import { citing } from './cite.ts';
 const CUSTOMARY_DISCOUNT = 10;
 const NEARBY_BLOCKS = 6;
 const CLEAR = 0.7;
+const BEYOND_DOUBT = 0.98;
 /** What each thing that the listing also says takes off the log-odds of a demand. */
 const DOUBT = { protectedWay: 2, inPerson: 2.5, basket: 0.7 };
+
+const ODDS = { likely: 1, sure: 1.8 };
 
 type Said = Pick<Passage, 'is' | 'text'>;
 
@@ -18,9 +21,10 @@ const namesRiskyWay = (said: Said) => chanceOf(said, 'pay_demand', 'pay_push', '
 function pushesIn(said: Said): number {
   const [only, another] = findPercents(said.text).map(({ percent }) => percent);
   const isBeyondCustom = only && !another && only > CUSTOMARY_DISCOUNT && only < 100;
-  return isBeyondCustom
-    ? chanceOf(said, 'pay_push', 'pay_discount', 'pay_demand')
-    : said.is.pay_push * (1 + said.is.pay_demand);
+  if (!isBeyondCustom) return said.is.pay_push * (1 + said.is.pay_demand);
+  // Tax and credit terms also set a percentage beside talk of paying, so a reward must be beyond doubt.
+  const reward = chanceOf(said, 'pay_push', 'pay_discount', 'pay_demand');
+  return reward > BEYOND_DOUBT ? reward : 0;
 }
 
 export function unprotectedPayment({ passages, offer, pairs, isPrivate, bar }: Scene): Finding[] {
@@ -69,9 +73,19 @@ export function unprotectedPayment({ passages, offer, pairs, isPrivate, bar }: S
     return Math.max(pushesIn(passage), withNeighbour);
   }
 
+  /** A passage that demands nothing by itself is quoted with the neighbour that makes the point. */
+  function cite(passage: Passage) {
+    const together = pairs.filter((pair) => pair.passages.includes(passage));
+    const [first, last] = best(together, namesRiskyWay, namesRiskyWay(passage) + 0.3)?.passages ?? [];
+    const joined = first && citing(first, last);
+    return joined?.quote.includes(passage.text) ? joined : citing(passage);
+  }
+
   const category = 'unprotected_payment';
-  const demand = best(said, demandOdds, logOdds(bar) - 0.5);
-  if (demand) return [{ category, severity: 'high', ...citing(demand), summaryKey: 'payment_demanded' }];
-  const push = best(said, pushChance, Math.max(0.9, bar));
-  return push ? [{ category, severity: 'medium', ...citing(push), summaryKey: 'payment_pushed' }] : [];
+  const demand = best(said, demandOdds, Math.max(ODDS.likely, logOdds(bar) - 0.5));
+  if (demand && demandOdds(demand) > Math.max(ODDS.sure, logOdds(bar)))
+    return [{ category, severity: 'high', ...cite(demand), summaryKey: 'payment_demanded' }];
+  // A demand that is only likely is a reason to check, and none to condemn.
+  const push = demand ?? best(said, pushChance, Math.max(0.9, bar));
+  return push ? [{ category, severity: 'medium', ...cite(push), summaryKey: 'payment_pushed' }] : [];
 }

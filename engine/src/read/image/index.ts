@@ -25,9 +25,10 @@ export async function openImageReader(
     async read({ bytes, url }, signal) {
       signal?.throwIfAborted();
       const picture = await decodePicture(bytes);
-      const blocks = layOut(await ocr(picture, signal), picture);
+      const seen = await ocr(picture, signal);
+      const blocks = layOut(seen, picture);
       if (url) blocks.unshift({ text: url, role: 'address' });
-      return { source: 'image', url, blocks, extent: 'partial' };
+      return { source: 'image', url, blocks, extent: 'partial', unread: seen.unread };
     },
   };
 }

@@ -8,6 +8,7 @@ import { findQuarterTurns, turnedBy } from './orientation.ts';
 import { readAlphabet, recogniser } from './recogniser.ts';
 import { findRegions } from './regions.ts';
 import { stripWidth } from './strip.ts';
+import { unreadShare } from './unread.ts';
 import { readWords, type SeenWord } from './words.ts';
 
 /** Reading stops after this many strip columns, some 4,500 characters, which bounds the time on a wall of text. */
@@ -20,6 +21,8 @@ export interface SeenText {
   pieces: SeenWord[][];
   /** The clockwise slant that most lines share, in radians. */
   skew: number;
+  /** The share of the lines' length that gave no sure words: blurred, in a script the model lacks, or past the budget. */
+  unread: number;
 }
 
 export type Ocr = (picture: Picture, signal?: AbortSignal) => Promise<SeenText>;
@@ -46,13 +49,14 @@ export async function openOcr(files: OcrFiles, threads: number): Promise<Ocr> {
     const { regions, skew } = findRegions(await mapText(detector, picture, signal), picture.width);
     const quarters = await findQuarterTurns(picture, regions, recognise);
     const pieces: SeenWord[][] = [];
+    const upright = regions.map((found) => turnedBy(found, quarters));
     let budget = COLUMN_BUDGET;
-    for (const region of regions.map((found) => turnedBy(found, quarters))) {
+    for (const region of upright) {
       signal?.throwIfAborted();
       budget -= stripWidth(region) + COLUMNS_PER_RUN;
       if (budget < 0) break;
       pieces.push(await readWords(picture, region, recognise));
     }
-    return { pieces, skew: skew + (quarters * Math.PI) / 2 };
+    return { pieces, skew: skew + (quarters * Math.PI) / 2, unread: unreadShare(upright, pieces) };
   };
 }
