@@ -16,9 +16,8 @@ function findingsIn(scene: Scene, content: Judgement['content']): Finding[] {
     return findings.filter(({ category }) => category === 'unprotected_payment');
   if (scene.offer.filter(({ is }) => is.article > 0.5).length > scene.offer.length / 3) return [];
 
-  const isClear = ({ category, severity }: Finding) =>
-    severity === 'high' ||
-    (severity === 'medium' && (content !== 'shell' || category === 'unprotected_payment'));
+  const isClear = ({ severity }: Finding) =>
+    severity === 'high' || (severity === 'medium' && content !== 'shell');
   return findings.some(isClear) ? findings : [];
 }
 

@@ -24,7 +24,9 @@ function showsOffer({ listing, passages, offer, deals, amounts, title, isCatalog
 
   const isPitched =
     !offer.some(({ is }) => is.article > 0.7) &&
-    deals.some(({ percentOff, asking }) => percentOff > 0 || asking.passage.is.price > 0.7);
+    deals.some(
+      ({ percentOff, asking }) => percentOff > 0 || (asking.passage.is.price > 0.7 && asking.oldness < 0.9),
+    );
   const isHaggling =
     offer.some(({ role }) => role === 'seller') &&
     passages.some((passage) => chanceOf(passage, 'price', 'pay_in_person', 'pay_protected') > 0.7);
@@ -71,7 +73,8 @@ export function contentOf(scene: Scene): Judgement['content'] {
   } else {
     if (isWall(scene, hasOffer)) return 'wall';
     if (listing.extent === 'preview') return deals.length > 0 || hasOffer ? 'preview_only' : 'shell';
-    if (!hasOffer && words < FEWEST_PAGE_WORDS) return listing.gates?.length ? 'wall' : 'shell';
+    const isProse = offer.some(({ is }) => is.article > 0.7);
+    if (!hasOffer && !isProse && words < FEWEST_PAGE_WORDS) return listing.gates?.length ? 'wall' : 'shell';
   }
   if (isUnweighable(passages)) return 'unsupported_language';
   return hasOffer ? 'offer' : 'no_offer';

@@ -26,7 +26,7 @@ function looksLikeShop({ offer, isCatalogue, isPrivate, listing }: Scene): boole
 /** A shop's goods are new unless it says otherwise, and anyone else's are used. */
 export function isNew(scene: Scene): boolean {
   const { offer, title } = scene;
-  if (title && Math.max(title.is.new, title.is.used) > 0.85) return title.is.new > title.is.used;
+  if (title && (title.is.new > 0.6 || title.is.used > 0.85)) return title.is.new > title.is.used;
   const said = offer.filter(
     ({ studied, place }) => studied && Math.abs(place - (title?.place ?? place)) <= NEAR_TITLE,
   );

@@ -31,11 +31,25 @@ function opens(passage: Passage, offerSeen: boolean): Section | undefined {
   return isHeading ? { role: 'reviews', heading: block } : undefined;
 }
 
-function closes({ role, heading }: Section, passage: Passage): boolean {
-  const { block } = passage;
+function closes({ role, heading }: Section, parts: Passage[]): boolean {
+  const { block } = parts[0]!;
   if (block === heading || block.group !== undefined) return false;
   if (!block.box && block.heading && block.heading <= (heading.heading ?? 3)) return true;
-  if (chanceOf(passage, 'copyright', 'policy_link', 'company', 'informal_contact') > 0.8) return true;
+  if (
+    parts.some(
+      (part) =>
+        chanceOf(
+          part,
+          'copyright',
+          'policy_link',
+          'company',
+          'informal_contact',
+          'placeholder',
+          'empty_label',
+        ) > 0.8,
+    )
+  )
+    return true;
   return role === 'related' && wordsIn(block.text).length > LONGEST_TILE_TEXT;
 }
 
@@ -68,7 +82,7 @@ export function placePassages(passages: Passage[]): void {
   let offerSeen = false;
   blocks.forEach((parts, index) => {
     const first = parts[0]!;
-    if (section && closes(section, first)) section = undefined;
+    if (section && closes(section, parts)) section = undefined;
     section = opens(first, offerSeen) ?? section;
     const isUnderStars =
       starLines > 1 &&

@@ -2,7 +2,7 @@ import { parse } from 'tldts';
 import { kindOfWord } from '../facts/address-words.ts';
 import { keyOf } from '../facts/letters.ts';
 import type { Finding } from '../judge/judgement.ts';
-import { best, chanceOf, type Passage } from '../judge/passages.ts';
+import { best, type Passage } from '../judge/passages.ts';
 import { wordsIn } from '../judge/quotes.ts';
 import type { Scene } from '../judge/scene.ts';
 import { citing } from './cite.ts';
@@ -86,7 +86,7 @@ function whatStandsInstead(scene: Scene): Passage | undefined {
 
   const contact = best(foot, (line) => (/[@\s]/.test(line.text) ? line.is.informal_contact : 0), 0.5);
   const reachedEnd = listing.extent === 'whole' || (listing.source === 'image' && copyright);
-  return reachedEnd ? (contact ?? best(foot, (passage) => chanceOf(passage, 'copyright'), 0.6)) : undefined;
+  return reachedEnd ? (contact ?? copyright ?? foot.find(({ role }) => role === 'footer')) : undefined;
 }
 
 export function missingIdentity(scene: Scene): Finding[] {
