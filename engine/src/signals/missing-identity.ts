@@ -86,7 +86,9 @@ function whatStandsInstead(scene: Scene): Passage | undefined {
 
   const contact = best(foot, (line) => (/[@\s]/.test(line.text) ? line.is.informal_contact : 0), 0.5);
   const reachedEnd = listing.extent === 'whole' || (listing.source === 'image' && copyright);
-  return reachedEnd ? (contact ?? copyright ?? foot.find(({ role }) => role === 'footer')) : undefined;
+  const footer = foot.filter(({ role }) => role === 'footer');
+  const isBare = offer.some(({ is }) => is.basket > 0.7) && !footer.some(({ block }) => block.controls);
+  return reachedEnd ? (contact ?? copyright ?? (isBare ? footer[0] : undefined)) : undefined;
 }
 
 export function missingIdentity(scene: Scene): Finding[] {
