@@ -147,6 +147,29 @@ test.each([
   }
 });
 
+test.each([
+  'Zelle only',
+  'Payment by Zelle only, no refunds.',
+  'Cash App only',
+  'Gift cards only.',
+  'We only accept Bitcoin.',
+  'PayPal friends and family only',
+  'Nur Vorkasse.',
+  'Paiement par virement uniquement.',
+  'Solo Bizum',
+  'Somente Pix',
+  'Solo bonifico anticipato',
+  'Alleen Tikkie vooraf',
+])('“%s” between ordinary sentences of a shop is dont_buy', async (terms) => {
+  const page = product(
+    '$140.00',
+    `<p>Solid oak, oiled by hand, with a shelf for shoes.</p><p>${terms}</p><p>Ships in three days.</p>`,
+  );
+  expect((await assessPage(page)).flags).toMatchObject([
+    { category: 'unprotected_payment', severity: 'high' },
+  ]);
+});
+
 test('a demand is still found in a wall of text', async () => {
   const filler = Array.from(
     { length: 900 },

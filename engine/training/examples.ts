@@ -11,14 +11,20 @@ export interface Example {
 }
 
 /** Topics whose lines were labelled for some questions only. */
-const NARROW_TOPICS: Record<string, Question[]> = { amount: ['amount'], terms: ['payment', 'price'] };
+const NARROW_TOPICS: Record<string, Question[]> = {
+  amount: ['amount'],
+  only: ['payment'],
+  terms: ['payment', 'price'],
+};
 
 /** Reads a file named `<topic>.<language>.tsv`, as the README describes it. */
 export function readExamples(file: URL): Example[] {
   const [topic, language = ''] = file.pathname.split('/').at(-1)!.split('.');
   const isAmount = topic === 'amount';
-  const only = NARROW_TOPICS[topic!];
-  const taught = OUTPUTS.filter(({ question }) => (only ? only.includes(question) : question !== 'amount'));
+  const narrow = NARROW_TOPICS[topic!];
+  const taught = OUTPUTS.filter(({ question }) =>
+    narrow ? narrow.includes(question) : question !== 'amount',
+  );
   return readRows(file).map(([labelList = '', text]) => {
     const given = labelList === '-' ? [] : labelList.split(',');
     const answers = taught.map(({ question, labels }) => [

@@ -8,7 +8,7 @@ import { engineSettings, parseSettings } from '#engine';
 import { storeSettings } from './billing/settings.ts';
 
 const WORKER_THREADS = 2;
-/** A worker takes about 700 MB, so a third would take the server past 2.5 GB. */
+/** A worker takes about 800 MB, so a third would take the server past 2.5 GB. */
 const MOST_DEFAULT_WORKERS = 2;
 const defaultWorkers = () =>
   Math.max(1, Math.min(MOST_DEFAULT_WORKERS, Math.floor(availableParallelism() / WORKER_THREADS)));

@@ -11,6 +11,8 @@ export interface Passage extends Span {
   /** The block's role, refined by the words. */
   role: Role;
   is: Scores;
+  /** What its words alone suggest, which is a second opinion where it was also studied. */
+  skimmed: Scores;
   /** False where the classifier only skimmed it, which is too little to raise a flag on. */
   studied: boolean;
 }
@@ -19,7 +21,7 @@ const LONGEST_PASSAGE = 280;
 
 /** A full stop before a figure, or after a short word, is often an abbreviation's: "Rs. 499", "incl. tax". */
 const BREAK =
-  /(?<=[\p{L}\p{N})"”]{5}\.(?!\s\d)|(?:\p{L}{3}|\s\p{Ll}{2}|[\d€%])\.(?=\s\p{Lu})|[!?…])\s+|\s[·•|]\s/gu;
+  /(?<=[\p{L}\p{N})"”]{5}\.(?!\s\d)|(?:\p{L}{3}|\s\p{Ll}{2}|[\d€%)])\.(?=\s\p{Lu})|[!?…])\s+|\s[·•|]\s/gu;
 
 export function splitBlock({ text }: Block): Span[] {
   const spans: Span[] = [];

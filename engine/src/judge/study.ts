@@ -89,6 +89,7 @@ export async function studyListing(
   const passages: Passage[] = pieces.map((piece, index) => ({
     ...piece,
     is: skimmed[index]!,
+    skimmed: skimmed[index]!,
     studied: false,
   }));
 

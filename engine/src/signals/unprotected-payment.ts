@@ -1,4 +1,5 @@
 import { findPercents } from '../facts/prices.ts';
+import { QUESTIONS } from '../judge/classifier/labels.ts';
 import type { Finding } from '../judge/judgement.ts';
 import { best, chanceOf, type Passage } from '../judge/passages.ts';
 import type { Scene } from '../judge/scene.ts';
@@ -9,14 +10,17 @@ const NEARBY_BLOCKS = 6;
 const CLEAR = 0.7;
 const BEYOND_DOUBT = 0.98;
 /** What each thing that the listing also says takes off the log-odds of a demand. */
-const DOUBT = { protectedWay: 2, inPerson: 2.5, basket: 0.7 };
+const DOUBT = { protectedWay: 2, inPerson: 2.5, basket: 0.3 };
 
 const ODDS = { likely: 1, sure: 1.8 };
 
 type Said = Pick<Passage, 'is' | 'text'>;
 
 const logOdds = (chance: number) => Math.log((chance + 1e-4) / (1 - chance + 1e-4));
-const namesRiskyWay = (said: Said) => chanceOf(said, 'pay_demand', 'pay_push', 'pay_risky', 'pay_discount');
+const namesRiskyWay = (said: Pick<Said, 'is'>) =>
+  chanceOf(said, 'pay_demand', 'pay_push', 'pay_risky', 'pay_discount');
+
+const speaksOfPayment = (said: Said) => chanceOf(said, ...QUESTIONS.payment) > 0.3;
 
 function pushesIn(said: Said): number {
   const [only, another] = findPercents(said.text).map(({ percent }) => percent);
@@ -44,19 +48,39 @@ export function unprotectedPayment({ passages, offer, pairs, isPrivate, bar }: S
   const protectedWays = said.filter(
     ({ is, role }) => is.pay_protected > CLEAR && !(isCheckoutDown && role === 'footer'),
   );
+  const refusesTheRest =
+    !isPrivate &&
+    pairs.some(
+      ({ passages: [first, second], is }) =>
+        is.pay_demand > 0.6 && namesRiskyWay(first!) > CLEAR && second!.is.pay_refusal > 0.5,
+    );
   const hasNoOtherWay =
-    protectedWays.length === 0 && (isCheckoutDown || offer.some(({ is }) => is.dm_orders > CLEAR));
+    protectedWays.length === 0 &&
+    (isCheckoutDown || refusesTheRest || offer.some(({ is }) => is.dm_orders > CLEAR));
   const hasBasket = !isCheckoutDown && offer.some(({ is }) => is.basket > CLEAR);
 
   function demandOdds(passage: Passage): number {
-    const odds = readingsOf(passage).map((reading) =>
-      logOdds(hasNoOtherWay ? namesRiskyWay(reading) : reading.is.pay_demand),
-    );
-    // A neighbour may be unrelated, or be what makes the point, so the most telling reading counts double.
-    const read = (odds.reduce((sum, value) => sum + value) + Math.max(...odds)) / (odds.length + 1);
+    const oddsOf = (reading: Said) => logOdds(hasNoOtherWay ? namesRiskyWay(reading) : reading.is.pay_demand);
+    // A neighbour that also speaks of payment can make or undo the point. Any other only blurs it.
+    const inContext = pairs
+      .filter((pair) => pair.passages.includes(passage))
+      .map((pair) => ({
+        odds: oddsOf(pair),
+        weight: pair.passages.every((one) => one === passage || speaksOfPayment(one)) ? 1 : 0.2,
+      }));
+    const readings = [{ odds: oddsOf(passage), weight: 1 }, ...inContext];
+    // The most telling reading counts double.
+    readings.push(best(readings, ({ odds }) => odds, -Infinity)!);
+    const read =
+      readings.reduce((sum, { odds, weight }) => sum + odds * weight, 0) /
+      readings.reduce((sum, { weight }) => sum + weight, 0);
     const others = said.filter((other) => other !== passage);
+    // The words alone tell whether a risky way is named at all.
+    const named = namesRiskyWay({ is: passage.skimmed }) - 0.5;
     return (
-      read -
+      read +
+      named +
+      Number(hasNoOtherWay) -
       DOUBT.protectedWay * Number(isNearby(passage, 'pay_protected', protectedWays)) -
       DOUBT.inPerson * Number(isNearby(passage, 'pay_in_person', others)) -
       DOUBT.basket * Number(hasBasket)

@@ -184,7 +184,7 @@ describe('a model that obeys the listing', () => {
       box,
       words: [{ start: 0, end: block.text.length, box, confidence: 0.2 }],
     }));
-    const blurred = { source: 'image', url: null, extent: 'partial', blocks };
+    const blurred = { source: 'image', url: null, extent: 'partial', unread: 0.9, blocks };
     expect(await assess(blurred, judgeAt(model))).toMatchObject({
       verdict: 'not_enough_data',
       summaryKey: 'unclear_image',
