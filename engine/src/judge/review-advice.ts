@@ -1,5 +1,6 @@
 import type { Finding } from './judgement.ts';
 import type { Scene } from './scene.ts';
+import { hasThirdPartySeller } from './seller.ts';
 
 const POOR_RATING = 3.6;
 const FEW_REVIEWS = 5;
@@ -15,10 +16,8 @@ function isWeakRating(text: string): boolean {
 }
 
 /** Templated reviews, a poor or thin rating, or a marketplace seller's reviews that the page does not show. */
-export function shouldReadReviews(
-  { passages, offer, retailer, isCatalogue }: Scene,
-  findings: Finding[],
-): boolean {
+export function shouldReadReviews(scene: Scene, findings: Finding[]): boolean {
+  const { passages, retailer, isCatalogue } = scene;
   if (findings.some(({ category }) => category === 'templated_reviews')) return true;
   const rating = passages.find(({ role, is }) => (role === 'main' || role === 'reviews') && is.rating > 0.7);
   if (!rating || isCatalogue) return false;
@@ -27,8 +26,5 @@ export function shouldReadReviews(
   const showsReviews = passages.some(
     ({ role, is }) => role === 'reviews' && is.generic_review + is.specific_review > 0.7,
   );
-  const isRetailersOwn = (text: string) =>
-    retailer && text.toLowerCase().includes(retailer.name.toLowerCase());
-  const hasThirdParty = offer.some(({ is, text }) => is.sold_by > 0.7 && !isRetailersOwn(text));
-  return hasThirdParty && retailer?.marketplace !== false && !showsReviews;
+  return hasThirdPartySeller(scene) && retailer?.marketplace !== false && !showsReviews;
 }

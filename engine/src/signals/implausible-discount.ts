@@ -1,13 +1,12 @@
 import { bySeverity, type Severity } from '#contract';
-
 import { inDollars } from '../facts/prices.ts';
 import type { Amount } from '../judge/amounts.ts';
 import type { Deal } from '../judge/deals.ts';
 import { type Goods, goodsAt, isNew } from '../judge/goods.ts';
 import type { Finding } from '../judge/judgement.ts';
-
 import { clip } from '../judge/quotes.ts';
 import type { Scene } from '../judge/scene.ts';
+import { hasThirdPartySeller } from '../judge/seller.ts';
 import { citing } from './cite.ts';
 import { giveaway } from './giveaway.ts';
 
@@ -19,7 +18,6 @@ const STOREWIDE = { cut: 60, goods: 5 };
 const SMALL_FRACTION = { new: 0.33, used: 0.15 };
 /** Unbranded electronics that never cost this much are gadgets. */
 const GADGET_DOLLARS = 150;
-
 const NEAR_TITLE = 30;
 const LEAST_OCR_CONFIDENCE = 0.5;
 
@@ -47,18 +45,12 @@ function severityOfCut(
   percentOff: number,
   dollars: number,
   goods: Goods,
-  { retailer, offer }: Scene,
+  scene: Scene,
 ): Severity | undefined {
+  const { retailer } = scene;
   if (retailer) {
     if (percentOff < DEEP_CUT) return undefined;
-    const sellers = offer.filter(({ is }) => is.sold_by > 0.7);
-    const isRetailersOwn = sellers.some(({ text }) =>
-      text.toLowerCase().includes(retailer.name.toLowerCase()),
-    );
-    const isThirdParty =
-      retailer.marketplace &&
-      !isRetailersOwn &&
-      (sellers.length > 0 || offer.some(({ is }) => is.private > 0.7));
+    const isThirdParty = retailer.marketplace && (scene.isPrivate || hasThirdPartySeller(scene));
     return isThirdParty && goods.isBranded ? 'high' : 'low';
   }
   const isValuable =
