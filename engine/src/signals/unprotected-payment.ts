@@ -80,7 +80,7 @@ export function unprotectedPayment({ passages, offer, pairs, isPrivate, bar }: S
     return (
       read +
       named +
-      Number(hasNoOtherWay) -
+      Number(hasNoOtherWay && isCheckoutDown) -
       DOUBT.protectedWay * Number(isNearby(passage, 'pay_protected', protectedWays)) -
       DOUBT.inPerson * Number(isNearby(passage, 'pay_in_person', others)) -
       DOUBT.basket * Number(hasBasket)
