@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { openImageReader } from '../read/image/index.ts';
+import { openImageReader, prepareOcrModels } from '../read/image/index.ts';
 import { engineSettings, parseSettings } from '../settings.ts';
 
 export const PHONE = { width: 740, height: 1600 };
@@ -50,7 +50,9 @@ export const screenshot = (parts, canvas = PHONE) => draw(parts, canvas).jpeg({ 
 
 /** Gives a function from a picture's bytes to its blocks, on the real models. */
 export async function openTestReader() {
-  const reader = await openImageReader(parseSettings(engineSettings, process.env), { threads: 2 });
+  const settings = parseSettings(engineSettings, process.env);
+  await prepareOcrModels(settings);
+  const reader = await openImageReader(settings, { threads: 2 });
   return async (bytes, { url = null, signal = undefined } = {}) =>
     (await reader.read({ kind: 'image', bytes: await bytes, url }, signal)).blocks;
 }

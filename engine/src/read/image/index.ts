@@ -1,8 +1,7 @@
 import type { Listing, Source } from '../../listing.ts';
 import type { ModelSettings } from '../../models/hub.ts';
-import { prepareOcrModels } from './models.ts';
 
-export { prepareOcrModels };
+export { prepareOcrModels } from './models.ts';
 
 export interface ImageReader {
   read(source: Extract<Source, { kind: 'image' }>, signal?: AbortSignal): Promise<Listing>;
@@ -12,7 +11,6 @@ export async function openImageReader(
   settings: ModelSettings,
   { threads }: { threads: number },
 ): Promise<ImageReader> {
-  await prepareOcrModels(settings);
   // Imported only now, so that a process that just prepares the models loads no native code.
   const [{ decodePicture }, { ocrFiles, openOcr }, { layOut }] = await Promise.all([
     import('./decode.ts'),
