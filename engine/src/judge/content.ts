@@ -15,6 +15,8 @@ const countWords = (passages: Passage[], weight: (passage: Passage) => number = 
 const shareOf = (passages: Passage[], weight: (passage: Passage) => number) =>
   countWords(passages, weight) / Math.max(1, countWords(passages));
 
+const hasProse = (passages: Passage[]) => passages.some(({ is }) => is.article > 0.7);
+
 function showsOffer({ listing, passages, offer, deals, amounts, title, isCatalogue }: Scene): boolean {
   const isNamed =
     (title?.is.item ?? 0) > 0.4 || passages.some(({ role, is }) => role === 'title' && is.item > 0.8);
@@ -23,7 +25,7 @@ function showsOffer({ listing, passages, offer, deals, amounts, title, isCatalog
   if (shareOf(offer, ({ is }) => is.article) > 0.5) return deals.length > 0 && canBuy && isNamed;
 
   const isPitched =
-    !offer.some(({ is }) => is.article > 0.7) &&
+    !hasProse(offer) &&
     deals.some(
       ({ percentOff, asking }) => percentOff > 0 || (asking.passage.is.price > 0.7 && asking.oldness < 0.9),
     );
@@ -73,8 +75,9 @@ export function contentOf(scene: Scene): Judgement['content'] {
   } else {
     if (isWall(scene, hasOffer)) return 'wall';
     if (listing.extent === 'preview') return deals.length > 0 || hasOffer ? 'preview_only' : 'shell';
-    const isProse = offer.some(({ is }) => is.article > 0.7);
-    if (!hasOffer && !isProse && words < FEWEST_PAGE_WORDS) return listing.gates?.length ? 'wall' : 'shell';
+
+    if (!hasOffer && !hasProse(offer) && words < FEWEST_PAGE_WORDS)
+      return listing.gates?.length ? 'wall' : 'shell';
   }
   if (isUnweighable(passages)) return 'unsupported_language';
   return hasOffer ? 'offer' : 'no_offer';

@@ -36,10 +36,7 @@ export function unprotectedPayment({ passages, offer, pairs, isPrivate, bar }: S
     ({ role, block }) => (role === 'header' || role === 'footer') && !block.isAlt,
   );
   const said = [...offer, ...banners].filter(({ studied }) => studied);
-  const readingsOf = (passage: Passage): Said[] => [
-    passage,
-    ...pairs.filter((pair) => pair.passages.includes(passage)),
-  ];
+  const pairsWith = (passage: Passage) => pairs.filter((pair) => pair.passages.includes(passage));
   const isNearby = ({ place }: Passage, label: 'pay_protected' | 'pay_in_person', among: Passage[]) =>
     among.some((other) => other.is[label] > CLEAR && Math.abs(other.place - place) <= NEARBY_BLOCKS);
 
@@ -62,12 +59,10 @@ export function unprotectedPayment({ passages, offer, pairs, isPrivate, bar }: S
   function demandOdds(passage: Passage): number {
     const oddsOf = (reading: Said) => logOdds(hasNoOtherWay ? namesRiskyWay(reading) : reading.is.pay_demand);
     // A neighbour that also speaks of payment can make or undo the point. Any other only blurs it.
-    const inContext = pairs
-      .filter((pair) => pair.passages.includes(passage))
-      .map((pair) => ({
-        odds: oddsOf(pair),
-        weight: pair.passages.every((one) => one === passage || speaksOfPayment(one)) ? 1 : 0.2,
-      }));
+    const inContext = pairsWith(passage).map((pair) => ({
+      odds: oddsOf(pair),
+      weight: pair.passages.every((one) => one === passage || speaksOfPayment(one)) ? 1 : 0.2,
+    }));
     const readings = [{ odds: oddsOf(passage), weight: 1 }, ...inContext];
     // The most telling reading counts double.
     readings.push(best(readings, ({ odds }) => odds, -Infinity)!);
@@ -91,7 +86,7 @@ export function unprotectedPayment({ passages, offer, pairs, isPrivate, bar }: S
     if (isPrivate && isNearby(passage, 'pay_in_person', said)) return 0;
     // The method is often named on one line and praised on the next.
     const withNeighbour = Math.min(
-      Math.max(...readingsOf(passage).map(pushesIn)),
+      Math.max(...[passage, ...pairsWith(passage)].map(pushesIn)),
       0.4 + namesRiskyWay(passage),
     );
     return Math.max(pushesIn(passage), withNeighbour);
@@ -99,8 +94,8 @@ export function unprotectedPayment({ passages, offer, pairs, isPrivate, bar }: S
 
   /** A passage that demands nothing by itself is quoted with the neighbour that makes the point. */
   function cite(passage: Passage) {
-    const together = pairs.filter((pair) => pair.passages.includes(passage));
-    const [first, last] = best(together, namesRiskyWay, namesRiskyWay(passage) + 0.3)?.passages ?? [];
+    const [first, last] =
+      best(pairsWith(passage), namesRiskyWay, namesRiskyWay(passage) + 0.3)?.passages ?? [];
     const joined = first && citing(first, last);
     return joined?.quote.includes(passage.text) ? joined : citing(passage);
   }
