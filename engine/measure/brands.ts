@@ -1,10 +1,10 @@
 // Usage: tsx engine/measure/brands.ts FILE, where each line is the name of a real brand.
 import { readFileSync } from 'node:fs';
-import { brandIndex, buildBrandIndex, readWords } from '../src/facts/brand-index.ts';
-import { allBrands } from '../src/facts/brand-list.ts';
-import { findMisspeltBrands } from '../src/facts/brands.ts';
-import { keyOf } from '../src/facts/letters.ts';
-import { isKeyboardNoise } from '../src/facts/name-noise.ts';
+import { brandIndex, buildBrandIndex, readWords } from '../src/lexicon/brand-index.ts';
+import { allBrands } from '../src/lexicon/brand-list.ts';
+import { findMisspeltBrands } from '../src/lexicon/brands.ts';
+import { keyOf } from '../src/lexicon/letters.ts';
+import { isKeyboardNoise } from '../src/lexicon/name-noise.ts';
 import { Dice } from '../training/dice.ts';
 import { ALPHABET, NOISE_KINDS } from '../training/names/noise.ts';
 import { fitNameModel } from '../training/names/train.ts';

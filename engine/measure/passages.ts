@@ -1,7 +1,7 @@
 // Prints how well the heads label a file of passages: tsx engine/measure/passages.ts FILE.tsv [--mistakes]
 import { pathToFileURL } from 'node:url';
-import { openClassifier } from '../src/judge/classifier/index.ts';
-import { OUTPUTS } from '../src/judge/classifier/labels.ts';
+import { openClassifier } from '../src/model/classifier.ts';
+import { OUTPUTS } from '../src/model/labels.ts';
 import { engineSettings, parseSettings } from '../src/settings.ts';
 import { readExamples } from '../training/examples.ts';
 

@@ -1,7 +1,7 @@
 // Usage: tsx engine/measure/prices.ts FILE, where each line is {"raw": "1.226 €", "amount": "1226"}.
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
-import { findPrices, parseAmount } from '../src/facts/prices.ts';
+import { findPrices, parseAmount } from '../src/lexicon/prices.ts';
 
 const labelledPrice = z.object({ raw: z.string().nullable(), amount: z.coerce.number().nullable() });
 

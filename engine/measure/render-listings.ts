@@ -19,7 +19,7 @@ interface Case {
   visible?: string;
 }
 
-const LISTINGS = join(import.meta.dirname, '../training/held-out/listings');
+const LISTINGS = join(import.meta.dirname, '../corpus/test/pages');
 const PHONE = { width: 390, height: 844 };
 const IMAGE_HEIGHT = 1600;
 

@@ -1,7 +1,7 @@
 import type { Assessment } from '#contract';
-import { ENCODER_MODEL } from './judge/classifier/encoder-model.ts';
+import { ENCODER_MODEL } from './model/encoder-model.ts';
 import type { Source } from './listing.ts';
-import { fetchModel } from './models/hub.ts';
+import { fetchModel } from './model/hub.ts';
 import { openImageReader, prepareOcrModels } from './read/image/index.ts';
 import type { EngineSettings } from './settings.ts';
 
@@ -23,7 +23,7 @@ export async function openChecker(
   // Imported only now, so that a process that hands its checks to workers loads no model code.
   const [{ readPage }, { conclude, openJudge }] = await Promise.all([
     import('./read/page/index.ts'),
-    import('./judge/index.ts'),
+    import('./verdict/index.ts'),
   ]);
   const [images, judge] = await Promise.all([
     openImageReader(settings, { threads }),

@@ -1,5 +1,5 @@
-import { type Head, headOver, joined } from '../src/judge/classifier/head.ts';
-import { OUTPUT_COUNT } from '../src/judge/classifier/labels.ts';
+import { type Head, headOver, joined } from '../src/model/head.ts';
+import { OUTPUT_COUNT } from '../src/model/labels.ts';
 
 /** One head whose answers average those of the members, which evens out the quirks of each. */
 export function ensemble(members: Head[]): Head {

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { readRows } from '../src/facts/data-file.ts';
-import { type Label, OUTPUTS, type Question } from '../src/judge/classifier/labels.ts';
-import { amountInput } from '../src/judge/classifier/model-input.ts';
+import { readRows } from '../src/lexicon/data-file.ts';
+import { type Label, OUTPUTS, type Question } from '../src/model/labels.ts';
+import { amountInput } from '../src/model/model-input.ts';
 
 export interface Example {
   text: string;
@@ -39,7 +39,7 @@ export function readExamples(file: URL): Example[] {
 }
 
 export function ownExamples(): Example[] {
-  const folder = new URL('examples/', import.meta.url);
+  const folder = new URL('../corpus/train/passages/', import.meta.url);
   return readdirSync(folder)
     .sort()
     .flatMap((name) => readExamples(new URL(name, folder)));

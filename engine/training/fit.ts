@@ -1,9 +1,9 @@
-import { ENCODER_WIDTH as WIDTH } from '../src/judge/classifier/encoder-model.ts';
-import { answer, detect, type Head, headOver, headSize, joined } from '../src/judge/classifier/head.ts';
-import { OUTPUT_COUNT, OUTPUTS } from '../src/judge/classifier/labels.ts';
-import type { Multiply } from '../src/models/matrix.ts';
+import { ENCODER_WIDTH as WIDTH } from '../src/model/encoder-model.ts';
+import { answer, detect, type Head, headOver, headSize, joined } from '../src/model/head.ts';
+import { OUTPUT_COUNT, OUTPUTS } from '../src/model/labels.ts';
+import type { Multiply } from '../src/model/matrix.ts';
 import { adam } from './adam.ts';
-import type { Dice } from './dice.ts';
+import type { Random } from './random.ts';
 import type { Example } from './examples.ts';
 import { slopeOf } from './slope.ts';
 
@@ -15,21 +15,23 @@ const DETECTOR_DROPOUT = 0.15;
 interface Plan {
   detectors: number;
   epochs: number;
-  dice: Dice;
+  random: Random;
   multiply: Multiply;
 }
 
 /** Trains a head on each example's standardised token vectors. */
 export async function fitHead(examples: Example[], vectors: Float32Array[], plan: Plan): Promise<Head> {
-  const { detectors, epochs, dice, multiply } = plan;
+  const { detectors, epochs, random, multiply } = plan;
 
-  const head = headOver(new Float32Array(headSize(detectors)).map(() => (dice.fraction() - 0.5) * 0.06));
+  const head = headOver(new Float32Array(headSize(detectors)).map(() => (random.fraction() - 0.5) * 0.06));
   const descend = adam(head.values);
-  const dropInputs = dropout(INPUT_DROPOUT, dice);
-  const dropDetectors = dropout(DETECTOR_DROPOUT, dice);
+  const dropInputs = dropout(INPUT_DROPOUT, random);
+  const dropDetectors = dropout(DETECTOR_DROPOUT, random);
 
   for (let epoch = 0; epoch < epochs; epoch++) {
-    const order = examples.map((_, index) => ({ index, key: dice.fraction() })).sort((a, b) => a.key - b.key);
+    const order = examples
+      .map((_, index) => ({ index, key: random.fraction() }))
+      .sort((a, b) => a.key - b.key);
     for (let from = 0; from < order.length; from += BATCH) {
       const batch = order.slice(from, from + BATCH).map(({ index }) => index);
       const tokens = dropInputs(joined(batch.map((index) => vectors[index]!)));
@@ -62,10 +64,10 @@ function errorsOf({ answers }: Example, probabilities: Float32Array): Float32Arr
 }
 
 /** Silences a share of the values in place. One long mask is reused from a random start, to save drawing. */
-function dropout(share: number, dice: Dice): (values: Float32Array) => Float32Array {
-  const mask = new Float32Array(1 << 20).map(() => (dice.fraction() < share ? 0 : 1 / (1 - share)));
+function dropout(share: number, random: Random): (values: Float32Array) => Float32Array {
+  const mask = new Float32Array(1 << 20).map(() => (random.fraction() < share ? 0 : 1 / (1 - share)));
   return (values) => {
-    const start = dice.between(0, mask.length - 1);
+    const start = random.between(0, mask.length - 1);
     for (let i = 0; i < values.length; i++) values[i]! *= mask[(start + i) & (mask.length - 1)]!;
     return values;
   };

@@ -1,7 +1,7 @@
-import { ENCODER_WIDTH as WIDTH } from '../src/judge/classifier/encoder-model.ts';
-import { type Head, joined } from '../src/judge/classifier/head.ts';
-import { OUTPUT_COUNT } from '../src/judge/classifier/labels.ts';
-import type { Multiply } from '../src/models/matrix.ts';
+import { ENCODER_WIDTH as WIDTH } from '../src/model/encoder-model.ts';
+import { type Head, joined } from '../src/model/head.ts';
+import { OUTPUT_COUNT } from '../src/model/labels.ts';
+import type { Multiply } from '../src/model/matrix.ts';
 
 /** What a head did with one batch, and how wrong each output was. */
 interface Pass {

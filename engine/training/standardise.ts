@@ -1,5 +1,5 @@
-import { ENCODER_WIDTH as WIDTH } from '../src/judge/classifier/encoder-model.ts';
-import type { Head } from '../src/judge/classifier/head.ts';
+import { ENCODER_WIDTH as WIDTH } from '../src/model/encoder-model.ts';
+import type { Head } from '../src/model/head.ts';
 
 /**
  * Rescales every dimension in place to mean 0 and deviation 1. Returns a function that makes a head

@@ -1,13 +1,13 @@
 import { writeFile } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
-import { ENCODER_MODEL } from '../src/judge/classifier/encoder-model.ts';
-import { openEncoder } from '../src/judge/classifier/encoder.ts';
-import { HEAD_FILES } from '../src/judge/classifier/index.ts';
-import { fetchModel } from '../src/models/hub.ts';
-import { openMultiply } from '../src/models/matrix.ts';
+import { ENCODER_MODEL } from '../src/model/encoder-model.ts';
+import { openEncoder } from '../src/model/encoder.ts';
+import { HEAD_FILES } from '../src/model/classifier.ts';
+import { fetchModel } from '../src/model/hub.ts';
+import { openMultiply } from '../src/model/matrix.ts';
 import { engineSettings, parseSettings } from '../src/settings.ts';
-import { Dice } from './dice.ts';
+import { Random } from './random.ts';
 import { darkPatternExamples, ownExamples } from './examples.ts';
 import { ensemble } from './ensemble.ts';
 import { fitHead } from './fit.ts';
@@ -23,7 +23,7 @@ const threads = availableParallelism();
 const own = ownExamples();
 const examples = [
   ...own,
-  ...variations(own, new Dice(1)),
+  ...variations(own, new Random(1)),
   ...(darkPatterns ? darkPatternExamples(darkPatterns) : []),
 ];
 console.log(`Training on ${own.length} examples of our own, ${examples.length} in all`);
@@ -43,7 +43,7 @@ async function train(
   const absorbScale = standardise(vectors);
   const members = [];
   for (let seed = 1; seed <= plan.members; seed++) {
-    members.push(await fitHead(examples, vectors, { ...plan, dice: new Dice(seed), multiply }));
+    members.push(await fitHead(examples, vectors, { ...plan, random: new Random(seed), multiply }));
   }
   const head = ensemble(members);
   absorbScale(head);

@@ -1,6 +1,6 @@
-import { fold } from '../src/facts/letters.ts';
-import type { Label } from '../src/judge/classifier/labels.ts';
-import type { Dice } from './dice.ts';
+import { fold } from '../src/lexicon/letters.ts';
+import type { Label } from '../src/model/labels.ts';
+import type { Random } from './random.ts';
 import type { Example } from './examples.ts';
 
 /** What two statements about payment come to when they stand together. */
@@ -19,7 +19,7 @@ const isFiller = (example: Example) =>
   'part' in example.answers && saysNothing(example) && example.text.split(' ').length >= 5;
 
 /** Copies of some examples as they turn up in listings: beside other words, or typed and read carelessly. */
-export function variations(examples: Example[], dice: Dice): Example[] {
+export function variations(examples: Example[], random: Random): Example[] {
   const partners = new Map<string, string[]>();
   for (const example of examples) {
     const key = `${example.language} ${isFiller(example) ? 'filler' : example.answers.payment}`;
@@ -27,18 +27,18 @@ export function variations(examples: Example[], dice: Dice): Example[] {
   }
 
   function beside({ text, language }: Example, kind: string): string {
-    const partner = dice.pick(partners.get(`${language} ${kind}`)!);
-    const parts = dice.pick([
+    const partner = random.pick(partners.get(`${language} ${kind}`)!);
+    const parts = random.pick([
       [text, partner],
       [partner, text],
     ]);
-    return parts.map((part) => part.replace(/\.$/, '')).join(dice.pick(['. ', ', ', ' ']));
+    return parts.map((part) => part.replace(/\.$/, '')).join(random.pick(['. ', ', ', ' ']));
   }
 
   return examples.flatMap((example): Example[] => {
     const { text, language, answers } = example;
     const { payment, pressure, condition, seller } = answers;
-    const roll = dice.between(1, 10);
+    const roll = random.between(1, 10);
     if (roll <= 3 && (payment || pressure || condition || seller)) {
       return [
         { language, text: beside(example, 'filler'), answers: { payment, pressure, condition, seller } },
@@ -46,14 +46,14 @@ export function variations(examples: Example[], dice: Dice): Example[] {
     }
     const rules = TOGETHER.filter(([first]) => first === payment);
     if (rules.length > 0 && roll <= (payment === 'pay_demand' ? 4 : 8)) {
-      const [, second, outcome] = dice.pick(rules);
+      const [, second, outcome] = random.pick(rules);
       return [{ language, text: beside(example, second), answers: { payment: outcome } }];
     }
     if ('amount' in answers) return [example];
     if (roll <= 7) return [];
     const careless = /[.!?]$/.test(text)
       ? fold(text).replace(/[.,!?](?!\d)/g, '')
-      : `${fold(text)}${dice.pick(['.', '!', ''])}`;
+      : `${fold(text)}${random.pick(['.', '!', ''])}`;
     return [{ ...example, text: careless }];
   });
 }

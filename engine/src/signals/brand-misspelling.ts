@@ -1,12 +1,17 @@
 import { bySeverity, type Severity } from '#contract';
-import { findMisspeltBrands, type Imitation, imitatedInAddress, type Misspelling } from '../facts/brands.ts';
-import { kindOfWord } from '../facts/address-words.ts';
-import { keyOf } from '../facts/letters.ts';
-import { isNew } from '../judge/goods.ts';
-import type { Finding } from '../judge/judgement.ts';
-import type { Passage } from '../judge/passages.ts';
-import { around, clip, wordsIn } from '../judge/quotes.ts';
-import type { Scene } from '../judge/scene.ts';
+import {
+  findMisspeltBrands,
+  type Imitation,
+  imitatedInAddress,
+  type Misspelling,
+} from '../lexicon/brands.ts';
+import { kindOfWord } from '../lexicon/address-words.ts';
+import { keyOf } from '../lexicon/letters.ts';
+import { isNew } from '../features/goods.ts';
+import type { Finding } from '../verdict/judgement.ts';
+import type { Passage } from '../features/passages.ts';
+import { around, clip, wordsIn } from '../features/quotes.ts';
+import type { Scene } from '../features/scene.ts';
 import { showsCompany } from './missing-identity.ts';
 
 const category = 'brand_misspelling';

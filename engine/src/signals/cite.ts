@@ -1,6 +1,6 @@
-import type { Finding } from '../judge/judgement.ts';
-import type { Passage } from '../judge/passages.ts';
-import { clip } from '../judge/quotes.ts';
+import type { Finding } from '../verdict/judgement.ts';
+import type { Passage } from '../features/passages.ts';
+import { clip } from '../features/quotes.ts';
 
 /** The quote that runs from one passage to the same or the next; only the first, if they stand apart or are too long. */
 export function citing(first: Passage, last = first): Pick<Finding, 'quote' | 'block'> {

@@ -1,10 +1,10 @@
-import { findBrands } from '../facts/brands.ts';
-import { inDollars } from '../facts/prices.ts';
-import type { Amount } from '../judge/amounts.ts';
-import { goodsAt } from '../judge/goods.ts';
-import type { Finding } from '../judge/judgement.ts';
-import { best } from '../judge/passages.ts';
-import type { Scene } from '../judge/scene.ts';
+import { findBrands } from '../lexicon/brands.ts';
+import { inDollars } from '../lexicon/prices.ts';
+import type { Amount } from '../features/amounts.ts';
+import { goodsAt } from '../features/goods.ts';
+import type { Finding } from '../verdict/judgement.ts';
+import { best } from '../features/passages.ts';
+import type { Scene } from '../features/scene.ts';
 import { citing } from './cite.ts';
 
 const MOST_POSTAGE = 50;

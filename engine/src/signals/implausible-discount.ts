@@ -1,12 +1,12 @@
 import { bySeverity, type Severity } from '#contract';
-import { inDollars } from '../facts/prices.ts';
-import type { Amount } from '../judge/amounts.ts';
-import type { Deal } from '../judge/deals.ts';
-import { type Goods, goodsAt, isNew } from '../judge/goods.ts';
-import type { Finding } from '../judge/judgement.ts';
-import { clip } from '../judge/quotes.ts';
-import type { Scene } from '../judge/scene.ts';
-import { hasThirdPartySeller } from '../judge/seller.ts';
+import { inDollars } from '../lexicon/prices.ts';
+import type { Amount } from '../features/amounts.ts';
+import type { Deal } from '../features/deals.ts';
+import { type Goods, goodsAt, isNew } from '../features/goods.ts';
+import type { Finding } from '../verdict/judgement.ts';
+import { clip } from '../features/quotes.ts';
+import type { Scene } from '../features/scene.ts';
+import { hasThirdPartySeller } from '../features/seller.ts';
 import { citing } from './cite.ts';
 import { giveaway } from './giveaway.ts';
 

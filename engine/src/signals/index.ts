@@ -1,5 +1,5 @@
-import type { Finding } from '../judge/judgement.ts';
-import type { Scene } from '../judge/scene.ts';
+import type { Finding } from '../verdict/judgement.ts';
+import type { Scene } from '../features/scene.ts';
 import { brandMisspelling } from './brand-misspelling.ts';
 import { implausibleDiscount } from './implausible-discount.ts';
 import { missingIdentity } from './missing-identity.ts';

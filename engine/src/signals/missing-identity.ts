@@ -1,10 +1,10 @@
 import { parse } from 'tldts';
-import { kindOfWord } from '../facts/address-words.ts';
-import { keyOf } from '../facts/letters.ts';
-import type { Finding } from '../judge/judgement.ts';
-import { best, type Passage } from '../judge/passages.ts';
-import { wordsIn } from '../judge/quotes.ts';
-import type { Scene } from '../judge/scene.ts';
+import { kindOfWord } from '../lexicon/address-words.ts';
+import { keyOf } from '../lexicon/letters.ts';
+import type { Finding } from '../verdict/judgement.ts';
+import { best, type Passage } from '../features/passages.ts';
+import { wordsIn } from '../features/quotes.ts';
+import type { Scene } from '../features/scene.ts';
 import { citing } from './cite.ts';
 
 const LAST_BLOCKS = 4;

@@ -1,7 +1,7 @@
-import type { Finding } from '../judge/judgement.ts';
-import { best, type Passage } from '../judge/passages.ts';
-import { type Reading, TIMER, urgencyOf } from '../judge/reread.ts';
-import type { Scene } from '../judge/scene.ts';
+import type { Finding } from '../verdict/judgement.ts';
+import { best, type Passage } from '../features/passages.ts';
+import { type Reading, TIMER, urgencyOf } from '../features/reread.ts';
+import type { Scene } from '../features/scene.ts';
 import { citing } from './cite.ts';
 
 const KINDS = ['deadline', 'low_stock', 'in_demand'] as const;

@@ -1,8 +1,8 @@
 import { parse } from 'tldts';
-import { isKeyboardNoise } from '../facts/name-noise.ts';
-import type { Finding } from '../judge/judgement.ts';
-import { wordsIn } from '../judge/quotes.ts';
-import type { Scene } from '../judge/scene.ts';
+import { isKeyboardNoise } from '../lexicon/name-noise.ts';
+import type { Finding } from '../verdict/judgement.ts';
+import { wordsIn } from '../features/quotes.ts';
+import type { Scene } from '../features/scene.ts';
 import type { Block } from '../listing.ts';
 
 const LONGEST_NAME_LINE = 80;

@@ -1,10 +1,10 @@
 import { distance } from 'fastest-levenshtein';
-import type { Finding } from '../judge/judgement.ts';
-import type { Label } from '../judge/classifier/labels.ts';
-import { byBlock, type Passage } from '../judge/passages.ts';
-import { clip, wordsIn } from '../judge/quotes.ts';
-import type { Scene } from '../judge/scene.ts';
-import { STARS } from '../judge/sections.ts';
+import type { Finding } from '../verdict/judgement.ts';
+import type { Label } from '../model/labels.ts';
+import { byBlock, type Passage } from '../features/passages.ts';
+import { clip, wordsIn } from '../features/quotes.ts';
+import type { Scene } from '../features/scene.ts';
+import { STARS } from '../features/sections.ts';
 import type { Block } from '../listing.ts';
 
 interface Review {

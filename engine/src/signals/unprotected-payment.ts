@@ -1,8 +1,8 @@
-import { findPercents } from '../facts/prices.ts';
-import { QUESTIONS } from '../judge/classifier/labels.ts';
-import type { Finding } from '../judge/judgement.ts';
-import { best, chanceOf, type Passage } from '../judge/passages.ts';
-import type { Scene } from '../judge/scene.ts';
+import { findPercents } from '../lexicon/prices.ts';
+import { QUESTIONS } from '../model/labels.ts';
+import type { Finding } from '../verdict/judgement.ts';
+import { best, chanceOf, type Passage } from '../features/passages.ts';
+import type { Scene } from '../features/scene.ts';
 import { citing } from './cite.ts';
 
 const CUSTOMARY_DISCOUNT = 10;

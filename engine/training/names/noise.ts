@@ -1,4 +1,4 @@
-import type { Dice } from '../dice.ts';
+import type { Random } from '../random.ts';
 
 export const ALPHABET = 'abcdefghijklmnopqrstuvwxyz';
 const CONSONANTS = 'bcdfghjklmnpqrstvwxyz';
@@ -6,29 +6,29 @@ const CONSONANTS = 'bcdfghjklmnpqrstvwxyz';
 const HARSH = `${CONSONANTS}qqqxxxzzzkkjjvvww`;
 const ROWS = ['qwertyuiop', 'asdfghjkl', 'zxcvbnm'];
 
-function walk(dice: Dice, length: number): string {
+function walk(random: Random, length: number): string {
   let word = '';
   while (word.length < length) {
-    const row = dice.pick(ROWS);
-    const start = dice.pick([0, dice.between(0, row.length - 3)]);
-    const keys = [...row.slice(start, start + dice.between(3, 7))];
-    word += (dice.between(0, 3) === 0 ? keys.reverse() : keys).join('');
+    const row = random.pick(ROWS);
+    const start = random.pick([0, random.between(0, row.length - 3)]);
+    const keys = [...row.slice(start, start + random.between(3, 7))];
+    word += (random.between(0, 3) === 0 ? keys.reverse() : keys).join('');
   }
   return word;
 }
 
-function withVowels(dice: Dice, length: number): string {
-  const letters = [...dice.letters(HARSH, length)];
-  for (let left = length > 7 ? dice.between(1, 2) : 1; left > 0; left--) {
-    letters[dice.between(0, length - 1)] = dice.pick('aeiou');
+function withVowels(random: Random, length: number): string {
+  const letters = [...random.letters(HARSH, length)];
+  for (let left = length > 7 ? random.between(1, 2) : 1; left > 0; left--) {
+    letters[random.between(0, length - 1)] = random.pick('aeiou');
   }
   return letters.join('');
 }
 
 export const NOISE_KINDS = {
-  uniform: (dice, length) => dice.letters(ALPHABET, length),
-  consonants: (dice, length) => dice.letters(dice.pick([CONSONANTS, HARSH]), length),
+  uniform: (random, length) => random.letters(ALPHABET, length),
+  consonants: (random, length) => random.letters(random.pick([CONSONANTS, HARSH]), length),
   withVowels,
   walk,
-  mash: (dice, length) => dice.letters('aassdddfffgghhjjjkkkllwen', length),
-} satisfies Record<string, (dice: Dice, length: number) => string>;
+  mash: (random, length) => random.letters('aassdddfffgghhjjjkkkllwen', length),
+} satisfies Record<string, (random: Random, length: number) => string>;

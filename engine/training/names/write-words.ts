@@ -1,10 +1,10 @@
 // Rewrites the generated word lists in engine/data. Run it with tsx after changing brands, retailers or slips.
 import { writeFileSync } from 'node:fs';
-import { buildBrandIndex, remnantsOf } from '../../src/facts/brand-index.ts';
-import { allBrands } from '../../src/facts/brand-list.ts';
-import { nearestSpelling } from '../../src/facts/brand-slips.ts';
-import { dataFile } from '../../src/facts/data-file.ts';
-import { keyOf, soundOf } from '../../src/facts/letters.ts';
+import { buildBrandIndex, remnantsOf } from '../../src/lexicon/brand-index.ts';
+import { allBrands } from '../../src/lexicon/brand-list.ts';
+import { nearestSpelling } from '../../src/lexicon/brand-slips.ts';
+import { dataFile } from '../../src/lexicon/data-file.ts';
+import { keyOf, soundOf } from '../../src/lexicon/letters.ts';
 import { cities, dictionaries, peopleNames, placeWords } from './sources.ts';
 
 const LANGUAGES = ['en', 'de', 'fr', 'es', 'pt', 'it', 'nl'];

@@ -1,5 +1,5 @@
 import type { Listing, Source } from '../../listing.ts';
-import type { ModelSettings } from '../../models/hub.ts';
+import type { ModelSettings } from '../../model/hub.ts';
 
 export { prepareOcrModels } from './models.ts';
 

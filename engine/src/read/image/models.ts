@@ -1,4 +1,4 @@
-import { fetchModel, type ModelSettings, type ModelSpec, ModelUnavailable } from '../../models/hub.ts';
+import { fetchModel, type ModelSettings, type ModelSpec, ModelUnavailable } from '../../model/hub.ts';
 import { copyForCheckout } from './checkout-copy.ts';
 
 export const DETECTOR: ModelSpec = {

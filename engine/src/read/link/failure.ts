@@ -1,5 +1,5 @@
 import { Problem, type ProblemReason } from '#contract';
-import { retailerAt } from '../../retailers/index.ts';
+import { retailerAt } from '../../lexicon/retailers.ts';
 
 const MESSAGES = {
   unreachable: 'We could not reach this page. Check the link, or send a screenshot of the listing.',

@@ -1,5 +1,5 @@
 import type { InferenceSession } from 'onnxruntime-node';
-import { Tensor } from '../../../models/runtime.ts';
+import { Tensor } from '../../../model/runtime.ts';
 import type { Picture } from '../picture.ts';
 
 const STRIDE = 32;

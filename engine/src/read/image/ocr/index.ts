@@ -1,6 +1,6 @@
 import { join } from 'node:path';
-import { modelFolder, type ModelSettings } from '../../../models/hub.ts';
-import { openSession } from '../../../models/runtime.ts';
+import { modelFolder, type ModelSettings } from '../../../model/hub.ts';
+import { openSession } from '../../../model/runtime.ts';
 import { DETECTOR, RECOGNISER } from '../models.ts';
 import type { Picture } from '../picture.ts';
 import { mapText } from './detector.ts';

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { load } from 'js-yaml';
 import type { InferenceSession } from 'onnxruntime-node';
-import { Tensor } from '../../../models/runtime.ts';
+import { Tensor } from '../../../model/runtime.ts';
 import type { Picture } from '../picture.ts';
 import { decoderFor, FRAME_WIDTH, type Glyph } from './ctc.ts';
 

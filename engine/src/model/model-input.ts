@@ -1,0 +1,30 @@
+import { findPercents, findPrices } from '../lexicon/prices.ts';
+
+const MARKED_AMOUNT = /«([^»]{1,40})»/;
+const WORDS_EACH_SIDE = 7;
+
+/** A passage as the encoder sees it, in training and in use. */
+export function modelInput(text: string): string {
+  return text.normalize('NFKC').toLowerCase().replace(/[’‘`]/g, "'").replace(/\s+/g, ' ').trim();
+}
+
+const amountsIn = (text: string) => [...findPrices(text), ...findPercents(text)];
+
+/** The words that belong to an amount marked in «guillemets», with every figure hidden. */
+export function amountInput(marked: string): string {
+  const { index, 0: whole, 1: amount } = MARKED_AMOUNT.exec(marked)!;
+  const [before, after] = [marked.slice(0, index), marked.slice(index + whole.length)];
+  const lead = before.slice(Math.max(0, ...amountsIn(before).map(({ end }) => end)));
+  const next = Math.min(...amountsIn(after).map(({ start }) => start));
+  // The last two words before the next amount introduce that one: "«$20» was $80".
+  const tail = next === Infinity ? after : after.slice(0, next).replace(/(?: \S+){0,2} ?$/, '');
+  const words = [
+    lead.split(' ').slice(-WORDS_EACH_SIDE).join(' '),
+    amount!.includes('%') ? '«%»' : '«$»',
+    tail.split(' ').slice(0, WORDS_EACH_SIDE).join(' '),
+  ];
+  return words
+    .join('')
+    .replace(/\d[\d.,]*/g, '9')
+    .trim();
+}
