@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { SummaryKey, SummaryParams } from './summary.ts';
-import { CitedFlag, UnseenPart, Verdict } from './verdict.ts';
+import { CitedFlag, Seen, UnseenPart, Verdict } from './verdict.ts';
 
 /** What the engine says about one listing. */
 export const Assessment = z.object({
@@ -10,9 +10,13 @@ export const Assessment = z.object({
   summaryKey: SummaryKey,
   summaryParams: SummaryParams,
   knownRetailer: z.string().nullable(),
+  /** The known retailer is a marketplace or classifieds site, so the seller may be a stranger. */
+  isMarketplace: z.boolean(),
   suggestReadReviews: z.boolean(),
   notSeen: z.array(UnseenPart),
   flags: z.array(CitedFlag),
+  /** At most one of each kind. */
+  seen: z.array(Seen),
 });
 export type Assessment = z.infer<typeof Assessment>;
 
@@ -33,6 +37,10 @@ export const Check = Assessment.extend({
   errorCode: z.string().nullable(),
   /** Lets a client recognise, in History, a check whose answer it never received. */
   idempotencyKey: z.string().nullable(),
+  /** How many pictures the check has received, additions included. */
+  pictureCount: z.number().int().min(0),
+  /** Until when a screenshot can be added; null once no more can. */
+  openUntil: z.iso.datetime().nullable(),
   createdAt: z.iso.datetime(),
   flags: z.array(Flag),
 });

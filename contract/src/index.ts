@@ -1,5 +1,6 @@
 export * from './account.ts';
 export * from './check.ts';
+export * from './flag-kind.ts';
 export * from './limits.ts';
 export * from './link.ts';
 export * from './problem.ts';

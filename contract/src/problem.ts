@@ -10,6 +10,7 @@ export const PROBLEM_STATUS = {
   quota_exhausted: 402,
   not_found: 404,
   key_reused: 409,
+  check_closed: 409,
   too_large: 413,
   fetch_failed: 422,
   fair_use: 429,
@@ -28,6 +29,12 @@ export const ProblemReason = z.enum([
   'slow',
   'blocked',
   'gone',
+  /** The shop is closed or down for maintenance. */
+  'closed',
+  /** The site answered with an error of its own. */
+  'site_error',
+  /** Reading broke off inside the listing. */
+  'incomplete',
   'empty',
   'not_a_page',
 ]);

@@ -57,6 +57,8 @@ export interface Block {
   group?: number;
   /** Screenshots only. */
   box?: EvidenceBox;
+  /** Which of the check's pictures the box is on; absent where the shopper has no copy of it. */
+  picture?: number;
   words?: Word[];
 }
 
@@ -67,8 +69,11 @@ export interface Listing {
   url: string | null;
   /** In reading order. */
   blocks: Block[];
-  /** `whole`: a page to its end. `partial`: a cut page or a screenshot. `preview`: an empty shell's preview text. */
-  extent: 'whole' | 'partial' | 'preview';
+  /**
+   * `whole`: a page to its end. `partial`: a screenshot, or a page cut at the size limit after its offer.
+   * `broken`: reading stopped inside the listing. `preview`: an empty shell's preview text.
+   */
+  extent: 'whole' | 'partial' | 'broken' | 'preview';
   /** Pictures only: the share of the text that was found but could not be read. */
   unread?: number;
   /** Pages only: forms and widgets that may stand in place of the content. */

@@ -67,6 +67,8 @@ export function conclude(listing: Listing, judgement: Judgement): Assessment {
       summaryKey,
       summaryParams,
       knownRetailer: (listing.url && retailerAt(listing.url)?.name) || null,
+      isMarketplace: Boolean(listing.url && retailerAt(listing.url)?.marketplace),
+      seen: [],
       suggestReadReviews: isJudged && judgement.suggestReadReviews,
       notSeen: isJudged ? unseen(listing, judgement) : [],
       flags: isJudged ? cited.map(({ flag }) => flag) : [],

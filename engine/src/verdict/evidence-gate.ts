@@ -1,4 +1,4 @@
-import { type CitedFlag, type EvidenceBox, QUOTE_MAX_LENGTH } from '#contract';
+import { type CitedFlag, type EvidenceBox, FlagKind, QUOTE_MAX_LENGTH } from '#contract';
 import type { Block, Listing } from '../listing.ts';
 import type { Finding } from './judgement.ts';
 
@@ -24,7 +24,7 @@ export function evidenceGate({ blocks, url }: Listing): (finding: Finding) => Ci
     return enclose(quoted.map(({ box }) => box));
   }
 
-  return ({ category, severity, quote, block }) => {
+  return ({ category, severity, quote, block, summaryKey }) => {
     const evidenceText = quote.replace(/\s+/g, ' ').trim();
     if (evidenceText.length < 2 || evidenceText.length > QUOTE_MAX_LENGTH) return null;
     const at = text.indexOf(evidenceText, block && starts.get(block));
@@ -32,6 +32,8 @@ export function evidenceGate({ blocks, url }: Listing): (finding: Finding) => Ci
     // The shopper has no copy of a linked picture to draw a box on.
     return {
       category,
+      kind: FlagKind.safeParse(summaryKey).data ?? null,
+      picture: url ? null : (block?.picture ?? 0),
       severity,
       evidenceText,
       evidenceBox: url ? null : boxAround(at, at + evidenceText.length),

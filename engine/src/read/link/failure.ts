@@ -6,6 +6,9 @@ const MESSAGES = {
   slow: 'This page took too long to answer. Try again, or send a screenshot of the listing.',
   blocked: 'This site does not let us read the page. Send a screenshot of the listing instead.',
   gone: 'This page no longer exists. Check the link, or send a screenshot of the listing.',
+  closed: 'This shop is closed or down for maintenance. Try again later.',
+  site_error: 'This site answered with an error. Try again later, or send a screenshot of the listing.',
+  incomplete: 'We could read only part of this page. Try again, or send a screenshot of the listing.',
   empty: 'This page shows nothing that we can read. Send a screenshot of the listing instead.',
   not_a_page:
     'This is not a web page or a picture that we can read; it may be a PDF or a video. Send a screenshot of the listing instead.',
