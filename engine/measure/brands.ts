@@ -5,7 +5,7 @@ import { allBrands } from '../src/lexicon/brand-list.ts';
 import { findMisspeltBrands } from '../src/lexicon/brands.ts';
 import { keyOf } from '../src/lexicon/letters.ts';
 import { isKeyboardNoise } from '../src/lexicon/name-noise.ts';
-import { Dice } from '../training/dice.ts';
+import { Random } from '../training/random.ts';
 import { ALPHABET, NOISE_KINDS } from '../training/names/noise.ts';
 import { fitNameModel } from '../training/names/train.ts';
 
@@ -31,14 +31,14 @@ function measureFalseAlarms(names: string[]): void {
   for (const alarm of alarms) console.log(`  ${alarm}`);
 }
 
-const dice = new Dice(2027);
+const random = new Random(2027);
 
 /** Each makes a typo at a letter inside the name. */
 const TYPOS: Record<string, (head: string, letter: string, tail: string) => string> = {
   doubled: (head, letter, tail) => head + letter + letter + tail,
   dropped: (head, _, tail) => head + tail,
   swapped: (head, letter, tail) => head + tail.charAt(0) + letter + tail.slice(1),
-  replaced: (head, _, tail) => head + dice.pick(ALPHABET) + tail,
+  replaced: (head, _, tail) => head + random.pick(ALPHABET) + tail,
   disguised: (head, letter, tail) =>
     head + ({ o: '0', i: '1', e: '3', s: '$', a: 'а' }[letter] ?? letter) + tail,
 };
@@ -57,7 +57,7 @@ function measureTypos(group: string, names: string[]): void {
 
 function measureNoise(): void {
   for (const [kind, make] of Object.entries(NOISE_KINDS)) {
-    const names = Array.from({ length: 2000 }, () => make(dice, dice.between(6, 10)));
+    const names = Array.from({ length: 2000 }, () => make(random, random.between(6, 10)));
     const found = names.filter((name) => isKeyboardNoise(name));
     console.log(`Noise found, ${kind}: ${share(found.length, names.length)}`);
   }
