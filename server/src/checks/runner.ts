@@ -79,8 +79,8 @@ export class CheckRunner {
       // The domain is the one that served the page, which after a short link is the shop's.
       const place =
         input.sourceType === 'link'
-          ? { url: input.url, domain: displayDomain(source.url ?? input.url) }
-          : { url: null, domain: null };
+          ? { url: input.url, domain: displayDomain(source.url ?? input.url), pictureCount: 0 }
+          : { url: null, domain: null, pictureCount: 1 };
       const check = await completeCheck(db, pending, { ...assessment, ...place }, signal);
       log.info({ sourceType: check.sourceType, verdict: check.verdict, ...timings }, 'check done');
       return check;

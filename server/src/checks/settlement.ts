@@ -12,7 +12,7 @@ import { Cancelled } from './deadline.ts';
 import { presentCheck } from './history.ts';
 import { isPending, uncounted } from './leases.ts';
 
-export type Finding = Assessment & Pick<Check, 'url' | 'domain'>;
+export type Finding = Assessment & Pick<Check, 'url' | 'domain' | 'pictureCount'>;
 
 /** Stores the verdict and counts it in one transaction, so that neither happens without the other. */
 export function completeCheck(

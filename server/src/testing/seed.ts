@@ -19,7 +19,10 @@ export async function seedHistory(db, userId, count) {
     summaryKey: 'payment_demanded',
     summaryParams: { more: 1 },
     suggestReadReviews: false,
+    isMarketplace: false,
     notSeen: ['checkout'],
+    seen: [],
+    pictureCount: 0,
   }));
   await db.insert(checks).values(rows);
   await db.insert(flags).values(
