@@ -83,4 +83,6 @@ export interface Listing {
 /** Bytes to be read, as fetched, uploaded or saved. */
 export type Source =
   | { kind: 'page'; bytes: Uint8Array; url: string | null; charset?: string; truncated: boolean }
-  | { kind: 'image'; bytes: Uint8Array; url: string | null };
+  | { kind: 'image'; bytes: Uint8Array; url: string | null }
+  /** One to five overlapping parts of one capture, top first. */
+  | { kind: 'pictures'; parts: Uint8Array[] };

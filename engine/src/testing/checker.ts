@@ -9,9 +9,10 @@ export async function openTestChecker() {
     HF_ENDPOINT: process.env.HF_ENDPOINT,
   });
   await prepareModels(settings);
-  const { assess } = await openChecker(settings, { threads: 2 });
+  const { assess, check } = await openChecker(settings, { threads: 2 });
   return {
     assess,
+    check,
     assessPage: (html, url = 'https://shop.example/item') => assess(sourceOf(Buffer.from(html), { url })),
     assessImage: async (bytes) => assess({ kind: 'image', bytes: await bytes, url: null }),
   };

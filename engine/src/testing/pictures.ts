@@ -54,5 +54,5 @@ export async function openTestReader() {
   await prepareOcrModels(settings);
   const reader = await openImageReader(settings, { threads: 2 });
   return async (bytes, { url = null, signal = undefined } = {}) =>
-    (await reader.read({ kind: 'image', bytes: await bytes, url }, signal)).blocks;
+    (await reader.read({ kind: 'image', bytes: await bytes, url }, { signal })).blocks;
 }

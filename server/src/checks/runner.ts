@@ -69,7 +69,9 @@ export class CheckRunner {
       const source = await untilAborted(this.#gather(input, signal), signal);
       const gathered = performance.now();
       const assessment = await workers.assess(source, signal).catch((error: unknown) => {
-        throw input.sourceType === 'link' ? asLinkFailure(error, source.url) : error;
+        throw input.sourceType === 'link'
+          ? asLinkFailure(error, source.kind === 'pictures' ? null : source.url)
+          : error;
       });
       const timings = {
         fetchMs: Math.round(gathered - started),
@@ -79,7 +81,11 @@ export class CheckRunner {
       // The domain is the one that served the page, which after a short link is the shop's.
       const place =
         input.sourceType === 'link'
-          ? { url: input.url, domain: displayDomain(source.url ?? input.url), pictureCount: 0 }
+          ? {
+              url: input.url,
+              domain: displayDomain((source.kind === 'pictures' ? null : source.url) ?? input.url),
+              pictureCount: 0,
+            }
           : { url: null, domain: null, pictureCount: 1 };
       const check = await completeCheck(db, pending, { ...assessment, ...place }, signal);
       log.info({ sourceType: check.sourceType, verdict: check.verdict, ...timings }, 'check done');
