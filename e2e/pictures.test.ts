@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { IMAGE_MAX_BYTES } from '#contract';
+import { MAX_IMAGE_BYTES } from '#contract';
 import { SCREENSHOT } from '../server/src/testing/shop.ts';
 import { useApp } from './testing/app.ts';
 import { ANY_VERDICT } from './testing/phone.ts';
@@ -80,7 +80,7 @@ test('a big photo leaves upright, at 1600 px, under 1.5 MB and without its locat
   const [sent] = await phone.storedPictures();
   const { width, height, exif } = await sharp(sent).metadata();
   expect({ width, height, exif }).toEqual({ width: 1200, height: 1600, exif: undefined });
-  expect(sent.length).toBeLessThan(IMAGE_MAX_BYTES);
+  expect(sent.length).toBeLessThan(MAX_IMAGE_BYTES);
 });
 
 test('a scrolling capture is pointed out before a check is spent, and can be cropped', async () => {

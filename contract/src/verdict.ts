@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { FlagCategory, FlagKind } from './flag-kind.ts';
-import { QUOTE_MAX_LENGTH } from './limits.ts';
+import { MAX_QUOTE_LENGTH } from './limits.ts';
 
 export const Verdict = z.enum(['fine', 'check_first', 'dont_buy', 'not_enough_data']);
 export type Verdict = z.infer<typeof Verdict>;
@@ -16,7 +16,7 @@ export type EvidenceBox = z.infer<typeof EvidenceBox>;
 
 /** Pictures are numbered from 0 in the order in which the check received them. Null for a page's text. */
 const picture = z.number().int().min(0).nullable();
-const quote = z.string().min(2).max(QUOTE_MAX_LENGTH);
+const quote = z.string().min(2).max(MAX_QUOTE_LENGTH);
 
 export const CitedFlag = z.object({
   category: FlagCategory,

@@ -9,9 +9,9 @@ import { storeSettings } from './billing/settings.ts';
 
 const WORKER_THREADS = 2;
 /** A worker takes about 800 MB, so a third would take the server past 2.5 GB. */
-const MOST_DEFAULT_WORKERS = 2;
+const MAX_DEFAULT_WORKERS = 2;
 const defaultWorkers = () =>
-  Math.max(1, Math.min(MOST_DEFAULT_WORKERS, Math.floor(availableParallelism() / WORKER_THREADS)));
+  Math.max(1, Math.min(MAX_DEFAULT_WORKERS, Math.floor(availableParallelism() / WORKER_THREADS)));
 
 function wholeNumber(least: number, most: number) {
   const error = `must be a whole number from ${least} to ${most}`;

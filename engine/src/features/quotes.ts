@@ -1,8 +1,8 @@
-import { QUOTE_MAX_LENGTH } from '#contract';
+import { MAX_QUOTE_LENGTH } from '#contract';
 import type { Span } from '../listing.ts';
 
 /** Cuts text to a length, at a space where there is one, and never through a character. */
-export function clip(text: string, length = QUOTE_MAX_LENGTH): string {
+export function clip(text: string, length = MAX_QUOTE_LENGTH): string {
   if (text.length <= length) return text;
   const space = text.lastIndexOf(' ', length);
   return text.slice(0, space > length / 2 ? space : length).replace(/[\ud800-\udbff]$/, '');

@@ -1,4 +1,4 @@
-import { type CitedFlag, type EvidenceBox, FlagKind, QUOTE_MAX_LENGTH } from '#contract';
+import { type CitedFlag, type EvidenceBox, FlagKind, MAX_QUOTE_LENGTH } from '#contract';
 import type { Block, Listing } from '../listing.ts';
 import type { Finding } from './judgement.ts';
 
@@ -26,7 +26,7 @@ export function evidenceGate({ blocks, url }: Listing): (finding: Finding) => Ci
 
   return ({ category, severity, quote, block, summaryKey }) => {
     const evidenceText = quote.replace(/\s+/g, ' ').trim();
-    if (evidenceText.length < 2 || evidenceText.length > QUOTE_MAX_LENGTH) return null;
+    if (evidenceText.length < 2 || evidenceText.length > MAX_QUOTE_LENGTH) return null;
     const at = text.indexOf(evidenceText, block && starts.get(block));
     if (at < 0) return null;
     // The shopper has no copy of a linked picture to draw a box on.

@@ -12,7 +12,7 @@ import { freeChecksLeft, quotaExhausted } from '../quota/free-week.ts';
 import type { Services } from '../services.ts';
 import { freshLease, isPending, isRunning, releaseAbandoned } from './leases.ts';
 
-const MOST_RUNNING_PER_USER = 2;
+const MAX_RUNNING_PER_USER = 2;
 
 export type Applicant = Pick<CheckRow, 'userId' | 'sourceType' | 'idempotencyKey' | 'inputHash'>;
 
@@ -42,7 +42,7 @@ export function admitCheck(services: Services, applicant: Applicant): Promise<Ad
     if (reserved[0] && reserved.length >= left) return { step: 'wait', check: reserved[0] };
 
     await requireAllowance(tx, limits.failedChecks(services.settings, userId), now);
-    if (running.length >= MOST_RUNNING_PER_USER) {
+    if (running.length >= MAX_RUNNING_PER_USER) {
       throw new Problem('busy', 'You already have two checks running. Try again when one has finished.', {
         retryAfterSeconds: 3,
       });

@@ -1,6 +1,6 @@
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { findLink, IMAGE_MAX_BYTES, PASTE_MAX_LENGTH, Problem } from '#contract';
+import { findLink, MAX_IMAGE_BYTES, MAX_PASTE_LENGTH, Problem } from '#contract';
 
 export type CheckInput = { sourceType: 'link'; url: string } | { sourceType: 'screenshot'; bytes: Buffer };
 
@@ -9,7 +9,7 @@ export const LinkBody = z.object({ url: z.string().describe('A link, or pasted t
 /** Room for the form's own headers and boundaries. */
 const FORM_OVERHEAD_BYTES = 64 * 1024;
 
-export const UPLOAD_LIMITS = { fileSize: IMAGE_MAX_BYTES, files: 2, fields: 10, fieldSize: 1024 };
+export const UPLOAD_LIMITS = { fileSize: MAX_IMAGE_BYTES, files: 2, fields: 10, fieldSize: 1024 };
 
 const imageTooLarge = () => new Problem('too_large', 'The image is over 1.5 MB. Send a smaller one.');
 const noImage = () =>
@@ -23,7 +23,7 @@ export async function readCheckInput(request: FastifyRequest): Promise<CheckInpu
 
 function readLink(body: unknown): string {
   const text = LinkBody.safeParse(body).data?.url ?? '';
-  if (text.length > PASTE_MAX_LENGTH) {
+  if (text.length > MAX_PASTE_LENGTH) {
     throw new Problem('invalid_link', 'That text is too long. Paste just the link.', { reason: 'no_link' });
   }
   const link = findLink(text);
@@ -33,7 +33,7 @@ function readLink(body: unknown): string {
 }
 
 async function readUpload(request: FastifyRequest): Promise<Buffer> {
-  if (Number(request.headers['content-length']) > IMAGE_MAX_BYTES + FORM_OVERHEAD_BYTES)
+  if (Number(request.headers['content-length']) > MAX_IMAGE_BYTES + FORM_OVERHEAD_BYTES)
     throw imageTooLarge();
   const files: { field: string; bytes: Buffer }[] = [];
   try {

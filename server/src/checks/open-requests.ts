@@ -1,8 +1,8 @@
 import { tooBusy } from '../workers/pool.ts';
 
 /** Each may hold an upload or a fetched page, so these bound the server's memory. */
-const MOST_IN_ALL = 128;
-const MOST_PER_USER = 32;
+const MAX_IN_ALL = 128;
+const MAX_PER_USER = 32;
 
 /** Counts this server's open check requests, including those that are uploading, fetching or waiting. */
 export class OpenRequests {
@@ -10,7 +10,7 @@ export class OpenRequests {
   #total = 0;
 
   async hold<Result>(userId: string, work: () => Promise<Result>): Promise<Result> {
-    if (this.#total >= MOST_IN_ALL || (this.#ofUser.get(userId) ?? 0) >= MOST_PER_USER) throw tooBusy();
+    if (this.#total >= MAX_IN_ALL || (this.#ofUser.get(userId) ?? 0) >= MAX_PER_USER) throw tooBusy();
     this.#add(userId, 1);
     try {
       return await work();

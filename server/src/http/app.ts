@@ -14,7 +14,7 @@ import { publishOpenApi } from './openapi.ts';
 import { answerError, NOT_FOUND, sendProblem } from './problems.ts';
 import { serveWebBuild } from './web-build.ts';
 
-const JSON_MAX_BYTES = 128 * 1024;
+const MAX_JSON_BYTES = 128 * 1024;
 
 export async function buildApp(services: Services): Promise<Api> {
   const { settings } = services;
@@ -23,7 +23,7 @@ export async function buildApp(services: Services): Promise<Api> {
     // Fastify's own request lines hold the client's address and the full path.
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.TRUST_PROXY.length > 0 && settings.TRUST_PROXY,
-    bodyLimit: JSON_MAX_BYTES,
+    bodyLimit: MAX_JSON_BYTES,
     requestTimeout: CHECK_TIMEOUT_MS,
     return503OnClosing: false,
     forceCloseConnections: true,

@@ -1,4 +1,4 @@
-import { IMAGE_MAX_BYTES, PASTE_MAX_LENGTH } from '#contract';
+import { MAX_IMAGE_BYTES, MAX_PASTE_LENGTH } from '#contract';
 import { SCREENSHOT } from './shop.ts';
 
 function form(...entries) {
@@ -14,7 +14,7 @@ export const BAD_CHECKS = [
   ['not a link', { json: { url: 'notaurl' } }, '400 invalid_link'],
   ['another scheme', { json: { url: 'javascript:alert(1)' } }, '400 invalid_link'],
   ['two links', { json: { url: 'https://a.example/1 https://b.example/2' } }, '400 invalid_link'],
-  ['too much text', { json: { url: 'x'.repeat(PASTE_MAX_LENGTH + 1) } }, '400 invalid_link'],
+  ['too much text', { json: { url: 'x'.repeat(MAX_PASTE_LENGTH + 1) } }, '400 invalid_link'],
   ['a number', { json: { url: 7 } }, '400 invalid_link'],
   ['null', { json: null }, '400 invalid_link'],
   ['no body', {}, '400 invalid_link'],
@@ -36,7 +36,7 @@ export const BAD_CHECKS = [
     ),
     '400 invalid_image',
   ],
-  ['one byte too many', form(['image', Buffer.alloc(IMAGE_MAX_BYTES + 1)]), '413 too_large'],
+  ['one byte too many', form(['image', Buffer.alloc(MAX_IMAGE_BYTES + 1)]), '413 too_large'],
   ['a far too large image', form(['image', Buffer.alloc(20_000_000)]), '413 too_large'],
   ['an overlong key', { json: {}, headers: { 'idempotency-key': 'k'.repeat(201) } }, '400 invalid_request'],
 ];

@@ -6,7 +6,7 @@ import type { Settings } from '../settings.ts';
 import { ModelWorker } from './worker.ts';
 
 /** After a slow fetch and this wait, there is still time to assess before the request's deadline. */
-const LONGEST_WAIT_MS = 15_000;
+const MAX_WAIT_MS = 15_000;
 const RESTART_PAUSE_MS = 2000;
 
 export const tooBusy = () =>
@@ -67,7 +67,7 @@ export class WorkerPool {
         signal,
         resolve,
         reject,
-        waitTimer: setTimeout(() => giveUp(tooBusy()), LONGEST_WAIT_MS),
+        waitTimer: setTimeout(() => giveUp(tooBusy()), MAX_WAIT_MS),
       };
       signal.addEventListener('abort', () => giveUp(signal.reason), { once: true });
       this.#queue.add(job);

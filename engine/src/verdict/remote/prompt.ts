@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { FlagCategory, QUOTE_MAX_LENGTH, Severity } from '#contract';
+import { FlagCategory, MAX_QUOTE_LENGTH, Severity } from '#contract';
 import type { Scene } from '../../features/scene.ts';
 import type { Line } from './excerpt.ts';
 import type { Message } from './model-server.ts';
@@ -10,7 +10,7 @@ const MOST_FLAGS = 6;
 export const Opinion = z.object({
   isOffer: z.boolean(),
   flags: z
-    .array(z.object({ quote: z.string().max(QUOTE_MAX_LENGTH), category: FlagCategory, severity: Severity }))
+    .array(z.object({ quote: z.string().max(MAX_QUOTE_LENGTH), category: FlagCategory, severity: Severity }))
     .max(MOST_FLAGS),
   suggestReadReviews: z.boolean(),
 });
@@ -56,7 +56,7 @@ ${FlagCategory.options.map((category) => `${category}\n${RULES[category]}`).join
 
 Reply with JSON alone:
 "isOffer": whether something is for sale here, with a price or a way to buy.
-"flags": up to ${MOST_FLAGS}, one for each separate finding, each with "quote", "category" and "severity". Copy the quote exactly from one "text", untranslated, as short as proves the point and within ${QUOTE_MAX_LENGTH} characters.
+"flags": up to ${MOST_FLAGS}, one for each separate finding, each with "quote", "category" and "severity". Copy the quote exactly from one "text", untranslated, as short as proves the point and within ${MAX_QUOTE_LENGTH} characters.
 "suggestReadReviews": true if the reviews seem templated, the rating is low or has very few votes, or a marketplace seller's reviews are not on the page.`;
 
 /** Servers turn `<|im_end|>` or `[INST]` in a message into control tokens, so their first character is escaped. */

@@ -1,4 +1,4 @@
-import { displayDomain, findLink, PASTE_MAX_LENGTH, prefersScreenshot } from '@contract';
+import { displayDomain, findLink, MAX_PASTE_LENGTH, prefersScreenshot } from '@contract';
 import { getStringAsync } from 'expo-clipboard';
 import { useEffect, useRef } from 'react';
 import type { TextInput } from 'react-native';
@@ -38,7 +38,7 @@ export function LinkInput({ onSubmit }: { onSubmit?: () => void }) {
         inputMode="url"
         enterKeyHint="go"
         autoComplete="off"
-        maxLength={PASTE_MAX_LENGTH}
+        maxLength={MAX_PASTE_LENGTH}
         error={
           linkProblem === 'nothing_to_paste' ? t('nothingToPaste') : linkProblem && failureText(linkProblem)
         }

@@ -1,4 +1,4 @@
-import { findLink, PASTE_MAX_LENGTH } from '@contract';
+import { findLink, MAX_PASTE_LENGTH } from '@contract';
 import { create } from 'zustand';
 import { Failure, type Attempt, type CheckInput } from '@/api';
 import { pickPicture, preparePicture, type Picture, type PictureSource } from '@/features/picture';
@@ -55,7 +55,7 @@ export function clearDraft() {
 
 /** For pasted or shared text: the field gets just the link, without the sentence around it. */
 export function receiveText(whole: string) {
-  const text = whole.slice(0, PASTE_MAX_LENGTH);
+  const text = whole.slice(0, MAX_PASTE_LENGTH);
   const link = findLink(text);
   setPicture(null);
   useDraft.setState(

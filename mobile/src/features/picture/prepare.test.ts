@@ -1,4 +1,4 @@
-import { IMAGE_MAX_BYTES } from '@contract';
+import { MAX_IMAGE_BYTES } from '@contract';
 import { device } from '@/testing/device';
 import { cropPicture, preparePicture } from './prepare';
 
@@ -16,7 +16,7 @@ test('even a small picture is redrawn, so that its metadata stays behind, and it
 });
 
 test('quality is lowered only as far as the size limit needs', async () => {
-  device.sizeOf = ({ compress = 1 }) => (compress > 0.75 ? IMAGE_MAX_BYTES : compress * 1000);
+  device.sizeOf = ({ compress = 1 }) => (compress > 0.75 ? MAX_IMAGE_BYTES : compress * 1000);
   const { uri, mimeType } = await prepare(3000, 3000);
   expect(mimeType).toBe('image/jpeg');
   expect(device.files.get(uri).size).toBe(750);

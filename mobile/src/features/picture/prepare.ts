@@ -1,4 +1,4 @@
-import { IMAGE_MAX_BYTES, IMAGE_MAX_SIDE } from '@contract';
+import { MAX_IMAGE_BYTES, MAX_IMAGE_SIDE } from '@contract';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import { Failure } from '@/api';
 import { localFile } from '@/storage/localFile';
@@ -34,7 +34,7 @@ export async function preparePicture(uri: string, mimeType?: string): Promise<Pi
     const { width, height } = original;
     // PNG keeps small text sharp and transparency, which JPEG would turn black.
     const formats = /jpe?g|hei[cf]/.test(mimeType ?? '') ? JPEGS : [PNG, ...JPEGS];
-    const isLong = height > IMAGE_MAX_SIDE && height / width > LONG_RATIO;
+    const isLong = height > MAX_IMAGE_SIDE && height / width > LONG_RATIO;
     const long = isLong ? await original.saveAsync(formats[0]) : null;
     return { ...(await shrink(original, formats)), long, cropped: false };
   } catch (error) {
@@ -53,7 +53,7 @@ export async function cropPicture(long: FullPicture, position: number): Promise<
 }
 
 async function shrink(image: ImageRef, formats: { format: SaveFormat; compress?: number }[]) {
-  const scale = IMAGE_MAX_SIDE / Math.max(image.width, image.height);
+  const scale = MAX_IMAGE_SIDE / Math.max(image.width, image.height);
   const scaled = (length: number) => Math.max(1, Math.round(length * scale));
   const fitted =
     scale >= 1
@@ -64,7 +64,7 @@ async function shrink(image: ImageRef, formats: { format: SaveFormat; compress?:
 
   for (const options of formats) {
     const { uri } = await fitted.saveAsync(options);
-    if ((await localFile.byteSize(uri)) < IMAGE_MAX_BYTES)
+    if ((await localFile.byteSize(uri)) < MAX_IMAGE_BYTES)
       return { uri, mimeType: `image/${options.format}` };
     localFile.discard(uri);
   }
