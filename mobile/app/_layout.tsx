@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { offlineCopy, queryClient } from '@/api';
 import { useSignInWhenEnded } from '@/features/account';
-import { useStoreNews } from '@/features/billing';
+import { usePurchaseSync } from '@/features/billing';
 import { useIncomingShare, useScreenshotSweep } from '@/features/check';
 import { useCommonText, useLanguageSync } from '@/i18n';
 import { useDeviceSignals } from '@/lib/connection';
@@ -31,7 +31,7 @@ function Screens() {
   useIncomingShare();
   useScreenshotSweep();
   useSignInWhenEnded();
-  useStoreNews();
+  usePurchaseSync();
   return <Stack screenOptions={{ headerShown: false, animation: useReducedMotion() ? 'fade' : 'default' }} />;
 }
 

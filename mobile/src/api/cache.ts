@@ -4,6 +4,7 @@ import { failedWith } from './failure';
 export const keys = {
   me: ['me'],
   history: ['history'],
+  olderHistory: ['older history'],
   check: (id: string) => ['check', id],
   screenshot: (name: string | null) => ['screenshot', name],
 } as const;

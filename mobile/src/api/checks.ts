@@ -1,11 +1,12 @@
-import { Check, CHECK_TIMEOUT_MS, type Me } from '@contract';
+import { CHECK_TIMEOUT_MS, type Me } from '@contract';
 import { localFile } from '@/storage/localFile';
 import { screenshots } from '@/storage/screenshots';
 import { keys, queryClient } from './cache';
 import { toFailure } from './failure';
-import { addToHistory, rereadHistory } from './history';
+import { saveToHistory, rereadHistory } from './history';
 import { rereadMe } from './me';
 import { request } from './request';
+import { Check } from './schemas';
 
 export type CheckInput = { url: string } | { image: { uri: string; mimeType: string } };
 
@@ -42,7 +43,7 @@ export async function sendCheck(attempt: Attempt, signal: AbortSignal): Promise<
     });
     if (check.countedAgainst === 'free') spendFreeCheck();
     void rereadMe();
-    await addToHistory(check);
+    await saveToHistory(check);
     return check;
   } catch (error) {
     const reread = () => void Promise.all([rereadMe(), rereadHistory()]);

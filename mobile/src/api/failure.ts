@@ -1,5 +1,6 @@
-import { ProblemBody, type ProblemCode } from '@contract';
+import type { ProblemCode } from '@contract';
 import { isAxiosError, isCancel } from 'axios';
+import { ProblemBody } from './schemas';
 
 export type FailureCode = ProblemCode | 'offline' | 'no_connection' | 'no_server' | 'canceled';
 type Details = Omit<ProblemBody, 'code' | 'message'>;

@@ -1,40 +1,75 @@
-import { Check, CheckPage } from '@contract';
-import {
-  infiniteQueryOptions,
-  skipToken,
-  useInfiniteQuery,
-  useMutation,
-  useQuery,
-} from '@tanstack/react-query';
-import type { InfiniteData } from '@tanstack/react-query';
+import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { screenshots } from '@/storage/screenshots';
 import { keys, queryClient } from './cache';
 import { failedWith } from './failure';
+import { endOf, withChecks, withPage } from './historyPages';
 import { request } from './request';
+import { Check, CheckPage } from './schemas';
 
 const PAGE_SIZE = 100;
+const OLDER_STALE_MS = 60 * 60_000;
 
-type Pages = InfiniteData<CheckPage, string | null>;
-const noChecks: Pages = { pages: [{ checks: [], nextCursor: null }], pageParams: [null] };
-const flatten = ({ pages }: Pages) => pages.flatMap((page) => page.checks);
+export interface History {
+  /** Every check read so far, newest first. */
+  checks: Check[];
+  /** Where the newest page stopped, if there is more behind it. */
+  older?: { cursor: string; start: number };
+}
 
-const historyQuery = infiniteQueryOptions({
-  queryKey: keys.history,
-  queryFn: ({ pageParam, signal }) =>
-    request('GET /checks', { answer: CheckPage, params: { cursor: pageParam, limit: PAGE_SIZE }, signal }),
-  initialPageParam: null as string | null,
-  getNextPageParam: (page) => page.nextCursor,
-  select: flatten,
-});
+const knownHistory = () => queryClient.getQueryData<History>(keys.history);
 
-/** Every check read so far, newest first. */
-export const useHistory = () => useInfiniteQuery(historyQuery);
+const readPage = (cursor: string | null, signal: AbortSignal) =>
+  request('GET /checks', { answer: CheckPage, params: { cursor, limit: PAGE_SIZE }, signal });
+
+const behind = (page: CheckPage): History['older'] =>
+  page.nextCursor ? { cursor: page.nextCursor, start: endOf(page) } : undefined;
+
+async function readNewest(signal: AbortSignal): Promise<History> {
+  const page = await readPage(null, signal);
+  return { checks: withPage(knownHistory()?.checks ?? [], page), older: behind(page) };
+}
+
+async function readOlder(signal: AbortSignal) {
+  let next = knownHistory()?.older;
+  while (next) {
+    const page = await readPage(next.cursor, signal);
+    const { start } = next;
+    queryClient.setQueryData<History>(
+      keys.history,
+      (known) => known && { ...known, checks: withPage(known.checks, page, start) },
+    );
+    next = behind(page);
+  }
+  return null;
+}
+
+/** The whole History, so that all of it opens offline. The newest page is read often, and the rest seldom. */
+export function useHistory() {
+  const newest = useQuery({ queryKey: keys.history, queryFn: ({ signal }) => readNewest(signal) });
+  const hasOlder = newest.data?.older !== undefined;
+  const older = useQuery({
+    queryKey: keys.olderHistory,
+    queryFn: ({ signal }) => readOlder(signal),
+    enabled: hasOlder,
+    staleTime: OLDER_STALE_MS,
+  });
+  const fresh = (query: typeof newest | typeof older) =>
+    query.isSuccess && !query.isFetching && !query.isStale;
+  return {
+    checks: newest.data?.checks,
+    complete: fresh(newest) && (!hasOlder || fresh(older)),
+    newest,
+    older,
+  };
+}
 
 export const rereadHistory = () => queryClient.invalidateQueries({ queryKey: keys.history });
 
+export const rereadOlderHistory = () => queryClient.invalidateQueries({ queryKey: keys.olderHistory });
+
 /** From History when it is there, which also works offline. */
 export function useCheck(id: string) {
-  const listed = useHistory().data?.find((check) => check.id === id);
+  const listed = useHistory().checks?.find((check) => check.id === id);
   const fetched = useQuery({
     queryKey: keys.check(id),
     queryFn: ({ signal }) => request(`GET /checks/${encodeURIComponent(id)}`, { answer: Check, signal }),
@@ -45,23 +80,18 @@ export function useCheck(id: string) {
   return { check: listed ?? fetched.data, error: fetched.error, retry: fetched.refetch };
 }
 
-async function editHistory(edit: (checks: Check[], page: number) => Check[]) {
+async function editHistory(edit: (checks: Check[]) => Check[]) {
   // An answer already on its way was written before this change, and would undo it.
-  const wasReading = queryClient.isFetching({ queryKey: keys.history }) > 0;
-  await queryClient.cancelQueries({ queryKey: keys.history });
-  const known = queryClient.getQueryData<Pages>(keys.history);
-  const { pages, pageParams } = known ?? noChecks;
-  queryClient.setQueryData<Pages>(keys.history, {
-    pages: pages.map((page, index) => ({ ...page, checks: edit(page.checks, index) })),
-    pageParams,
-  });
-  if (wasReading || !known) void rereadHistory();
+  const reading = [keys.history, keys.olderHistory].filter((queryKey) =>
+    queryClient.isFetching({ queryKey }),
+  );
+  await Promise.all(reading.map((queryKey) => queryClient.cancelQueries({ queryKey })));
+  const known = knownHistory();
+  queryClient.setQueryData<History>(keys.history, { ...known, checks: edit(known?.checks ?? []) });
+  for (const queryKey of known ? reading : [keys.history]) void queryClient.invalidateQueries({ queryKey });
 }
 
-const without = (checks: Check[], { id }: Check) => checks.filter((check) => check.id !== id);
-
-export const addToHistory = (check: Check) =>
-  editHistory((checks, page) => [...(page === 0 ? [check] : []), ...without(checks, check)]);
+export const saveToHistory = (check: Check) => editHistory((checks) => withChecks(checks, [check]));
 
 export const useDeleteCheck = () =>
   useMutation({
@@ -70,7 +100,7 @@ export const useDeleteCheck = () =>
         if (!failedWith(error, 'not_found')) throw error;
       });
       await screenshots.removeWhere((name) => name === check.idempotencyKey);
-      await editHistory((checks) => without(checks, check));
+      await editHistory((checks) => checks.filter(({ id }) => id !== check.id));
     },
   });
 
@@ -78,8 +108,7 @@ export const useDeleteHistory = () =>
   useMutation({
     async mutationFn() {
       await request('DELETE /checks');
-      await queryClient.cancelQueries({ queryKey: keys.history });
-      queryClient.setQueryData(keys.history, noChecks);
+      await editHistory(() => []);
       await screenshots.removeWhere(() => true);
     },
   });

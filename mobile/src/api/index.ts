@@ -1,8 +1,9 @@
-export * from './account';
 export { keys, queryClient } from './cache';
 export * from './checks';
 export * from './failure';
 export * from './history';
 export * from './me';
 export { offlineCopy } from './offlineCopy';
-export { request } from './request';
+export { request, requestSigningIn } from './request';
+export type { Check } from './schemas';
+export { replaceSession, useSessionEnded } from './session';

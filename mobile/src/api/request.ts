@@ -1,6 +1,6 @@
-import { endSession, renewToken, sessionToken } from '@/auth/session';
 import { failedWith } from './failure';
 import { send, type Call, type Route } from './http';
+import { borrowedToken, endSession, renewToken, sessionToken } from './session';
 
 /** Calls the API as the current user: `request('GET /me', { answer: Me })`. Throws only `Failure`s. */
 export async function request<Answer = void>(route: Route, call: Call<Answer> = {}): Promise<Answer> {
@@ -16,5 +16,20 @@ export async function request<Answer = void>(route: Route, call: Call<Answer> = 
   } catch (error) {
     if (failedWith(error, 'unauthorized')) await endSession(renewed);
     throw error;
+  }
+}
+
+/** Like `request`, but it also works once the session has ended. */
+export async function requestSigningIn<Answer>(
+  route: Route,
+  call: Call<Answer>,
+  fresh = false,
+): Promise<Answer> {
+  const token = await borrowedToken({ fresh });
+  try {
+    return await (token ? send(route, call, token) : request(route, call));
+  } catch (error) {
+    if (fresh || !failedWith(error, 'unauthorized')) throw error;
+    return requestSigningIn(route, call, true);
   }
 }

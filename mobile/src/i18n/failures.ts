@@ -2,9 +2,10 @@ import { FAIR_USE_CHECKS, FAIR_USE_DAYS } from '@contract';
 import { toFailure } from '@/api/failure';
 import { useDateText } from './dates';
 import { defineStrings } from './defineStrings';
-import strings from './failures.json';
+import reasons from './failureReasons.json';
+import codes from './failures.json';
 
-const useText = defineStrings('failures', strings);
+const useText = defineStrings('failures', { ...codes, ...reasons });
 
 /** Turns anything thrown into a sentence that says what happened and what to do. */
 export function useFailureText() {

@@ -6,7 +6,7 @@ import './index';
 
 const features = join(__dirname, '../features');
 for (const file of readdirSync(features, { recursive: true })) {
-  if (file.endsWith('strings.ts')) require(join(features, file));
+  if (file.endsWith(join('strings', 'index.ts'))) require(join(features, file));
 }
 
 const placeholdersIn = (language) =>

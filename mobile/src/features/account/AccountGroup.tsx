@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { signOut, useMe } from '@/api';
-import { useSessionEnded } from '@/auth/session';
+import { useMe, useSessionEnded } from '@/api';
+import { signOut } from '@/auth';
 import { clearDraft } from '@/features/check';
 import { ConfirmSheet, Row, RowGroup, showToast } from '@/ui';
 import { useText } from './strings';

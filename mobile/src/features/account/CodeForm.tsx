@@ -4,7 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
-import { sendSignInMail, signIn } from '@/api';
+import { sendSignInMail, signIn } from '@/auth';
 import { useCommonText, useFailureText, useLanguage } from '@/i18n';
 import { Button, Card, Field, Notice, showToast, Text } from '@/ui';
 import { useText } from './strings';

@@ -1,9 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { failedWith, forgetUser, signIn } from '@/api';
-import { useMailedAddress } from '@/auth/mailedAddress';
-import { useSessionEnded } from '@/auth/session';
+import { failedWith, useSessionEnded } from '@/api';
+import { forgetUser, signIn, useMailedAddress } from '@/auth';
 import { useCommonText, useFailureText } from '@/i18n';
 import { Button, ConfirmSheet, goBack, Notice, Page, showToast, Skeleton, TopBar } from '@/ui';
 import { CodeForm } from './CodeForm';

@@ -1,6 +1,6 @@
 import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
-import { useSessionEnded } from '@/auth/session';
+import { useSessionEnded } from '@/api';
 
 /** Opens Sign in once when the session ends. The shopper can still go back and read History. */
 export function useSignInWhenEnded() {

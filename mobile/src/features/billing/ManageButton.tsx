@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 import { useMe } from '@/api';
 import { Button } from '@/ui';
 import { billing } from './billing';
-import { useStatusText } from './status.strings';
+import { useStatusText } from './strings';
 
 /** The way to the store that bills. Null when none does. */
 export function useManageLink() {

@@ -3,12 +3,11 @@ import { View } from 'react-native';
 import { useCommonText, useFailureText } from '@/i18n';
 import { useOnline } from '@/lib/connection';
 import { Button, Notice, Skeleton } from '@/ui';
-import { billing, till } from './billing';
+import { billing, storeClient } from './billing';
 import { ManageButton } from './ManageButton';
 import { OutcomeNotice } from './OutcomeNotice';
 import { PlanCard } from './PlanCard';
-import { useStatusText } from './status.strings';
-import { useText } from './strings';
+import { useStatusText, useText } from './strings';
 import { TestSheet } from './TestSheet';
 
 /** The plan and the ways to get it. A failing payment is to be fixed, not bought a second time. */
@@ -56,7 +55,7 @@ export function Offer({ paymentFailing }: { paymentFailing: boolean }) {
           onPress={() => action.mutate('restore')}
         />
       </View>
-      {plan.data && till.store === 'test' && <TestSheet plan={plan.data} />}
+      {plan.data && storeClient.store === 'test' && <TestSheet plan={plan.data} />}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { Notice } from '@/ui';
 import type { Outcome } from './billing';
-import { useOutcomeText } from './outcome.strings';
+import { useOutcomeText } from './strings';
 
 export function OutcomeNotice({ outcome }: { outcome: Outcome }) {
   const t = useOutcomeText();

@@ -8,8 +8,7 @@ import { resumeWaitingCheck } from '@/features/check';
 import { useCommonText, useDateText } from '@/i18n';
 import { Button, CentredMessage, goBack, Page, showToast, Text, TopBar, Touchable } from '@/ui';
 import { Offer } from './Offer';
-import { useStatusText } from './status.strings';
-import { useText } from './strings';
+import { useStatusText, useText } from './strings';
 
 const moveOn = () => resumeWaitingCheck() || goBack();
 

@@ -1,7 +1,7 @@
 import { FAIR_USE_CHECKS, FAIR_USE_DAYS, FREE_CHECKS_PER_WEEK } from '@contract';
 import { View } from 'react-native';
 import { Badge, Card, Icon, Text, type IconName } from '@/ui';
-import { till } from './billing';
+import { storeClient } from './billing';
 import type { Plan } from './plan';
 import { useText } from './strings';
 
@@ -23,7 +23,7 @@ export function PlanCard({ plan }: { plan: Plan }) {
           <Text variant="heading" level={2} className="shrink">
             {plan.name}
           </Text>
-          {till.store === 'test' && <Badge tone="grey" label={t('testMode')} />}
+          {storeClient.store === 'test' && <Badge tone="grey" label={t('testMode')} />}
         </View>
         <Price plan={plan} />
       </View>
@@ -32,7 +32,7 @@ export function PlanCard({ plan }: { plan: Plan }) {
         icon="checkmark-circle-outline"
         text={t('allowance', { checks: FAIR_USE_CHECKS, days: FAIR_USE_DAYS })}
       />
-      <Term icon="repeat" text={t(`renews.${till.store}`)} />
+      <Term icon="repeat" text={t(`renews.${storeClient.store}`)} />
       <Term icon="gift-outline" text={t('withoutIt', { count: FREE_CHECKS_PER_WEEK })} />
     </Card>
   );

@@ -5,7 +5,7 @@ import { useMe } from '@/api';
 import { useCommonText, useDateText } from '@/i18n';
 import { Notice, Row, RowGroup, showToast } from '@/ui';
 import { useManageLink } from './ManageButton';
-import { useStatusText } from './status.strings';
+import { useStatusText } from './strings';
 
 export function SubscriptionGroup() {
   const t = useStatusText();

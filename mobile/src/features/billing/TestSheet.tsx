@@ -5,12 +5,12 @@ import { Button, Notice, Sheet, Text } from '@/ui';
 import type { Plan } from './plan';
 import { Price } from './PlanCard';
 import { useText } from './strings';
-import { closeTestSheet, useTestSheet } from './testTill';
+import { closeTestSheet, useTestSheet } from './testStore';
 
 const cancel = () => closeTestSheet('cancelled');
 const SIDE_BY_SIDE = { flexGrow: 1 };
 
-/** Plays the store's payment sheet for the test till. */
+/** Plays the store's payment sheet for the test store. */
 export function TestSheet({ plan }: { plan: Plan }) {
   const t = useText();
   const common = useCommonText();

@@ -4,9 +4,9 @@ import { AxiosError } from 'axios';
 import { Linking, Platform } from 'react-native';
 import { http } from '@/api/http';
 import { bringToFront, launch, pass, setConnected, tap, withStandIn } from '@/testing/app';
-import { store, storePurchases } from './testing/nativeStore';
+import { store, storePurchases } from './testing/storePurchases';
 
-jest.mock('../../../modules/store-purchases', () => require('./testing/nativeStore'));
+jest.mock('../../../modules/store-purchases', () => require('./testing/storePurchases'));
 
 const server = withStandIn();
 const onIos = Platform.OS === 'ios';

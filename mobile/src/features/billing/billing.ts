@@ -2,11 +2,11 @@ import { AcceptedStores, isSubscribed, SUBSCRIPTION_PRODUCT_ID } from '@contract
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { meQuery, queryClient, request } from '@/api';
-import { deliver, deliverNews, lookForNews } from './delivery';
+import { verify, verifyOutstanding, syncPurchases } from './verification';
 import { planOf, type Plan } from './plan';
-import { storeTill } from './storeTill';
-import { testTill } from './testTill';
-import type { Till } from './till';
+import { nativeStore } from './nativeStore';
+import { testStore } from './testStore';
+import type { StoreClient } from './storeClient';
 
 export type Outcome =
   | 'subscribed'
@@ -31,33 +31,33 @@ export interface Billing {
   manageUrl(): string | null;
 }
 
-async function isAccepted({ store }: Till) {
+async function isAccepted({ store }: StoreClient) {
   const { stores } = await request('GET /billing/stores', { answer: AcceptedStores });
   return stores.includes(store);
 }
 
-async function purchase(till: Till): Promise<Outcome> {
+async function purchase(storeClient: StoreClient): Promise<Outcome> {
   // Sell nothing that the server could not honour, or that the shopper has already paid for.
-  if (!(await isAccepted(till))) return 'not_sold_here';
-  await deliverNews(till);
+  if (!(await isAccepted(storeClient))) return 'not_sold_here';
+  await verifyOutstanding(storeClient);
   const { user, entitlement } = await queryClient.fetchQuery({ ...meQuery, staleTime: 0 });
   if (isSubscribed(entitlement, new Date())) return 'subscribed';
 
-  const sale = await till.sell(user.billingId).catch(() => ({ outcome: 'refused' as const }));
+  const sale = await storeClient.sell(user.billingId).catch(() => ({ outcome: 'refused' as const }));
   if (sale.outcome !== 'purchased') return sale.outcome;
   try {
-    return (await deliver(till, sale)) ? 'subscribed' : 'owned';
+    return (await verify(storeClient, sale)) ? 'subscribed' : 'owned';
   } catch {
-    lookForNews();
+    syncPurchases();
     return 'unconfirmed';
   }
 }
 
-async function restore(till: Till): Promise<Outcome> {
-  const purchases = await till.restorable().catch(() => 'store_unreachable' as const);
+async function restore(storeClient: StoreClient): Promise<Outcome> {
+  const purchases = await storeClient.restorable().catch(() => 'store_unreachable' as const);
   if (purchases === 'store_unreachable') return purchases;
   if (!purchases) return 'restore_cancelled';
-  for (const each of purchases) if (await deliver(till, each, true)) return 'subscribed';
+  for (const each of purchases) if (await verify(storeClient, each, true)) return 'subscribed';
   return 'nothing_to_restore';
 }
 
@@ -70,12 +70,12 @@ function manageUrl() {
   return appId ? `${all}?sku=${SUBSCRIPTION_PRODUCT_ID}&package=${appId}` : all;
 }
 
-export const till =
-  Platform.OS === 'web' || process.env.EXPO_PUBLIC_BILLING === 'test' ? testTill : storeTill;
+export const storeClient =
+  Platform.OS === 'web' || process.env.EXPO_PUBLIC_BILLING === 'test' ? testStore : nativeStore;
 
 export const billing: Billing = {
-  getPlan: () => planOf(till),
-  purchase: () => purchase(till),
-  restore: () => restore(till),
+  getPlan: () => planOf(storeClient),
+  purchase: () => purchase(storeClient),
+  restore: () => restore(storeClient),
   manageUrl,
 };

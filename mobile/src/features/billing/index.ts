@@ -1,4 +1,4 @@
 export { ManageButton } from './ManageButton';
 export { PaywallScreen } from './PaywallScreen';
 export { SubscriptionGroup } from './SubscriptionGroup';
-export { useStoreNews } from './useStoreNews';
+export { usePurchaseSync } from './usePurchaseSync';

@@ -1,6 +1,5 @@
 import { router, useIsFocused } from 'expo-router';
-import { rereadHistory, useMe } from '@/api';
-import { useSessionEnded } from '@/auth/session';
+import { rereadHistory, useMe, useSessionEnded } from '@/api';
 import { useCommonText, useFailureText } from '@/i18n';
 import { useOnline } from '@/lib/connection';
 import { Button, Notice } from '@/ui';

@@ -1,9 +1,8 @@
-import type { Check } from '@contract';
 import { router } from 'expo-router';
 import { useRef } from 'react';
 import { Pressable, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { useDeleteCheck } from '@/api';
+import { useDeleteCheck, type Check } from '@/api';
 import { useVerdictText, verdictLooks } from '@/features/verdict';
 import { useCommonText, useDateText, useFailureText } from '@/i18n';
 import { tokens } from '@/theme';

@@ -1,9 +1,8 @@
-import type { Check } from '@contract';
 import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Failure, useHistory } from '@/api';
+import { Failure, rereadHistory, rereadOlderHistory, useHistory, type Check } from '@/api';
 import { useCommonText, useFailureText } from '@/i18n';
 import { useOnline } from '@/lib/connection';
 import { Button, CentredMessage, Column, Notice, Page, Skeleton, Text, useDockClearance } from '@/ui';
@@ -19,24 +18,26 @@ const renderRow = ({ item }: { item: Check }) => (
   </Column>
 );
 
+const rereadWhenOpened = () => void rereadHistory();
+
 export function HistoryScreen() {
   const t = useText();
   const common = useCommonText();
   const failureText = useFailureText();
   const online = useOnline();
   const paddingBottom = useDockClearance();
-  const history = useHistory();
+  const { checks, newest, older } = useHistory();
   const [pulling, setPulling] = useState(false);
+  useFocusEffect(rereadWhenOpened);
 
   const title = (
     <Text variant="display" level={1}>
       {common('history')}
     </Text>
   );
-  const checks = history.data;
-  const failure = online ? history.error : new Failure('offline');
+  const failure = online ? newest.error : new Failure('offline');
 
-  if (!checks || (checks.length === 0 && !history.hasNextPage)) {
+  if (!checks?.length) {
     return (
       <Page underDock>
         {title}
@@ -51,7 +52,7 @@ export function HistoryScreen() {
             title={t('notLoaded')}
             message={failureText(failure)}
           >
-            <Button label={common('retry')} disabled={!online} onPress={history.refetch} />
+            <Button label={common('retry')} disabled={!online} onPress={newest.refetch} />
           </CentredMessage>
         ) : (
           <Skeleton heights={[ROW_HEIGHT, ROW_HEIGHT, ROW_HEIGHT]} />
@@ -62,9 +63,23 @@ export function HistoryScreen() {
 
   const pullToRefresh = () => {
     setPulling(true);
-    void history.refetch().finally(() => setPulling(false));
+    void rereadHistory()
+      .then(rereadOlderHistory)
+      .finally(() => setPulling(false));
   };
-  const readOlder = () => history.hasNextPage && void history.fetchNextPage({ cancelRefetch: false });
+  const failedRead = (query: typeof newest | typeof older, heading?: string) =>
+    online &&
+    query.error && (
+      <Notice tone="amber" title={heading} message={failureText(query.error)}>
+        <Button
+          kind="raised"
+          compact
+          label={common('retry')}
+          busy={query.isFetching}
+          onPress={query.refetch}
+        />
+      </Notice>
+    );
 
   return (
     <View role="main" className="flex-1 bg-page">
@@ -74,8 +89,6 @@ export function HistoryScreen() {
         renderItem={renderRow}
         contentContainerStyle={{ paddingBottom }}
         maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={readOlder}
-        onEndReachedThreshold={3}
         refreshing={pulling}
         onRefresh={online ? pullToRefresh : undefined}
         ListHeaderComponent={
@@ -84,28 +97,12 @@ export function HistoryScreen() {
             <Text variant="small" color="muted">
               {t('swipeHelp')}
             </Text>
-            {online && history.isRefetchError && (
-              <Notice tone="amber" message={failureText(history.error)}>
-                <Button
-                  kind="raised"
-                  compact
-                  label={common('retry')}
-                  busy={history.isFetching}
-                  onPress={history.refetch}
-                />
-              </Notice>
-            )}
+            {failedRead(newest)}
           </Column>
         }
         ListFooterComponent={
           <Column>
-            {history.isFetchingNextPage ? (
-              <Skeleton heights={[ROW_HEIGHT]} />
-            ) : (
-              history.hasNextPage && (
-                <Button kind="plain" label={t('older')} disabled={!online} onPress={readOlder} />
-              )
-            )}
+            {older.isLoading ? <Skeleton heights={[ROW_HEIGHT]} /> : failedRead(older, t('olderNotLoaded'))}
           </Column>
         }
       />

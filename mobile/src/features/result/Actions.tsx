@@ -1,7 +1,7 @@
-import { bySeverity, type Check } from '@contract';
+import { bySeverity } from '@contract';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useDeleteCheck } from '@/api';
+import { useDeleteCheck, type Check } from '@/api';
 import { summaryIn, useVerdictText } from '@/features/verdict';
 import { useCommonText, useLanguage } from '@/i18n';
 import { shareText } from '@/lib/shareText';
@@ -14,7 +14,10 @@ function useSharedSummary(check: Check): string {
   const verdictText = useVerdictText();
   const flags = [...check.flags]
     .sort(bySeverity)
-    .map((flag) => `• ${verdictText(flag.category)} (${verdictText(flag.severity)}): “${flag.evidenceText}”`);
+    .map(
+      (flag) =>
+        `• ${verdictText(flag.kind ?? flag.category)} (${verdictText(flag.severity)}): “${flag.evidenceText}”`,
+    );
   const headline = [verdictText(check.verdict), check.domain].filter(Boolean).join(' · ');
   return [
     `${headline}\n${summaryIn(useLanguage(), check)}`,

@@ -7,7 +7,8 @@ import type { FlagGroup } from './groupFlags';
 
 export function FlagCard({ flags, screenshot }: { flags: FlagGroup; screenshot: string | null }) {
   const t = useVerdictText();
-  const [{ category, severity }] = flags;
+  const [{ category, kind, severity }] = flags;
+  const subject = kind ?? category;
   const tone = severityTones[severity];
   return (
     <Card className="gap-3 p-4">
@@ -15,11 +16,18 @@ export function FlagCard({ flags, screenshot }: { flags: FlagGroup; screenshot: 
         <Disc icon={categoryIcons[category]} tone={tone} />
         <View className="flex-1">
           <Text variant="heading" level={3}>
-            {t(category)}
+            {t(subject)}
           </Text>
-          <Text variant="badge" color={tones[tone].ink} className="mt-px">
-            {t(severity)}
-          </Text>
+          <View className="mt-px flex-row flex-wrap items-baseline gap-x-2">
+            <Text variant="badge" color={tones[tone].ink}>
+              {t(severity)}
+            </Text>
+            {kind && (
+              <Text variant="caption" color="muted">
+                {t(category)}
+              </Text>
+            )}
+          </View>
         </View>
       </View>
       {flags.map((flag) => (
@@ -27,12 +35,12 @@ export function FlagCard({ flags, screenshot }: { flags: FlagGroup; screenshot: 
       ))}
       <View className="gap-2">
         <Text variant="small" color="muted">
-          {t(`why.${category}`)}
+          {t(`why.${subject}`)}
         </Text>
         <View className="flex-row gap-2">
           <Icon name="arrow-forward-circle" color="action" />
           <Text variant="label" className="flex-1">
-            {t(`do.${category}`)}
+            {t(`do.${subject}`)}
           </Text>
         </View>
       </View>

@@ -1,5 +1,5 @@
-import type { Check } from '@contract';
 import { router } from 'expo-router';
+import type { Check } from '@/api';
 import { useDateText } from '@/i18n';
 import { Row, RowGroup } from '@/ui';
 import { useText } from './strings';

@@ -1,6 +1,5 @@
-import type { Check } from '@contract';
 import { View } from 'react-native';
-import { useScreenshot } from '@/api';
+import { useScreenshot, type Check } from '@/api';
 import { useCommonText } from '@/i18n';
 import { Page, Text, TopBar } from '@/ui';
 import { Actions } from './Actions';

@@ -1,7 +1,6 @@
-import type { Check } from '@contract';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useCheck } from '@/api';
+import { useCheck, type Check } from '@/api';
 import { useCommonText, useFailureText } from '@/i18n';
 import { Button, CentredMessage, goHome, Page, Skeleton, TopBar } from '@/ui';
 import { useText } from './strings';

@@ -6,9 +6,9 @@ export type FlagGroup = [Flag, ...Flag[]];
 export function groupFlags(flags: Flag[]): FlagGroup[] {
   const groups = new Map<string, FlagGroup>();
   for (const flag of [...flags].sort(bySeverity)) {
-    const kind = `${flag.category} ${flag.severity}`;
-    const earlier = groups.get(kind);
-    groups.set(kind, earlier ? [...earlier, flag] : [flag]);
+    const key = `${flag.kind ?? flag.category} ${flag.severity}`;
+    const earlier = groups.get(key);
+    groups.set(key, earlier ? [...earlier, flag] : [flag]);
   }
   return [...groups.values()];
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { deleteAccount, useDeleteHistory } from '@/api';
+import { useDeleteHistory } from '@/api';
+import { deleteAccount } from '@/auth';
 import { ManageButton } from '@/features/billing';
 import { clearDraft } from '@/features/check';
 import { ConfirmSheet, Notice, Row, RowGroup, showToast } from '@/ui';

@@ -1,4 +1,5 @@
-import { englishSummaries, writeSummary, type Check, type Language, type SummaryWording } from '@contract';
+import { englishSummaries, writeSummary, type Language, type SummaryWording } from '@contract';
+import type { Check } from '@/api';
 
 const es: SummaryWording = {
   findings: {
@@ -15,6 +16,24 @@ const es: SummaryWording = {
     price_too_low: () => 'el precio está muy por debajo de lo normal',
     reviews_templated: () => 'las reseñas parecen escritas con una plantilla',
     seller_name: ({ name }) => `el nombre del vendedor${name ? `, ${name},` : ''} parece letras al azar`,
+    checkout_unprotected: () => 'al pagar solo se ofrecen métodos sin protección al comprador',
+    goods_unseen: () => 'el vendedor dice que no puedes verlo antes de cerrar el trato',
+    off_platform: () => 'el vendedor quiere tratar fuera del sitio y de su protección',
+    transport_fee: () => 'se ofrece a cambio solo del transporte, un engaño habitual',
+    template_leftovers: () => 'la tienda muestra texto de plantilla en lugar de sus datos',
+    chat_orders_only: () => 'la tienda solo acepta pedidos por mensaje y no dice quién está detrás',
+    address_as_name: () => 'la tienda no da más nombre que su dirección web',
+    no_impressum: () => 'la tienda vende en alemán sin el Impressum que exige la ley',
+    name_mismatch: () => 'el nombre de la tienda no tiene que ver con su dirección web',
+    poses_as_brand: ({ name }) =>
+      `la página se hace pasar por ${name ?? 'una marca'}, sin ninguna empresa detrás`,
+    replica: () => 'el anuncio admite que los artículos son copias',
+    countdown: () => 'una cuenta atrás te mete prisa para comprar',
+    storewide_discounts: () => 'cuesta creer tantos descuentos tan grandes a la vez',
+    giveaway: () => 'se ofrece algo valioso a desconocidos por poco o nada',
+    recurring_charge: () => 'un pequeño primer pago inicia un cobro periódico mucho mayor',
+    price_unread: () => 'no pudimos leer el precio, así que envía una captura en la que se vea',
+    partly_read: () => 'había más de lo que pudimos leer, así que envía una captura de la parte que importa',
     no_text: () => 'no pudimos leer casi nada, así que envía una captura con el artículo y su precio',
     no_offer: () => 'no vimos nada a la venta, así que envía la página con el artículo y su precio',
     unsupported_language: () =>
@@ -45,6 +64,24 @@ const de: SummaryWording = {
     reviews_templated: () => 'die Bewertungen wirken wie nach einer Vorlage geschrieben',
     seller_name: ({ name }) =>
       `der Verkäufername${name ? ` ${name}` : ''} sieht nach zufälligen Buchstaben aus`,
+    checkout_unprotected: () => 'an der Kasse gibt es nur Zahlungsarten ohne Käuferschutz',
+    goods_unseen: () => 'laut Anbieter kannst du es vor dem Abschluss nicht sehen',
+    off_platform: () => 'der Verkäufer will das Geschäft ohne die Plattform und ihren Schutz abwickeln',
+    transport_fee: () => 'es soll nur den Transport kosten, eine verbreitete Masche',
+    template_leftovers: () => 'der Shop zeigt Platzhalter einer Vorlage statt seiner Angaben',
+    chat_orders_only: () => 'der Shop nimmt Bestellungen nur per Nachricht an und nennt keinen Betreiber',
+    address_as_name: () => 'der Shop nennt keinen Namen außer seiner Webadresse',
+    no_impressum: () => 'der Shop verkauft auf Deutsch ohne das vorgeschriebene Impressum',
+    name_mismatch: () => 'der Name des Shops hat nichts mit seiner Webadresse zu tun',
+    poses_as_brand: ({ name }) => `die Seite gibt sich als ${name ?? 'eine Marke'} aus, ohne Firma dahinter`,
+    replica: () => 'das Angebot gibt zu, dass die Ware nachgemacht ist',
+    countdown: () => 'ein Countdown drängt zum schnellen Kauf',
+    storewide_discounts: () => 'so viele hohe Rabatte auf einmal sind kaum zu glauben',
+    giveaway: () => 'etwas Wertvolles wird Fremden für wenig oder nichts angeboten',
+    recurring_charge: () => 'eine kleine erste Zahlung startet eine viel höhere laufende Abbuchung',
+    price_unread: () => 'wir konnten den Preis nicht lesen, schick daher einen Screenshot, der ihn zeigt',
+    partly_read: () =>
+      'es war mehr, als wir lesen konnten, schick daher einen Screenshot des wichtigen Teils',
     no_text: () => 'wir konnten fast nichts lesen, schick daher einen Screenshot mit Artikel und Preis',
     no_offer: () => 'wir fanden hier nichts zu kaufen, schick daher die Seite mit Artikel und Preis',
     unsupported_language: () =>
@@ -74,6 +111,25 @@ const fr: SummaryWording = {
     reviews_templated: () => 'les avis semblent écrits à partir d’un modèle',
     seller_name: ({ name }) =>
       `le nom du vendeur${name ? `, ${name},` : ''} ressemble à des lettres au hasard`,
+    checkout_unprotected: () =>
+      'seuls des paiements sans protection de l’acheteur sont proposés à la commande',
+    goods_unseen: () => 'le vendeur dit que vous ne pouvez rien voir avant de conclure',
+    off_platform: () => 'le vendeur veut traiter hors du site et de sa protection',
+    transport_fee: () => 'seul le transport serait à payer, une arnaque courante',
+    template_leftovers: () => 'la boutique affiche le faux texte d’un modèle à la place de ses coordonnées',
+    chat_orders_only: () => 'la boutique ne prend les commandes que par message et ne dit pas qui la tient',
+    address_as_name: () => 'la boutique ne donne pas d’autre nom que son adresse web',
+    no_impressum: () => 'la boutique vend en allemand sans l’Impressum exigé par la loi',
+    name_mismatch: () => 'le nom de la boutique n’a rien à voir avec son adresse web',
+    poses_as_brand: ({ name }) =>
+      `la page se fait passer pour ${name ?? 'une marque'}, sans entreprise derrière`,
+    replica: () => 'l’annonce reconnaît que les articles sont des copies',
+    countdown: () => 'un compte à rebours vous presse d’acheter',
+    storewide_discounts: () => 'autant de fortes remises à la fois sont difficiles à croire',
+    giveaway: () => 'un bien de valeur est proposé à des inconnus pour rien ou presque',
+    recurring_charge: () => 'un petit premier paiement déclenche un prélèvement récurrent bien plus élevé',
+    price_unread: () => 'nous n’avons pas pu lire le prix, envoyez donc une capture qui le montre',
+    partly_read: () => 'nous n’avons pas pu tout lire, envoyez donc une capture de la partie qui compte',
     no_text: () => 'nous n’avons presque rien pu lire, envoyez donc une capture avec l’article et son prix',
     no_offer: () => 'nous n’avons rien vu à vendre, envoyez donc la page avec l’article et son prix',
     unsupported_language: () =>
@@ -89,5 +145,5 @@ const fr: SummaryWording = {
 
 const wordings: Record<Language, SummaryWording> = { en: englishSummaries, es, de, fr };
 
-export const summaryIn = (language: Language, { summaryKey, summaryParams }: Check): string =>
-  writeSummary(summaryKey, summaryParams, wordings[language]);
+export const summaryIn = (language: Language, { summary, summaryKey, summaryParams }: Check): string =>
+  summaryKey ? writeSummary(summaryKey, summaryParams, wordings[language]) : summary;

@@ -1,4 +1,4 @@
 import { defineStrings } from '@/i18n';
-import strings from './strings.json';
+import strings from './check.json';
 
 export const useText = defineStrings('check', strings);

@@ -1,8 +1,8 @@
 import { Session } from '@contract';
 import { create } from 'zustand';
-import { failedWith, Failure } from '@/api/failure';
-import { send } from '@/api/http';
-import { vault } from '@/storage/vault';
+import { sessionStore } from '@/storage/sessionStore';
+import { failedWith, Failure } from './failure';
+import { send } from './http';
 
 interface Credentials extends Session {
   /** The server refused this session for good. Only the shopper decides what replaces it. */
@@ -15,14 +15,14 @@ export const useSessionEnded = create<boolean>(() => false);
 
 // Read for every call, since on the web another tab may have signed in.
 async function stored(): Promise<Credentials | null> {
-  const secret = await vault.read();
+  const secret = await sessionStore.read();
   const credentials = secret ? (JSON.parse(secret) as Credentials) : null;
   useSessionEnded.setState(credentials?.ended ?? false);
   return credentials;
 }
 
 async function store(credentials: Credentials | null) {
-  await (credentials ? vault.write(JSON.stringify(credentials)) : vault.clear());
+  await (credentials ? sessionStore.write(JSON.stringify(credentials)) : sessionStore.clear());
   useSessionEnded.setState(credentials?.ended ?? false);
 }
 

@@ -1,7 +1,7 @@
 import { SUBSCRIPTION_PRODUCT_ID } from '@contract';
 import { Platform } from 'react-native';
 import { storePurchases } from '../../../modules/store-purchases';
-import type { Till } from './till';
+import type { StoreClient } from './storeClient';
 
 function native() {
   if (!storePurchases) throw new Error('This build has no StorePurchases module.');
@@ -10,12 +10,12 @@ function native() {
 
 const purchases = async () => native().getPurchases(SUBSCRIPTION_PRODUCT_ID);
 
-export const storeTill: Till = {
+export const nativeStore: StoreClient = {
   store: Platform.OS === 'ios' ? 'apple' : 'google',
   product: async () => native().getProduct(SUBSCRIPTION_PRODUCT_ID),
   sell: async (billingId) => native().purchase(SUBSCRIPTION_PRODUCT_ID, billingId),
-  news: purchases,
+  outstanding: purchases,
   restorable: async () => ((await native().signInAgain?.()) === false ? null : purchases()),
   finish: async (unfinishedId) => native().finish?.(unfinishedId),
-  onNews: (listener) => storePurchases?.addListener('onChange', listener),
+  onChange: (listener) => storePurchases?.addListener('onChange', listener),
 };

@@ -1,4 +1,4 @@
 import { defineStrings } from '@/i18n';
-import strings from './strings.json';
+import strings from './account.json';
 
 export const useText = defineStrings('account', strings);

@@ -1,22 +1,7 @@
 import { Session, type Language, type Me, type SignInProof } from '@contract';
-import { forgetMailedAddress } from '@/auth/mailedAddress';
-import { borrowedToken, replaceSession } from '@/auth/session';
+import { keys, queryClient, replaceSession, request, requestSigningIn } from '@/api';
 import { screenshots } from '@/storage/screenshots';
-import { keys, queryClient } from './cache';
-import { failedWith } from './failure';
-import { send, type Call, type Route } from './http';
-import { request } from './request';
-
-/** Like `request`, but it also works once the session has ended. */
-async function requestSigningIn<Answer>(route: Route, call: Call<Answer>, fresh = false): Promise<Answer> {
-  const token = await borrowedToken({ fresh });
-  try {
-    return await (token ? send(route, call, token) : request(route, call));
-  } catch (error) {
-    if (fresh || !failedWith(error, 'unauthorized')) throw error;
-    return requestSigningIn(route, call, true);
-  }
-}
+import { forgetMailedAddress } from './mailedAddress';
 
 export const sendSignInMail = (email: string, language: Language) =>
   requestSigningIn<void>('POST /auth/magic-link', { data: { email, language } });

@@ -1,4 +1,4 @@
 import { defineStrings } from '@/i18n';
-import strings from './strings.json';
+import strings from './settings.json';
 
 export const useText = defineStrings('settings', strings);

@@ -1,10 +1,10 @@
 import { keyValues } from './keyValues';
-import type { vault as phoneVault } from './vault';
+import type { sessionStore as phoneSessionStore } from './sessionStore';
 
 const KEY = 'session';
 
 /** Browsers have no keychain. */
-export const vault: typeof phoneVault = {
+export const sessionStore: typeof phoneSessionStore = {
   read: async () => keyValues.getItem(KEY),
   write: async (secret) => keyValues.setItem(KEY, secret),
   clear: async () => keyValues.removeItem(KEY),

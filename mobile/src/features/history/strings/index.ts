@@ -1,4 +1,4 @@
 import { defineStrings } from '@/i18n';
-import strings from './strings.json';
+import strings from './history.json';
 
 export const useText = defineStrings('history', strings);

@@ -1,0 +1,2 @@
+export * from './account';
+export { useMailedAddress } from './mailedAddress';

@@ -1,4 +1,0 @@
-import { defineStrings } from '@/i18n';
-import strings from './strings.json';
-
-export const useVerdictText = defineStrings('verdict', strings);
