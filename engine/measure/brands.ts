@@ -1,8 +1,9 @@
 // Usage: tsx engine/measure/brands.ts FILE, where each line is the name of a real brand.
 import { readFileSync } from 'node:fs';
-import { brandIndex, buildBrandIndex, readWords } from '../src/lexicon/brand-index.ts';
+import { brandIndex, buildBrandIndex } from '../src/lexicon/brand-index.ts';
 import { allBrands } from '../src/lexicon/brand-list.ts';
 import { findMisspeltBrands } from '../src/lexicon/brands.ts';
+import { readWords } from '../src/lexicon/data-file.ts';
 import { keyOf } from '../src/lexicon/letters.ts';
 import { isKeyboardNoise } from '../src/lexicon/name-noise.ts';
 import { Random } from '../training/random.ts';

@@ -1,5 +1,5 @@
 import { allBrands, type Brand } from './brand-list.ts';
-import { dataFile, lazy, readRows } from './data-file.ts';
+import { lazy, readWords } from './data-file.ts';
 import { fold, keyOf, shapeOf, soundOf } from './letters.ts';
 
 /** One right way to write a brand. */
@@ -71,10 +71,6 @@ export function buildBrandIndex(brands: readonly Brand[], realWords: ReadonlySet
     if (parts.length > 1) for (const part of parts) add(index.byPart, part, spelling);
   }
   return index;
-}
-
-export function readWords(name: string): string[] {
-  return readRows(dataFile(name)).flatMap(([line = '']) => line.split(' '));
 }
 
 export const brandIndex = lazy(() =>

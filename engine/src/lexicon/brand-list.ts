@@ -1,9 +1,12 @@
-import { allRetailers } from './retailers.ts';
+import { allRetailers, expandDomains } from './retailers.ts';
 import { dataFile, lazy, readRows } from './data-file.ts';
+import type { Host } from './host.ts';
 import { keyOf } from './letters.ts';
+import type { Trade } from './trades.ts';
 
 export interface Brand {
   name: string;
+  trade: Trade;
   /** `premium` is sought after and often faked. */
   tier: 'luxury' | 'premium' | 'everyday';
   /** Also an ordinary word or name, so a mention may mean something else. */
@@ -22,18 +25,20 @@ function fromMarks(marks: string): Pick<Brand, 'isWord' | 'isFamous'> {
 
 /** Brands, then the retailers that are not brands too. */
 export const allBrands = lazy((): Brand[] => {
-  const brands = readRows(dataFile('brands.tsv')).map(([name = '', tier, marks = '', domains]) => ({
+  const brands = readRows(dataFile('brands.tsv')).map(([name = '', trade, tier, marks = '', domains]) => ({
     name,
+    trade: trade as Trade,
     tier: tier as Brand['tier'],
     ...fromMarks(marks),
-    isRetailer: false,
-    domains: domains?.split(' ') ?? [],
+    isRetailer: trade === 'retail' || marks.includes('chain'),
+    domains: domains?.split(' ').flatMap(expandDomains) ?? [],
   }));
   const keys = new Set(brands.map(({ name }) => keyOf(name)));
   const retailers = allRetailers()
     .filter(({ name }) => !keys.has(keyOf(name)))
     .map(({ name, marks, domains }) => ({
       name,
+      trade: 'retail' as const,
       tier: 'everyday' as const,
       ...fromMarks(marks),
       isRetailer: true,
@@ -41,3 +46,18 @@ export const allBrands = lazy((): Brand[] => {
     }));
   return [...brands, ...retailers];
 });
+
+const ownerByDomain = lazy(() => {
+  const byKey = new Map(allBrands().map((brand) => [keyOf(brand.name), brand]));
+  return new Map(
+    [...allBrands().toReversed(), ...allRetailers()].flatMap(({ name, domains }) =>
+      domains.map((domain) => [domain, byKey.get(keyOf(name))!] as const),
+    ),
+  );
+});
+
+/** The brand or retailer for which this very domain is listed. */
+export const ownerOfDomain = (domain: string): Brand | undefined => ownerByDomain().get(domain);
+
+export const ownerOfHost = ({ domain, hostname }: Host): Brand | undefined =>
+  ownerOfDomain(domain) ?? ownerOfDomain(hostname);

@@ -23,6 +23,9 @@ const LENGTH_NEEDED = {
 
 export type Slip = keyof typeof LENGTH_NEEDED;
 
+/** Beside "outlet" or a country in an address, a slip is believed of a name one letter shorter. */
+export const DOUBT_BESIDE_SELLING_WORDS = -1;
+
 const MISREAD_PAIRS = /^(?:ce|co|eo|ao|il|ij|it|lt|ft|uv|vy|nu|hn|bh|mn|nr|gq|cg|do|oq)$/;
 const VOWELS = /^[aeiouy]+$/;
 

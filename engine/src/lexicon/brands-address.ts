@@ -1,44 +1,46 @@
-import { domainToUnicode } from 'node:url';
-import { parse } from 'tldts';
 import type { Span } from '../listing.ts';
-import { allRetailers } from './retailers.ts';
-import { kindOfWord, splitAddedWords } from './address-words.ts';
+import { isGluedCountry, readingsOfLabel } from './address-names.ts';
+import { type AddedWord, addedWordsIn, kindOfWord, splitAddedWords } from './address-words.ts';
 import { brandIndex, type Spelling } from './brand-index.ts';
-import { allBrands, type Brand } from './brand-list.ts';
+import { type Brand, ownerOfDomain, ownerOfHost } from './brand-list.ts';
+import { DOUBT_BESIDE_SELLING_WORDS, nearestSpelling } from './brand-slips.ts';
 import { findMisspeltBrands, isRealWord } from './brands-misspelt.ts';
-import { lazy } from './data-file.ts';
+import { hasCheapSuffix, hasThrowawaySuffix, type Host, hostOf, wordsOfLabels } from './host.ts';
 import { fold, keyOf } from './letters.ts';
+import { tradeFit } from './trades.ts';
 
 export interface Imitation extends Span {
   name: string;
-  how: 'misspelt' | 'embedded' | 'words_added';
+  brand: Brand;
+  /**
+   * `embedded` holds the brand's own domain, and `suffix` is its bare name under a cheap or rented suffix. `words_added`
+   * is also how dealers and fans name their sites, so it tells only on a page that poses as the brand.
+   */
+  how: 'misspelt' | 'embedded' | 'suffix' | 'words_added';
   /** The other words of the host, without "www" and the suffix. */
   added: string[];
+  /** Those of them that we know, glued ones set apart. */
+  addedKinds: AddedWord[];
+  /** False for `misspelt`, and for a lesser slip that counts only because of the words added. */
+  isSpeltRightly: boolean;
   /** Whether a misspelling could be a misreading, had the address come from a screenshot. */
   ocrCouldCause: boolean;
 }
 
 type Finding = Omit<Imitation, 'start' | 'end'>;
 
-const ADDRESS = /^(\s*(?:[a-z][a-z\d+]{0,15}:\/\/)?)([^\s/?#@]{1,253}@)?([^\s/?#:@]{1,253})/i;
-
-/** Suffixes so cheap and so abused that no household name trades under them. */
-const THROWAWAY_SUFFIX = /^(?:top|xyz|vip|icu|cyou|sbs|cfd|buzz|click|site|online|sale|cheap|discount)$/;
-
-const ownerByDomain = lazy(
-  () =>
-    new Map(
-      [...allBrands().toReversed(), ...allRetailers()].flatMap(({ name, domains }) =>
-        domains.map((domain) => [domain, name] as const),
-      ),
-    ),
-);
-
-function finding(name: string, how: Finding['how'], added: string[], ocrCouldCause = false): Finding {
-  return { name, how, added, ocrCouldCause };
+function finding(brand: Brand, how: Finding['how'], added: string[], ocrCouldCause = false): Finding {
+  const addedKinds = addedWordsIn(added);
+  return {
+    name: brand.name,
+    brand,
+    how,
+    added,
+    addedKinds,
+    isSpeltRightly: how !== 'misspelt',
+    ocrCouldCause,
+  };
 }
-
-const wordsOf = (labels: string) => labels.split(/[._-]+/).filter((word) => !/^(?:www\d?|m|)$/.test(word));
 
 /** bestbuy.com.member-checkout.example, amazon-com.example */
 function embedded(labels: string): Finding | null {
@@ -51,8 +53,9 @@ function embedded(labels: string): Finding | null {
       const isBrandsOwn = brand && /\.(?:com|co\.uk)$/.test(domain) && (brand.isFamous || !brand.isWord);
       // "com" is also Portuguese for "with", so a hyphened one counts only after a famous name.
       if (domain !== written && !brand?.isFamous) continue;
-      const name = isBrandsOwn ? brand.name : ownerByDomain().get(domain);
-      if (name) return finding(name, 'embedded', wordsOf(pieces.toSpliced(first, last - first).join('')));
+      const owner = isBrandsOwn ? brand : ownerOfDomain(domain);
+      if (owner)
+        return finding(owner, 'embedded', wordsOfLabels(pieces.toSpliced(first, last - first).join('')));
     }
   }
   return null;
@@ -82,34 +85,60 @@ function misspelt(words: string[], mayBeGlued: boolean): Finding | null {
     );
     if (!hit) continue;
     const added = `${text.slice(0, hit.start)} ${text.slice(hit.end)}`.toLowerCase().match(/\S+/g) ?? [];
-    return finding(hit.brand.name, 'misspelt', added, hit.ocrCouldCause);
+    return finding(hit.brand, 'misspelt', added, hit.ocrCouldCause);
   }
   return null;
 }
 
+/** Whether added words are those that a shop posing as this brand would choose. */
+function isTelling(brand: Brand, added: string[], isCheap: boolean): boolean {
+  const kinds = new Set(addedWordsIn(added).map(({ kind }) => kind));
+  if (kinds.has('lure')) return true;
+  if (kinds.has('product'))
+    return (
+      tradeFit(
+        brand,
+        addedWordsIn(added)
+          .map(({ word }) => word)
+          .join(' '),
+      ) === 'same'
+    );
+  const isSoughtAfter = brand.tier !== 'everyday';
+  if (kinds.has('place')) return isSoughtAfter || isCheap || kinds.has('shop') || !brand.isWord;
+  return kinds.has('shop') && (isCheap || !brand.isWord);
+}
+
 /** A name that is also a word, or very short, is taken for the brand only in telling company. */
-function isMeantAsBrand({ brand, key, parts }: Spelling, added: string[]): boolean {
+function isMeantAsBrand({ brand, key, parts }: Spelling, added: string[], isCheap: boolean): boolean {
   if (!brand.isWord && (key.length > 4 || brand.isFamous)) return true;
-  const kinds = added.flatMap((word) => splitAddedWords(word) ?? [word]).map(kindOfWord);
-  const allKnown = kinds.every((kind) => kind !== undefined);
-  if (brand.isFamous) return allKnown || kinds.includes('lure');
-  const isTelling =
-    kinds.includes('lure') || ((kinds.includes('place') || parts.length > 1) && brand.tier !== 'everyday');
-  return key.length > 2 && allKnown && isTelling && (brand.tier !== 'everyday' || !brand.isWord);
+  const kinds = addedWordsIn(added).map(({ kind }) => kind);
+  const allKnown = added.every((word) => splitAddedWords(word));
+  if (brand.isFamous) {
+    const namesOtherGoods = kinds.includes('product') && !isTelling(brand, added, isCheap);
+    return kinds.includes('lure') || (allKnown && !namesOtherGoods);
+  }
+  if (key.length <= 2 || !allKnown) return false;
+  return isTelling(brand, added, isCheap) || (parts.length > 1 && brand.tier !== 'everyday');
 }
 
 /** What is glued to a name, as words; null if the whole is more likely a different word. */
-function gluedWords({ brand, key }: Spelling, before: string, after: string): string[] | null {
-  const isDistinctive = !brand.isWord && key.length >= (brand.isFamous ? 6 : 8);
+function gluedWords(
+  { brand, key }: Spelling,
+  before: string,
+  after: string,
+  isCheap: boolean,
+): string[] | null {
+  const isDistinctive = !brand.isWord && key.length >= (brand.isFamous ? 6 : 8) - Number(isCheap);
   const split = (glued: string) =>
-    splitAddedWords(glued) ?? (isDistinctive && glued.length > 2 ? [glued] : null);
+    splitAddedWords(glued) ?? (isDistinctive && (glued.length > 2 || isCheap) ? [glued] : null);
   const head = before.length === 2 && key.length < 6 ? null : split(before);
   const tail = split(after) ?? split(after.replace(/^s/, ''));
-  if (!head || !tail || (after.length === 2 && key.length < 6 && !brand.isFamous)) return null;
+  const isStray = after.length === 2 && key.length < 6 && !brand.isFamous && !isGluedCountry(after);
+  if (!head || !tail || isStray) return null;
   return [...head, ...tail];
 }
 
-function wordsAdded(words: string[]): Finding | null {
+function wordsAdded(words: string[], isCheap: boolean): Finding | null {
   const index = brandIndex();
   const joined = words.join('');
   const wordAt = words.flatMap((word, n) => Array.from({ length: word.length }, (_, at) => ({ n, at })));
@@ -124,10 +153,10 @@ function wordsAdded(words: string[]): Finding | null {
       if (last.n - first.n >= spelling.parts.length && (before + after !== '' || spelling.key.length < 6))
         continue;
       if (before + after !== '' && index.realWords.has(before + spelling.key + after)) continue;
-      const glued = gluedWords(spelling, before, after);
+      const glued = gluedWords(spelling, before, after, isCheap);
       const added = glued && [...words.slice(0, first.n), ...glued, ...words.slice(last.n + 1)];
-      if (added?.length && isMeantAsBrand(spelling, added)) {
-        best = { key: spelling.key, found: finding(spelling.brand.name, 'words_added', added) };
+      if (added?.length && isMeantAsBrand(spelling, added, isCheap)) {
+        best = { key: spelling.key, found: finding(spelling.brand, 'words_added', added) };
       }
     }
   }
@@ -139,36 +168,57 @@ function hasBorrowedAccent(label: string, brand: Brand): boolean {
   return [...label].some((letter) => letter !== fold(letter) && !brand.name.toLowerCase().includes(letter));
 }
 
-function imitatedInHost(hostname: string, userinfo: string): Finding | null {
-  const { domain, domainWithoutSuffix, subdomain, publicSuffix } = parse(hostname);
-  if (!domain || !domainWithoutSuffix) return null;
-  if (ownerByDomain().has(domain) || ownerByDomain().has(hostname)) return null;
-  const label = domainToUnicode(`${domainWithoutSuffix}.x`).slice(0, -2);
-  const owner = brandIndex().byKey.get(keyOf(label))?.brand;
-  if (owner?.isFamous && !owner.isWord && THROWAWAY_SUFFIX.test(publicSuffix!))
-    return finding(owner.name, 'words_added', [publicSuffix!]);
+/** merell-schuhe, skecheroutlet: slips too slight to count alone. */
+function nearlySpelt({ label }: Host, isCheap: boolean): Finding | null {
+  const index = brandIndex();
+  for (const { name, added } of readingsOfLabel(label)) {
+    if (index.realWords.has(name) || kindOfWord(name)) continue;
+    const clipped = name.length > 4 ? index.byKey.get(`${name}s`) : undefined;
+    const brand = (clipped ?? nearestSpelling(name, index, DOUBT_BESIDE_SELLING_WORDS))?.brand;
+    const words = added.map(({ word }) => word);
+    if (brand && !brand.isWord && isTelling(brand, words, isCheap))
+      return { ...finding(brand, 'words_added', words), isSpeltRightly: false };
+  }
+  return null;
+}
+
+/** A brand may own its name under any country's suffix, and a smaller one under .shop or at a shop host too. */
+function isForeignSuffix(host: Host, { brand, key }: Spelling): boolean {
+  if (brand.isWord) return brand.isFamous && brand.isRetailer && hasCheapSuffix(host);
+  if (brand.isFamous) return hasCheapSuffix(host) || host.isRented;
+  return key.length > 4 && hasThrowawaySuffix(host);
+}
+
+function imitatedInHost(host: Host): Finding | null {
+  if (ownerOfHost(host)) return null;
+  const { label, subdomain, suffix, userinfo } = host;
+  const owner = brandIndex().byKey.get(keyOf(label));
+  if (owner && isForeignSuffix(host, owner)) return finding(owner.brand, 'suffix', [suffix]);
   if (owner)
-    return hasBorrowedAccent(label, owner) && !owner.isWord ? finding(owner.name, 'misspelt', []) : null;
-  const labels = domainToUnicode([subdomain, domainWithoutSuffix, 'x'].filter(Boolean).join('.')).slice(
-    0,
-    -2,
-  );
-  const words = wordsOf(labels);
-  const rightlySpelt = wordsAdded(words.map(fold));
+    return hasBorrowedAccent(label, owner.brand) && !owner.brand.isWord
+      ? finding(owner.brand, 'misspelt', [])
+      : null;
+  const labels = subdomain ? `${subdomain}.${label}` : label;
+  const words = wordsOfLabels(labels);
+  const isCheap = hasCheapSuffix(host);
+  const rightlySpelt = wordsAdded(words.map(fold), isCheap);
   const wrong = misspelt(words, rightlySpelt === null);
-  return embedded(userinfo.toLowerCase().replace('@', '.') + labels) ?? wrong ?? rightlySpelt;
+  return (
+    embedded(userinfo.toLowerCase().replace('@', '.') + labels) ??
+    wrong ??
+    rightlySpelt ??
+    nearlySpelt(host, isCheap)
+  );
 }
 
 /** The brand or retailer that the host of a link, or of an address bar, imitates. */
 export function imitatedInAddress(address: string): Imitation | null {
-  const [, scheme = '', userinfo = '', host] = ADDRESS.exec(address) ?? [];
-  const hostname = host && URL.parse(`http://${host}`)?.hostname.replace(/\.$/, '');
-  const found = hostname ? imitatedInHost(hostname, userinfo) : null;
-  if (!found || !host) return null;
-  const hostStart = scheme.length + userinfo.length;
+  const host = hostOf(address);
+  const found = host && imitatedInHost(host);
+  if (!found) return null;
   return {
-    start: found.how === 'embedded' ? scheme.length : hostStart,
-    end: hostStart + host.length,
+    start: host.start - (found.how === 'embedded' ? host.userinfo.length : 0),
+    end: host.end,
     ...found,
   };
 }

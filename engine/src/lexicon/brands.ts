@@ -5,6 +5,7 @@ import { fold, isCapitalised } from './letters.ts';
 
 export type { Brand } from './brand-list.ts';
 export { imitatedInAddress, type Imitation } from './brands-address.ts';
+export { tradeFit, type Trade } from './trades.ts';
 export { findMisspeltBrands, type Misspelling } from './brands-misspelt.ts';
 
 export interface Mention extends Span {

@@ -14,6 +14,11 @@ export function readRows(file: URL | string): string[][] {
     .map((line) => line.split('\t'));
 }
 
+/** The space-separated words of a data file. */
+export function readWords(name: string): string[] {
+  return readRows(dataFile(name)).flatMap(([line = '']) => line.split(' '));
+}
+
 /** Puts off building a table until it is first needed. */
 export function lazy<T>(build: () => T): () => T {
   let value: T | undefined;

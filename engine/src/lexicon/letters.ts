@@ -1,3 +1,5 @@
+import { remove as withoutConfusables } from 'confusables';
+
 const UNDECOMPOSED: Record<string, string> = { ß: 'ss', ø: 'o', ł: 'l', æ: 'ae', œ: 'oe', đ: 'd', ı: 'i' };
 
 /** Lower case without accents or invisible characters. */
@@ -23,23 +25,20 @@ function pairs(list: string): Map<string, string> {
   return new Map(list.split(' ').map((pair) => [pair.charAt(0), pair.charAt(1)]));
 }
 
-// Cyrillic, Greek and other letters, each followed by the Latin one it passes for.
-const FOREIGN_TWINS = pairs(
-  'аa Аa вb Вb сc Сc ԁd еe Еe һh Нh нh іi Іi јj Јj кk Кk ӏl мm Мm пn оo Оo рp Рp ԛq ѕs Ѕs тt Тt ԝw хx Хx уy Уy ' +
-    'αa Αa Βb εe Εe Ζz Ηh ηn ιi Ιi κk Κk Μm Νn νv οo Οo ρp Ρp τt Τt υu Υy χx Χx ωw ϲc ɑa ɡg ɩi ոn սu օo',
-);
 const SYMBOL_TWINS = pairs('0o 1i 3e 4a 5s 7t 8b $s @a !i |i €e');
 
+/** The Latin letter that one of another script, a small capital or a boxed letter passes for. */
+const latinTwinOf = (char: string) => (/[a-z\d]/.test(fold(char)) ? char : withoutConfusables(char));
+
 export function hasForeignTwin(word: string): boolean {
-  return [...word].some((letter) => FOREIGN_TWINS.has(letter));
+  return [...word].some((letter) => latinTwinOf(letter) !== letter);
 }
 
 /** The letters that a reader sees in a word written with digits, symbols or foreign twins. */
 export function unmask(word: string): string {
-  const latin = [...word.normalize('NFKD')].map(
-    (char) => FOREIGN_TWINS.get(char) ?? SYMBOL_TWINS.get(char) ?? char,
+  return fold(
+    [...word.normalize('NFKD')].map((char) => SYMBOL_TWINS.get(char) ?? latinTwinOf(char)).join(''),
   );
-  return fold(latin.join(''));
 }
 
 /** Equal for spellings that look the same at a glance. */

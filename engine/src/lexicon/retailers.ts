@@ -1,4 +1,5 @@
 import { dataFile, lazy, readRows } from './data-file.ts';
+import { wrappedHost } from './proxies.ts';
 
 export interface Retailer {
   name: string;
@@ -28,7 +29,7 @@ function isStorefrontLabel(label: string): boolean {
   return MOBILE_OR_LOCALE_LABEL.test(label) || STOREFRONT_LABELS.has(label);
 }
 
-function expandDomains(pattern: string): string[] {
+export function expandDomains(pattern: string): string[] {
   const [stem = '', suffixes] = pattern.split(/[{}]/);
   return suffixes ? suffixes.split(',').map((suffix) => stem + suffix) : [stem];
 }
@@ -54,11 +55,11 @@ export function allRetailers(): readonly ListedRetailer[] {
   return directory().all;
 }
 
-/** The retailer whose own storefront serves this address. */
+/** The retailer whose own storefront serves this address, directly or through a translation or AMP proxy. */
 export function retailerAt(url: string): Retailer | null {
   const address = URL.parse(url);
   if (!address || !/^https?:$/.test(address.protocol)) return null;
-  const labels = address.hostname.replace(/\.$/, '').split('.');
+  const labels = (wrappedHost(url) ?? address.hostname).replace(/\.$/, '').split('.');
   for (let from = Math.max(0, labels.length - 6); from < labels.length - 1; from++) {
     const entry = directory().byDomain.get(labels.slice(from).join('.'));
     if (!entry) continue;

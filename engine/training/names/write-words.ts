@@ -2,12 +2,19 @@
 import { writeFileSync } from 'node:fs';
 import { buildBrandIndex, remnantsOf } from '../../src/lexicon/brand-index.ts';
 import { allBrands } from '../../src/lexicon/brand-list.ts';
-import { nearestSpelling } from '../../src/lexicon/brand-slips.ts';
+import { DOUBT_BESIDE_SELLING_WORDS, nearestSpelling } from '../../src/lexicon/brand-slips.ts';
 import { dataFile } from '../../src/lexicon/data-file.ts';
 import { keyOf, soundOf } from '../../src/lexicon/letters.ts';
 import { cities, dictionaries, peopleNames, placeWords } from './sources.ts';
 
-const LANGUAGES = ['en', 'de', 'fr', 'es', 'pt', 'it', 'nl'];
+const LANGUAGES = 'en de fr es pt it nl pl cs sk hu ro hr sl sv da nb fi et lv lt tr'.split(' ');
+const MAIN_LANGUAGE_COUNT = 7;
+/** Where fake shops also take the names of smaller cities, and of the country in any European language. */
+const MAIN_MARKETS =
+  'DE AT CH FR BE NL LU GB IE ES PT IT PL CZ SK HU RO HR SI SE DK NO FI EE LV LT GR BG TR AU NZ CA'.split(
+    ' ',
+  );
+const SMALLER_CITY = 60_000;
 const LARGE_CITY = 150_000;
 
 const index = buildBrandIndex(allBrands(), new Set());
@@ -29,16 +36,23 @@ function holdsBrand(word: string): boolean {
 }
 
 function isWithinReach(word: string): boolean {
-  return nearestSpelling(word, index) !== null || isNearPart(word) || holdsBrand(word);
+  return (
+    nearestSpelling(word, index, DOUBT_BESIDE_SELLING_WORDS) !== null ||
+    index.byKey.has(`${word}s`) ||
+    isNearPart(word) ||
+    holdsBrand(word)
+  );
 }
 
 function places(): string[] {
   const countries = [...new Set(cities().map(({ country }) => country))];
-  const countryNames = LANGUAGES.flatMap((language) => {
+  const countryNames = LANGUAGES.flatMap((language, at) => {
     const names = new Intl.DisplayNames(language, { type: 'region' });
-    return countries.map((country) => names.of(country) ?? '');
+    return (at < MAIN_LANGUAGE_COUNT ? countries : MAIN_MARKETS).map((country) => names.of(country) ?? '');
   });
-  const largeCities = cities().filter(({ population }) => population >= LARGE_CITY);
+  const largeCities = cities().filter(
+    ({ population, country }) => population >= (MAIN_MARKETS.includes(country) ? SMALLER_CITY : LARGE_CITY),
+  );
   return [
     ...countryNames,
     ...largeCities.map(({ name }) => name.replace(/ (?:am|an der|upon) .*| City$/, '')),
