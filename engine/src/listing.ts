@@ -70,19 +70,35 @@ export interface Listing {
   /** In reading order. */
   blocks: Block[];
   /**
-   * `whole`: a page to its end. `partial`: a screenshot, or a page cut at the size limit after its offer.
-   * `broken`: reading stopped inside the listing. `preview`: an empty shell's preview text.
+   * `whole`: a page to its end. `partial`: a screenshot, a page cut at the size limit, or one whose
+   * description frame was not seen. `broken`: a dropped connection or a limit of our own stopped the reading
+   * inside the listing. `preview`: an empty shell's preview text.
    */
   extent: 'whole' | 'partial' | 'broken' | 'preview';
   /** Pictures only: the share of the text that was found but could not be read. */
   unread?: number;
+  /** Pages only: template expressions stood in place of the item's title or price. */
+  unfilled?: true;
   /** Pages only: forms and widgets that may stand in place of the content. */
   gates?: ('password' | 'captcha')[];
 }
 
+export interface PageSource {
+  kind: 'page';
+  bytes: Uint8Array;
+  url: string | null;
+  charset?: string;
+  /** Cut at the size limit. */
+  truncated: boolean;
+  /** The connection broke, or the time ran out, before the page's end. */
+  interrupted?: boolean;
+  /** The description frames that were fetched, each with its `src` as the page wrote it. */
+  frames?: { src: string; bytes: Uint8Array; charset?: string }[];
+}
+
 /** Bytes to be read, as fetched, uploaded or saved. */
 export type Source =
-  | { kind: 'page'; bytes: Uint8Array; url: string | null; charset?: string; truncated: boolean }
+  | PageSource
   | { kind: 'image'; bytes: Uint8Array; url: string | null }
   /** One to five overlapping parts of one capture, top first. */
   | { kind: 'pictures'; parts: Uint8Array[] };

@@ -71,7 +71,7 @@ async function open(url: URL, visit: Visit): Promise<Source | URL> {
 function contentOf({ bytes, contentType, interrupted }: Answer, url: URL, visit: Visit): Source {
   if (interrupted && bytes.length < MIN_INTERRUPTED_BYTES) throw brokenOff(url, visit);
   const source = sourceOf(bytes, { url: url.href, contentType });
-  if (source.kind === 'page') return { ...source, truncated: source.truncated || interrupted };
+  if (source.kind === 'page') return interrupted ? { ...source, interrupted } : source;
   if (interrupted) throw brokenOff(url, visit);
   if (bytes.length > MAX_BYTES) {
     throw fetchFailure(

@@ -1,20 +1,26 @@
 import type { Block, Span } from '../../listing.ts';
+import { withoutCopies } from './copies.ts';
 import { ancestorsOf } from './headline.ts';
 import { isNamed, jointBefore, type Run } from './joints.ts';
 import type { Layout, Part } from './layout.ts';
+import { withoutExpressions } from './placeholders.ts';
+import { withOneSiteName } from './site-name.ts';
 import { tidy } from './tree.ts';
 
 /** A longer paragraph goes on in the next block. */
 const MAX_BLOCK_LENGTH = 2000;
 const PIECE = /[^]{1,500}(?= |$)|[^]{1,500}/gu;
 const MAX_ROW_LENGTH = 300;
+const MAX_HEADLINE_LENGTH = 200;
+const MAX_PHRASE_LENGTH = 30;
 const MAX_FIGURE_LENGTH = 80;
 const MAX_OLD_PRICE_LENGTH = 30;
 const HAS_INK = /[^\s\p{Cf}\p{Co}]/u;
 
-/** Sets the visible text into blocks, in reading order. */
-export function blocksOf({ root, flow }: Layout): Block[] {
+/** Sets the visible text into blocks, in reading order. `rows` are those that stand in a table or a list. */
+export function blocksOf({ root, flow }: Layout): { blocks: Block[]; rows: Set<Block> } {
   const blocks: Block[] = [];
+  const rows = new Set<Block>();
   let runs: Run[] = [];
   let lineLength = 0;
   /** Alt text and the like wait for the line's end, so that they do not split a sentence. */
@@ -29,13 +35,14 @@ export function blocksOf({ root, flow }: Layout): Block[] {
   const endLine = () => {
     const block = blockOf(runs);
     if (block) blocks.push(block);
+    if (block && runs[0] && isInRow(runs[0].part)) rows.add(block);
     for (const aside of asides) blocks.push(aside);
     [runs, asides, lineLength] = [[], [], 0];
   };
   const crossEdge = (part: Part) => {
     if (!part.isBlock) return;
     if (!oneLine && !afterTerm) endLine();
-    else if (afterTerm || /^(?:t[dh]|li|br)$/.test(part.tag)) gap = 'cell';
+    else if (afterTerm || oneLine?.level || /^(?:t[dh]|li|br)$/.test(part.tag)) gap = 'cell';
     else if (gap === 'tag') gap = 'siblings';
   };
   const addText = (text: string) => {
@@ -69,15 +76,22 @@ export function blocksOf({ root, flow }: Layout): Block[] {
       // A gallery gives each of its pictures the same text.
       if (aside && !(target.at(-1)?.isAlt && target.at(-1)?.text === aside.text)) target.push(aside);
     } else if (!isUnchosenOption(open)) {
-      if (item.length <= MAX_BLOCK_LENGTH) addText(item);
-      else item.match(PIECE)?.forEach(addText);
+      const text = withoutExpressions(item);
+      if (text.length <= MAX_BLOCK_LENGTH) addText(text);
+      else text.match(PIECE)?.forEach(addText);
     }
   }
   endLine();
-  return blocks;
+  return { blocks: withOneSiteName(withoutCopies(blocks)), rows };
 }
 
-/** A row of data, or a price or timer that is set in several boxes. */
+const isInRow = (part: Part): boolean =>
+  [part, ...ancestorsOf(part, 2)].some(({ tag }) => /^(?:tr|li|dl)$/.test(tag));
+
+const isPlainCell = ({ runs, children }: Part): boolean =>
+  runs <= 6 && (runs === 1 || !children.some(({ tag, length }) => tag === 'p' && length > MAX_PHRASE_LENGTH));
+
+/** The headline, a row of data, or a price or timer that is set in several boxes. */
 function isOneLine({
   tag,
   hints,
@@ -88,8 +102,10 @@ function isOneLine({
   prices,
   controls,
   children,
+  level,
 }: Part): boolean {
-  if (tag === 'tr') return length <= MAX_ROW_LENGTH && children.every((cell) => cell.runs <= 6);
+  if (level === 1) return length <= MAX_HEADLINE_LENGTH && runs <= 3 && prices === 0;
+  if (tag === 'tr') return length <= MAX_ROW_LENGTH && children.every(isPlainCell);
   if (
     numbers === 0 ||
     controls > 0 ||
@@ -127,7 +143,7 @@ function asideOf(part: Part): Block | null {
   const type = tag === 'input' ? attribs.type?.toLowerCase() : undefined;
   const isButton = type === 'submit' || type === 'button';
   const written = isButton ? attribs.value : tag === 'img' || type === 'image' ? attribs.alt : undefined;
-  const text = written && tidy(written.slice(0, MAX_BLOCK_LENGTH)).trim();
+  const text = written && withoutExpressions(tidy(written.slice(0, MAX_BLOCK_LENGTH))).trim();
   if (!text) return null;
   const block = placed(text, part);
   if (!isButton) block.isAlt = true;

@@ -5,7 +5,7 @@ const MAX_CARD_LENGTH = 3000;
 const MIN_CARD_LENGTH = 15;
 
 /** An item for sale: a price under a heading, or with a link that has a picture or is much of the text. */
-const isTile = (part: Part): boolean =>
+export const isTile = (part: Part): boolean =>
   part.prices > 0 &&
   part.length > 8 &&
   part.length <= MAX_TILE_LENGTH &&
@@ -19,6 +19,13 @@ const isCard = (part: Part): boolean =>
   part.length <= MAX_CARD_LENGTH &&
   part.heading === null &&
   part.linkLength < part.length * 0.8;
+
+/** A table, or a specification with its label. */
+const isData = ({ tag, children, labels, runs, numbers }: Part): boolean =>
+  /^(?:tr|table)$/.test(tag) ||
+  children[0]?.tag === 'table' ||
+  numbers > runs / 2 ||
+  (labels > 0 && runs <= 3);
 
 const isQuoted = ({ tag, hints }: Part) => tag === 'blockquote' || tag === 'article' || hints.has('reviews');
 
@@ -72,8 +79,7 @@ function cardsAmong(siblings: Part[], besideHeadline: boolean): Part[] {
   const [first] = cards;
   const firstBuild = first && build(first);
   const alike = cards.every(
-    (card) =>
-      card.runs > 1 && card.length <= MAX_TILE_LENGTH && card.tag !== 'tr' && build(card) === firstBuild,
+    (card) => card.runs > 1 && card.length <= MAX_TILE_LENGTH && !isData(card) && build(card) === firstBuild,
   );
   return alike && cards.length > 2 && !besideHeadline ? cards : [];
 }

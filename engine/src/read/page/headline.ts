@@ -23,7 +23,15 @@ export function findHeadline(layout: Layout, title: string): Part | null {
     layout.parts
       .filter((part) => levels.includes(part.level ?? 0) && part.length > 0)
       .slice(0, MAX_CANDIDATES);
-  const candidates = [...headings([1]), ...headings([2, 3])].filter((part) => !namesTheSite(part, layout));
+  const named = layout.parts
+    .filter(
+      ({ hints, heading, control, length }) => hints.has('itemName') && !heading && !control && length > 0,
+    )
+    .filter(({ runs, prices, links }) => runs <= 2 && prices + links === 0)
+    .slice(0, MAX_CANDIDATES);
+  const candidates = [...headings([1]), ...headings([2, 3, 4]), ...named].filter(
+    (part) => !namesTheSite(part, layout),
+  );
   const texts = textsOf(layout, new Set(candidates));
   const titleWords = new Set(wordsOf(title));
   let best: Part | null = null;

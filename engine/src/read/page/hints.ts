@@ -1,19 +1,27 @@
-import { type Element, setOf } from './tree.ts';
+import { type Markup, setOf } from './tree.ts';
 
 /** What an element's tag, ARIA role, classes and id suggest that it is. */
 export type Hint =
   | 'logo'
   | 'header'
   | 'menu'
+  /** A choice of country, currency or language. */
+  | 'switch'
   | 'related'
   | 'reviews'
   | 'footer'
   | 'overlay'
+  | 'description'
+  | 'itemName'
   | 'price'
   | 'oldPrice'
   | 'cents'
   | 'timer'
-  | 'captcha';
+  | 'captcha'
+  /** A strip of tabs, what opens a fold, and what it opens. */
+  | 'tabs'
+  | 'toggle'
+  | 'panel';
 
 const BY_TAG_OR_ROLE = new Map<string, Hint>([
   ['header', 'header'],
@@ -38,6 +46,10 @@ const BY_NAME: [Hint, RegExp][] = [
   ['header', /-((site|page|main)?header|masthead|hdr|top-?bar|announce(ment)?|promo-?bar)-/],
   ['menu', /-((main|top|sub|side|mega)?(nav|menu)|navbar|navigation|(bread)?crumbs?|facets?|pagination)-/],
   [
+    'switch',
+    /-(locali[sz]ation|(country|currency|language|lang|locale|region)-?(selector|switch(er)?|picker|list|chooser|dropdown))-/,
+  ],
+  [
     'related',
     /-(related\w*|recommend(ed|ations?)|recs|reco|(up|cross|x)-?sells?|similar|similarities|sims|recently|also|suggest(ed|ions)|sponsored|adverts?|advertisement|ads|adsbygoogle|complementary|bought-together)-/,
   ],
@@ -47,6 +59,11 @@ const BY_NAME: [Hint, RegExp][] = [
     'overlay',
     /-(cookies?|cookie(bar|banner|notice|consent|law|bot)|consent|gdpr|onetrust|didomi|modal|pop-?up|popover|dialog|drawer|mini-?cart|off-?canvas)-/,
   ],
+  [
+    'description',
+    /-(desc|descri[pzc]\w+|beschreibung|postingbody|(seller|dealer|vendor|owner)s?-(comments?|notes?))-/,
+  ],
+  ['itemName', /-(product|item|goods|listing|pdp|prod)-?(title|name)-/],
   ['price', /price|-(money|amount|preis|prix|precio|preco|prezzo|prijs)-/],
   [
     'oldPrice',
@@ -55,9 +72,18 @@ const BY_NAME: [Hint, RegExp][] = [
   ['cents', /-(cents?|fraction|decimals?|dec|pence|penny|centavos)-/],
   ['timer', /-(count-?down|timer|clock)-/],
   ['captcha', /captcha|-turnstile-/],
+  ['tabs', /-(tabs?|tablist|tabnav)-/],
+  [
+    'toggle',
+    /-(accordion|collapsible|(accordion|collaps\w+|toggle|faq)-(header|heading|title|trigger|toggle|button|question)|(read|show)-?more)-$/,
+  ],
+  [
+    'panel',
+    /-((tabs?|accordion|collaps\w+|toggle|faq|expand\w*)-?(item-)?(pane|panel|content|body|collapse|answer))-$|^-collapse-$/,
+  ],
 ];
 
-const REGIONS = setOf('logo header menu related reviews footer overlay');
+const REGIONS = setOf('logo header menu switch related reviews footer overlay');
 /** "has-header" and "menu-open" describe a state of a wrapper; "tag-cookies" describes the goods. */
 const MERE_MENTION =
   /-(has|with|without|no|not|is|show|hide|enabled?|open|after|before|above|below|under|tag|cat)-/;
@@ -71,12 +97,13 @@ const MAX_NAME_LENGTH = 100;
 const MAX_REMEMBERED_NAMES = 20_000;
 const hintsByName = new Map<string, Hint[]>();
 
-export function hintsOf({ tag, attribs, classes }: Element): ReadonlySet<Hint> {
+export function hintsOf({ tag, attribs, classes }: Markup): ReadonlySet<Hint> {
   if (tag === 'html' || tag === 'body') return NO_HINTS;
   const hints: Hint[] = [];
   const declared = BY_TAG_OR_ROLE.get(attribs.role ?? '') ?? BY_TAG_OR_ROLE.get(tag);
   if (declared) hints.push(declared);
   if (attribs['aria-modal'] === 'true') hints.push('overlay');
+  if (attribs['data-a-strike'] === 'true') hints.push('oldPrice');
   const ownTag = tag.includes('-') ? tag : undefined;
   for (const name of [...classes, attribs.id, attribs['data-testid'], ownTag]) {
     if (name && name.length <= MAX_NAME_LENGTH) hints.push(...hintsOfName(name));

@@ -1,8 +1,9 @@
-import type { Block, Listing, Source } from '../../listing.ts';
+import type { Block, Listing, PageSource } from '../../listing.ts';
 import { blocksOf } from './blocks.ts';
 import { withinBudget } from './budget.ts';
 import { decodePage } from './decode.ts';
 import { layOut, type Layout } from './layout.ts';
+import { isUnfilled } from './placeholders.ts';
 import { assignRoles } from './roles.ts';
 import { parseTree, tidy, type Tree } from './tree.ts';
 
@@ -12,13 +13,18 @@ const MAX_PREVIEW_LENGTH = 1000;
 const MAX_SHELL_LENGTH = 120;
 
 /** Reads a page's visible text, as the shopper sees it, without running its scripts. */
-export function readPage(source: Extract<Source, { kind: 'page' }>): Listing {
-  const tree = parseTree(decodePage(source));
+export function readPage(source: PageSource): Listing {
+  const tree = parseTree(
+    decodePage(source),
+    new Map(source.frames?.map((frame) => [frame.src, decodePage(frame)])),
+  );
   const layout = layOut(tree);
   const headline = assignRoles(layout, tree.title, URL.parse(source.url ?? '')?.pathname === '/');
-  const { kept, contentCut } = withinBudget(blocksOf(layout));
+  const { blocks, rows } = blocksOf(layout);
+  const { kept, contentCut } = withinBudget(blocks, rows);
   const isShell = !headline && hasNoContent(layout, kept);
-  const cut = source.truncated || tree.cut || contentCut;
+  const isBroken = source.interrupted || tree.stopped || contentCut;
+  const isPartial = source.truncated || tree.missesFrame;
   const gates = gatesOf(layout);
   return {
     source: 'page',
@@ -28,7 +34,8 @@ export function readPage(source: Extract<Source, { kind: 'page' }>): Listing {
       ...(isShell ? previewOf(tree) : lines('title', [tree.title])),
       ...kept,
     ],
-    extent: isShell ? 'preview' : cut ? 'partial' : 'whole',
+    extent: isBroken ? 'broken' : isShell ? 'preview' : isPartial ? 'partial' : 'whole',
+    ...(isUnfilled(layout) && { unfilled: true }),
     ...(gates.length > 0 && { gates }),
   };
 }

@@ -1,8 +1,8 @@
 import type { Role } from '../../listing.ts';
 import { type Hint, hintsOf } from './hints.ts';
-import { type Style, styleReader } from './stylesheet.ts';
-import { type Element, setOf, tidy, type Tree } from './tree.ts';
-import { hasNoFontSize, isFolded, isHidden, liftVeil } from './visibility.ts';
+import { type Style, stylesOf } from './style/index.ts';
+import { type Markup, setOf, tidy, type Tree } from './tree.ts';
+import { hasNoFontSize, hiddenAmong, liftVeil } from './visibility.ts';
 
 /** What a part holds, its descendants included. */
 interface Counts {
@@ -18,6 +18,8 @@ interface Counts {
   /** Runs that are a number and nothing else. */
   numbers: number;
   prices: number;
+  /** Runs that end in a colon. */
+  labels: number;
 }
 
 /** An element that the shopper can see. */
@@ -53,7 +55,7 @@ export interface Layout {
 }
 
 const BLOCK_TAGS = setOf(`address article aside blockquote body br caption center dd details dialog div dl dt
-  fieldset figcaption figure footer form h1 h2 h3 h4 h5 h6 header hgroup hr legend li main marquee menu nav ol
+  fieldset figcaption figure footer form frame iframe h1 h2 h3 h4 h5 h6 header hgroup hr legend li main marquee menu nav ol
   option p pre section select summary table tbody td tfoot th thead tr ul`);
 const STRUCK_TAGS = setOf('del s strike');
 const SHORT_RUN = 10;
@@ -68,8 +70,11 @@ export const isLink = ({ tag, attribs }: Pick<Part, 'tag' | 'attribs'>): boolean
 
 /** Drops what is hidden and measures the rest. */
 export function layOut(tree: Tree): Layout {
-  const { styles, hidden } = readStyles(tree);
-  const root = createPart({ tag: 'html', attribs: {}, classes: [], parent: null }, {}, null, 0, 0);
+  const elements = tree.tokens.filter((token) => token !== null && typeof token !== 'string');
+  const styles = stylesOf(elements);
+  const hidden = hiddenAmong(elements, styles);
+  if (hidden.size > 0) liftVeil(tree.tokens, hidden);
+  const root = createPart({ tag: 'html', attribs: {}, classes: [] }, {}, null, 0, 0);
   const layout: Layout = { root, parts: [root], flow: [] };
   const sizeless: boolean[] = [];
   let open = root;
@@ -77,7 +82,7 @@ export function layOut(tree: Tree): Layout {
   let hiddenDepth = 0;
   for (const token of tree.tokens) {
     if (typeof token === 'string') {
-      if (hiddenDepth > 0 || sizeless.at(-1) || isFolded(open)) continue;
+      if (hiddenDepth > 0 || sizeless.at(-1)) continue;
       layout.flow.push(token);
       offset += countText(open, token.trim());
     } else if (token && (hiddenDepth > 0 || hidden.has(token))) hiddenDepth++;
@@ -101,6 +106,16 @@ export function layOut(tree: Tree): Layout {
   return layout;
 }
 
+/** Each piece of text between tags that is not blank, with the part that it stands in. */
+export function* textRuns({ root, flow }: Layout): Generator<[string, Part]> {
+  let open = root;
+  for (const item of flow) {
+    if (item === null) open = open.parent ?? root;
+    else if (typeof item !== 'string') open = item;
+    else if (item.trim()) yield [item, open];
+  }
+}
+
 /** The text of each of the parts, up to a length that is enough to recognise it. */
 export function textsOf({ flow }: Layout, wanted: Set<Part>): Map<Part, string> {
   const texts = new Map<Part, string>();
@@ -114,27 +129,7 @@ export function textsOf({ flow }: Layout, wanted: Set<Part>): Map<Part, string> 
   return texts;
 }
 
-function readStyles({ tokens, stylesheets }: Tree): { styles: Map<Element, Style>; hidden: Set<Element> } {
-  const styleOf = styleReader(stylesheets);
-  const styles = new Map<Element, Style>();
-  const hidden = new Set<Element>();
-  for (const token of tokens) {
-    if (!token || typeof token === 'string') continue;
-    const style = styleOf(token);
-    if (Object.keys(style).length > 0) styles.set(token, style);
-    if (isHidden(token, style)) hidden.add(token);
-  }
-  if (hidden.size > 0) liftVeil(tokens, hidden);
-  return { styles, hidden };
-}
-
-function createPart(
-  element: Element,
-  style: Style,
-  parent: Part | null,
-  index: number,
-  offset: number,
-): Part {
+function createPart(element: Markup, style: Style, parent: Part | null, index: number, offset: number): Part {
   const { tag, attribs, classes } = element;
   const hints = hintsOf(element);
   const isControl = isLink(element) || tag === 'button' || attribs.role === 'button';
@@ -163,6 +158,7 @@ function createPart(
     longRuns: 0,
     numbers: 0,
     prices: 0,
+    labels: 0,
   };
   const decoration = style['text-decoration'];
   const struck = decoration ? decoration.includes('line-through') : STRUCK_TAGS.has(tag);
@@ -172,7 +168,7 @@ function createPart(
   return part;
 }
 
-function headingLevel({ tag, attribs }: Element): number | undefined {
+function headingLevel({ tag, attribs }: Markup): number | undefined {
   const level =
     attribs.role === 'heading' ? (attribs['aria-level'] ?? '2') : tag[0] === 'h' ? tag.slice(1) : '';
   return /^[1-6]$/.test(level) ? Number(level) : undefined;
@@ -186,6 +182,7 @@ function countText(part: Part, text: string): number {
   if (text.length > SHORT_RUN) part.longRuns++;
   else if (/^[.,:]?\d[\d.,]*:?$/.test(text)) part.numbers++;
   if (PRICE.test(text)) part.prices++;
+  if (text.endsWith(':')) part.labels++;
   return text.length;
 }
 
@@ -200,4 +197,5 @@ function addTo(parent: Part, child: Part): void {
   parent.longRuns += child.longRuns;
   parent.numbers += child.numbers;
   parent.prices += child.prices;
+  parent.labels += child.labels;
 }

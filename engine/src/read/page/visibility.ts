@@ -1,4 +1,5 @@
-import type { Style } from './stylesheet.ts';
+import { foldFinder, isClosedDrawer } from './folds.ts';
+import type { Style } from './style/index.ts';
 import { type Element, setOf, type Token } from './tree.ts';
 
 const HIDING_CLASS =
@@ -14,15 +15,19 @@ const MIN_VEILED_TEXT = 500;
 const isZero = (value: string | undefined) => value !== undefined && parseFloat(value) === 0;
 const isFarOff = (value = '') => parseFloat(value) * (/r?em$/.test(value) ? 16 : 1) <= FAR_OFF_SCREEN_PX;
 
-export function isHidden(element: Element, style: Style): boolean {
-  if (ALWAYS_SHOWN.has(element.tag)) return false;
-  if (element.parent && isFolded(element.parent) && element.tag !== 'summary') return true;
-  return 'hidden' in element.attribs || isClosedDialog(element) || hasHidingClass(element) || hides(style);
+/** The elements that the shopper cannot see, even after a tap on a tab or an accordion. */
+export function hiddenAmong(elements: Element[], styles: Map<Element, Style>): Set<Element> {
+  const isFolded = foldFinder(elements);
+  return new Set(
+    elements.filter((element) => {
+      if (ALWAYS_SHOWN.has(element.tag)) return false;
+      if (isClosedDialog(element) || isClosedDrawer(element)) return true;
+      const style = styles.get(element);
+      const isHidden = 'hidden' in element.attribs || hasHidingClass(element) || (style && hides(style));
+      return isHidden && !isFolded(element);
+    }),
+  );
 }
-
-/** A closed <details> shows its summary alone. */
-export const isFolded = ({ tag, attribs }: Pick<Element, 'tag' | 'attribs'>): boolean =>
-  tag === 'details' && !('open' in attribs);
 
 /** Unlike the other ways to hide, a zero font size is undone by any descendant that sets its own. */
 export const hasNoFontSize = (style: Style, inherited: boolean): boolean =>
@@ -42,11 +47,15 @@ const hasHidingClass = ({ classes }: Element): boolean =>
 
 function hides(style: Style): boolean {
   const positioned = style.position === 'absolute' || style.position === 'fixed';
-  const fadesIn = style.animation !== undefined || style.transform !== undefined;
+  const fadesIn = [style.animation, style.transform, style.transition].some(
+    (value) => value && value !== 'none',
+  );
   return (
     style.display === 'none' ||
     style.visibility === 'hidden' ||
     style.visibility === 'collapse' ||
+    style['content-visibility'] === 'hidden' ||
+    /^inset\((?:50|100)%\)/.test(style['clip-path'] ?? '') ||
     (isZero(style.opacity) && !fadesIn) ||
     (positioned && (isFarOff(style.left) || isFarOff(style.top) || /^rect\([01]\D/.test(style.clip ?? ''))) ||
     isFarOff(style['text-indent']) ||
@@ -80,8 +89,6 @@ export function liftVeil(tokens: Token[], hidden: Set<Element>): void {
       hiddenDepth--;
     }
   }
-  // React streams a page in hidden segments, which its script then moves into place.
-  for (const element of hidden) if (/^S:[\da-f]+$/.test(element.attribs.id ?? '')) hidden.delete(element);
   for (let at = headings[0] ?? null; at; at = at.parent) {
     if ((lengths.get(at) ?? 0) > Math.max(MIN_VEILED_TEXT, length / 5)) hidden.delete(at);
   }
