@@ -3,6 +3,12 @@ import { z } from 'zod';
 export const Session = z.object({ userId: z.uuid(), token: z.string() });
 export type Session = z.infer<typeof Session>;
 
+export const AnonymousRequest = z.object({
+  /** A day of the week in which this device last used a free check, so that a new user does not bring another. */
+  freeCheckUsedInWeek: z.iso.date().optional(),
+});
+export type AnonymousRequest = z.infer<typeof AnonymousRequest>;
+
 export const Store = z.enum(['apple', 'google', 'test']);
 export type Store = z.infer<typeof Store>;
 
@@ -42,7 +48,20 @@ export type Me = z.infer<typeof Me>;
 export const Language = z.enum(['en', 'es', 'de', 'fr']);
 export type Language = z.infer<typeof Language>;
 
-export const EmailAddress = z.string().trim().toLowerCase().max(254).pipe(z.email());
+const MAX_EMAIL_LENGTH = 254;
+/** Letters of any script, and domain labels that spell them in ASCII. */
+const INTERNATIONAL = /\bxn--[a-z\d-]+|(?![a-z\d])[\p{L}\p{M}\p{N}]/gu;
+
+export const EmailAddress = z
+  .string()
+  .normalize('NFKC')
+  .trim()
+  .toLowerCase()
+  .max(MAX_EMAIL_LENGTH)
+  .refine(
+    (address) => z.email().safeParse(address.replace(INTERNATIONAL, 'aa')).success,
+    'must be an e-mail address',
+  );
 
 export const SIGN_IN_CODE_LENGTH = 8;
 
@@ -64,7 +83,9 @@ export type SignInProof = z.infer<typeof SignInProof>;
 export const ReceiptRequest = z.object({
   store: Store,
   receipt: z.string().min(1).max(32_000),
-  /** Whether the subscription may move from another user. The app says no except on a tap on Restore. */
-  restore: z.boolean().default(true),
+  /** Whether the subscription may move from another user. Only a tap on Restore says yes. */
+  restore: z.boolean().default(false),
+  /** The user has agreed to take it from an e-mail account, after a `subscription_in_account` refusal. */
+  confirmMove: z.boolean().default(false),
 });
 export type ReceiptRequest = z.input<typeof ReceiptRequest>;

@@ -11,6 +11,7 @@ export const PROBLEM_STATUS = {
   not_found: 404,
   key_reused: 409,
   check_closed: 409,
+  subscription_in_account: 409,
   too_large: 413,
   fetch_failed: 422,
   fair_use: 429,
@@ -21,10 +22,13 @@ export const PROBLEM_STATUS = {
 } as const;
 export type ProblemCode = keyof typeof PROBLEM_STATUS;
 
-/** Narrows `invalid_link` and `fetch_failed`, so that the app can name the cause in any language. */
+/** Narrows a code, so that the app can name the cause in any language. */
 export const ProblemReason = z.enum([
+  // invalid_link
   'no_link',
   'several_links',
+
+  // fetch_failed
   'unreachable',
   'slow',
   'blocked',
@@ -37,6 +41,21 @@ export const ProblemReason = z.enum([
   'incomplete',
   'empty',
   'not_a_page',
+
+  /** `unauthorized`: the token's account was deleted, so nothing can bring its data back. */
+  'account_deleted',
+  /** `invalid_request`: mail to this address was refused. */
+  'address_refused',
+  /** `busy`: this server sends no mail at all. */
+  'no_mail',
+  /** `busy`: the mail server failed. */
+  'mail_failed',
+  /** `busy`: the mail server did not confirm in time. If the mail arrives, its code works. */
+  'mail_slow',
+  /** `invalid_code`: it is used, expired or out of tries, so a new one is needed. */
+  'code_spent',
+  /** `invalid_code`: the link was asked for on another device. */
+  'other_device',
 ]);
 export type ProblemReason = z.infer<typeof ProblemReason>;
 

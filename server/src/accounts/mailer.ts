@@ -1,14 +1,27 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, writeFile } from 'node:fs/promises';
-import { isIP } from 'node:net';
+import { isIP, Socket } from 'node:net';
 import { join } from 'node:path';
-import { createTransport } from 'nodemailer';
 import { Problem } from '#contract';
 import { SetupError } from '#engine';
+import { untilAborted } from '../abort.ts';
 import type { Logger } from '../log.ts';
 import type { Settings } from '../settings.ts';
+import { addressRefused } from './address.ts';
 
-const SMTP_PATIENCE_MS = 8000;
+/** For the whole exchange, and shorter than the app's own wait for an answer. */
+const MAX_SEND_MS = 8000;
+
+const mailFailed = () =>
+  new Problem('busy', 'The e-mail could not be sent. Try again shortly.', {
+    reason: 'mail_failed',
+    retryAfterSeconds: 30,
+  });
+const mailSlow = () =>
+  new Problem('busy', 'The mail server is slow. If the e-mail arrives, its code will work.', {
+    reason: 'mail_slow',
+    retryAfterSeconds: 30,
+  });
 
 export type Mailer = (mail: { to: string; subject: string; text: string }) => Promise<void>;
 
@@ -29,21 +42,23 @@ function defaultSender({ PUBLIC_URL = 'http://localhost' }: Settings): string {
 }
 
 function smtpMailer(url: string, sender: string, log: Logger): Mailer {
-  const transport = createTransport({
-    url,
-    connectionTimeout: SMTP_PATIENCE_MS,
-    greetingTimeout: SMTP_PATIENCE_MS,
-    socketTimeout: SMTP_PATIENCE_MS,
-  });
   return async (mail) => {
+    const { createTransport } = await import('nodemailer');
+    // Nodemailer limits only each step, and cannot end a send unless the socket is ours.
+    const socket = new Socket();
+    const deadline = AbortSignal.timeout(MAX_SEND_MS);
+    const sending = createTransport({ url, socket }).sendMail({
+      from: { name: 'Trust Check', address: sender },
+      ...mail,
+    });
     try {
-      await transport.sendMail({ from: { name: 'Trust Check', address: sender }, ...mail });
+      await untilAborted(sending, deadline);
     } catch (err) {
-      const { responseCode, command } = err as { responseCode?: number; command?: string };
+      socket.destroy();
+      const { responseCode = 0, command } = err as { responseCode?: number; command?: string };
       log.error({ err, responseCode }, 'mail was not sent');
-      throw command === 'RCPT TO' && responseCode && responseCode >= 500
-        ? new Problem('invalid_request', 'Mail to this address was refused. Check it for typing mistakes.')
-        : new Problem('busy', 'The e-mail could not be sent. Try again shortly.', { retryAfterSeconds: 30 });
+      if (command === 'RCPT TO' && responseCode >= 500) throw addressRefused();
+      throw deadline.aborted ? mailSlow() : mailFailed();
     }
   };
 }

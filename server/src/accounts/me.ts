@@ -3,6 +3,7 @@ import { deriveEntitlement, subscriptionsOf } from '../billing/entitlement.ts';
 import type { User } from '../db/schema.ts';
 import { freeChecksLeft } from '../quota/free-week.ts';
 import type { Services } from '../services.ts';
+import { shownAddress } from './address.ts';
 
 export async function describeUser(services: Services, user: User): Promise<Me> {
   const { db, settings } = services;
@@ -11,7 +12,7 @@ export async function describeUser(services: Services, user: User): Promise<Me> 
     user: {
       id: user.id,
       isAnonymous: user.email === null,
-      email: user.email,
+      email: user.email && shownAddress(user.email),
       billingId: user.billingId,
       createdAt: user.createdAt.toISOString(),
     },

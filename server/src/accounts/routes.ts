@@ -1,12 +1,14 @@
-import { MagicLinkRequest, Me, Session, SignInProof } from '#contract';
+import { AnonymousRequest, MagicLinkRequest, Me, quotaWeek, Session, SignInProof } from '#contract';
 import { bearerToken, callerOf } from '../http/authentication.ts';
 import { type Api, answers, NO_CONTENT, OPEN_TO_ALL } from '../http/api.ts';
 import { limits } from '../limits/limits.ts';
 import { spendAllowance } from '../limits/rate-limit.ts';
+import { useFreeCheck } from '../quota/free-week.ts';
 import type { Services } from '../services.ts';
 import { describeUser } from './me.ts';
 import { endSession, openSession, refreshSession } from './sessions.ts';
-import { completeSignIn, requestSignIn } from './sign-in.ts';
+import { completeSignIn } from './sign-in.ts';
+import { requestSignIn } from './sign-in-request.ts';
 import { createUser, deleteUser } from './users.ts';
 
 export function accountRoutes(api: Api, services: Services): void {
@@ -14,10 +16,24 @@ export function accountRoutes(api: Api, services: Services): void {
 
   api.post(
     '/auth/anonymous',
-    { schema: { summary: 'Start as an anonymous user', ...OPEN_TO_ALL, response: answers(Session) } },
+    {
+      schema: {
+        summary: 'Start as an anonymous user',
+        ...OPEN_TO_ALL,
+        body: AnonymousRequest.nullish(),
+        response: answers(Session),
+      },
+    },
     async (request) => {
       await spendAllowance(db, limits.signUps(settings, request.ip), now());
-      return db.transaction(async (tx) => openSession(tx, (await createUser(tx, null, now())).id, now()));
+      const usedOn = request.body?.freeCheckUsedInWeek;
+      return db.transaction(async (tx) => {
+        const { id, createdAt } = await createUser(tx, null, now());
+        if (usedOn && quotaWeek(new Date(usedOn)).weekStart === quotaWeek(createdAt).weekStart) {
+          await useFreeCheck(tx, id, createdAt);
+        }
+        return openSession(tx, id, createdAt);
+      });
     },
   );
 
@@ -52,9 +68,12 @@ export function accountRoutes(api: Api, services: Services): void {
         body: SignInProof,
         response: answers(Session),
       },
-      config: { badBody: { code: 'invalid_code', message: 'Send the link’s token or the 8-digit code.' } },
+      config: {
+        readsOwnToken: true,
+        badBody: { code: 'invalid_code', message: 'Send the link’s token or the 8-digit code.' },
+      },
     },
-    (request) => completeSignIn(db, callerOf(request), request.body, now()),
+    (request) => completeSignIn(db, bearerToken(request), request.body, now()),
   );
 
   api.post(
@@ -63,7 +82,7 @@ export function accountRoutes(api: Api, services: Services): void {
     async (request, reply) => {
       const { user, sessionId } = callerOf(request);
       // Nobody could reach an anonymous user's data again, so it is not kept.
-      await (user.email ? endSession(db, sessionId) : deleteUser(db, user.id));
+      await (user.email ? endSession(db, sessionId) : deleteUser(db, user.id, now()));
       return reply.code(204).send();
     },
   );
@@ -78,7 +97,7 @@ export function accountRoutes(api: Api, services: Services): void {
     '/account',
     { schema: { summary: 'Delete the user and all their data', response: NO_CONTENT } },
     async (request, reply) => {
-      await deleteUser(db, callerOf(request).user.id);
+      await deleteUser(db, callerOf(request).user.id, now());
       return reply.code(204).send();
     },
   );

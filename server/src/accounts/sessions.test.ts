@@ -5,7 +5,7 @@ import { sweep } from '../db/sweep.ts';
 import { DATABASES, dumpTables } from '../testing/databases.ts';
 import { newAddress } from '../testing/mailbox.ts';
 import { seedHistory } from '../testing/seed.ts';
-import { outcome, Shopper, times } from '../testing/shopper.ts';
+import { cause, outcome, Shopper, times } from '../testing/shopper.ts';
 import { useTestServer } from '../testing/test-server.ts';
 
 describe.each(DATABASES)('sessions and deletion on the %s database', (database) => {
@@ -34,6 +34,7 @@ describe.each(DATABASES)('sessions and deletion on the %s database', (database) 
             const answer = await new Shopper(world.url, { token }).call(
               method,
               path.replace('{id}', randomUUID()),
+              { json: method === 'post' ? { code: '00000000' } : undefined },
             );
             expect(`${path} ${outcome(answer)}`).toBe(`${path} 401 unauthorized`);
           }
@@ -45,6 +46,33 @@ describe.each(DATABASES)('sessions and deletion on the %s database', (database) 
       '/health',
       '/auth/anonymous',
     ]);
+  });
+
+  test.each([
+    ['2030-04-01', 0],
+    ['2030-04-07', 0],
+    ['2030-03-31', 1],
+    ['2030-04-08', 1],
+  ])('on 3 April, a device whose free check was used on %s starts with %i', async (day, freeLeft) => {
+    world.clock.set('2030-04-03T12:00:00Z');
+    const json = { freeCheckUsedInWeek: day };
+    const { body } = await new Shopper(world.url).call('POST', '/auth/anonymous', { json });
+    expect(await new Shopper(world.url, body).freeLeft()).toBe(freeLeft);
+  });
+
+  test('a deleted account’s devices are told so for a year, and no other is', async () => {
+    const email = newAddress();
+    const devices = [];
+    for (let count = 0; count < 3; count++) devices.push(await world.signIn(await world.signUp(), email));
+    const [phone, tablet, signedOut] = devices;
+    await signedOut.call('POST', '/auth/sign-out');
+    await phone.call('DELETE', '/account');
+    await sweep(world.db, new Date(world.clock.advance({ days: 364 })));
+    for (const answer of [phone.call('DELETE', '/account'), tablet.call('GET', '/me'), refresh(tablet)])
+      expect(cause(await answer)).toBe('401 unauthorized account_deleted');
+    expect(cause(await refresh(signedOut))).toBe('401 unauthorized');
+    await sweep(world.db, new Date(world.clock.advance({ days: 14 })));
+    expect(cause(await refresh(tablet))).toBe('401 unauthorized');
   });
 
   test('a session in use never lapses', async () => {
@@ -121,8 +149,14 @@ describe.each(DATABASES)('sessions and deletion on the %s database', (database) 
     const left = Object.entries(after).flatMap(([table, rows]) =>
       rows.filter((row) => !before[table].includes(row)).map(() => table),
     );
-    // The network's counts of sign-ups and mail, and the ownerless subscription with its one use.
-    expect(left.sort()).toEqual(['rate_limits', 'rate_limits', 'subscription_uses', 'subscriptions']);
+    // Three tokens' digests, the network's counts of sign-ups and mail, and the ownerless subscription with its use.
+    expect(left.sort()).toEqual([
+      ...Array(3).fill('deleted_sessions'),
+      'rate_limits',
+      'rate_limits',
+      'subscription_uses',
+      'subscriptions',
+    ]);
     for (const trace of [user.id, user.billingId, email]) expect(JSON.stringify(after)).not.toContain(trace);
   });
 

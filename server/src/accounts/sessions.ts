@@ -1,8 +1,8 @@
 import { subHours } from 'date-fns/subHours';
 import { eq } from 'drizzle-orm';
-import type { Session } from '#contract';
+import { Problem, type Session } from '#contract';
 import type { Db } from '../db/database.ts';
-import { sessions, type User, users } from '../db/schema.ts';
+import { deletedSessions, sessions, type User, users } from '../db/schema.ts';
 import { digest, newSecret } from '../digest.ts';
 import { limits } from '../limits/limits.ts';
 import { spendAllowance } from '../limits/rate-limit.ts';
@@ -22,8 +22,12 @@ export interface Caller {
   token: string;
 }
 
-export async function openSession(db: Db, userId: string, now: Date, replacesId?: string): Promise<Session> {
-  const token = newSecret();
+export async function openSession(
+  db: Db,
+  userId: string,
+  now: Date,
+  { replacesId, token = newSecret() }: { replacesId?: string; token?: string } = {},
+): Promise<Session> {
   await db.insert(sessions).values({ userId, tokenHash: digest(token), replacesId, lastUsedAt: now });
   return { userId, token };
 }
@@ -32,13 +36,19 @@ export async function endSession(db: Db, sessionId: string): Promise<void> {
   await db.delete(sessions).where(eq(sessions.id, sessionId));
 }
 
+async function whyUnknown(db: Db, token: string): Promise<Problem> {
+  return (await db.$count(deletedSessions, eq(deletedSessions.tokenHash, digest(token))))
+    ? new Problem('unauthorized', 'This account was deleted.', { reason: 'account_deleted' })
+    : signedOut();
+}
+
 async function findSession(db: Db, token: string) {
   const [found] = await db
     .select({ session: sessions, user: users })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(eq(sessions.tokenHash, digest(token)));
-  if (!found) throw signedOut();
+  if (!found) throw await whyUnknown(db, token);
   const { id, replacesId } = found.session;
   // Only now is it certain that the new token reached the device.
   if (replacesId) {
@@ -65,6 +75,6 @@ export async function refreshSession(db: Db, token: string, now: Date): Promise<
     // An anonymous session must not outlive its user's sign-in, which ends it.
     if ((await lockUser(tx, user.id)).email !== user.email) throw signedOut();
     await spendAllowance(tx, limits.refreshes(user.id), now);
-    return openSession(tx, user.id, now, session.id);
+    return openSession(tx, user.id, now, { replacesId: session.id });
   });
 }

@@ -1,100 +1,119 @@
-import { createHmac, randomInt } from 'node:crypto';
 import { addMinutes } from 'date-fns/addMinutes';
-import { and, eq, gt, sql } from 'drizzle-orm';
-import { type Language, Problem, type Session, SIGN_IN_CODE_LENGTH, type SignInProof } from '#contract';
+import { and, eq, gt, isNotNull, ne, sql } from 'drizzle-orm';
+import { Problem, type Session, type SignInProof } from '#contract';
 import type { Db } from '../db/database.ts';
-import { sessions, signInRequests, type User, users } from '../db/schema.ts';
-import { digest, newSecret } from '../digest.ts';
+import { sessions, type SignInRequest, signInRequests, type User, users } from '../db/schema.ts';
+import { digest, keyedDigest } from '../digest.ts';
 import { limits } from '../limits/limits.ts';
-import { countEvent, requireAllowance, spendAllowance } from '../limits/rate-limit.ts';
-import type { Services } from '../services.ts';
+import { countEvent, requireAllowance } from '../limits/rate-limit.ts';
 import { mergeInto } from './merge.ts';
-import { type Caller, endSession, openSession } from './sessions.ts';
-import { signInMail } from './sign-in-mail.ts';
-import { createUser, lockUser } from './users.ts';
+import { type Caller, endSession, identifyCaller, openSession } from './sessions.ts';
+import { VALID_MINUTES } from './sign-in-request.ts';
+import { createUser, lockUser, signedOut } from './users.ts';
 
-const VALID_MINUTES = 10;
-const CODE_TRIES = 5;
-
-/** A code is short enough to guess from a plain digest. The key is the asking device's token, which we do not store. */
-const hashCode = (code: string, caller: Caller) =>
-  createHmac('sha256', caller.token).update(code).digest('hex');
-
-interface MailRequest {
-  email: string;
-  language: Language;
-  clientAddress: string;
-  publicUrl: string;
-}
-
-/** Mails a link and a code that only the asking session can redeem. Replaces that session's earlier ones. */
-export async function requestSignIn(services: Services, caller: Caller, request: MailRequest): Promise<void> {
-  const { db, mailer, settings } = services;
-  const { email, language, clientAddress, publicUrl } = request;
-  if (!mailer) throw new Problem('busy', 'E-mail sign-in is not set up on this server.');
-
-  const now = services.now();
-  await spendAllowance(db, limits.mailFromUser(caller.user.id), now);
-  await spendAllowance(db, limits.mailFromClient(settings, clientAddress), now);
-  await spendAllowance(db, limits.mailToAddress(email), now);
-
-  const token = newSecret();
-  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
-  const link = `${publicUrl}/auth/open#token=${token}`;
-  // Sent first, so that a mail that cannot be sent leaves the earlier one working.
-  await mailer({ to: email, ...signInMail(language, { link, code, minutes: VALID_MINUTES }) });
-
-  const secrets = {
-    email,
-    tokenHash: digest(token),
-    codeHash: hashCode(code, caller),
-    triesLeft: CODE_TRIES,
-    expiresAt: addMinutes(now, VALID_MINUTES),
-  };
-  await db
-    .insert(signInRequests)
-    .values({ sessionId: caller.sessionId, ...secrets })
-    .onConflictDoUpdate({ target: signInRequests.sessionId, set: secrets });
-}
-
-export async function completeSignIn(
-  db: Db,
-  caller: Caller,
-  proof: SignInProof,
-  now: Date,
-): Promise<Session> {
-  // A wrong proof returns rather than throws, so that the spent try is committed.
-  const session = await db.transaction(async (tx) => {
-    const user = await lockUser(tx, caller.user.id);
-    const email = await provenAddress(tx, caller, proof, now);
-    if (!email) return undefined;
-    await endSession(tx, caller.sessionId);
-    return openSession(tx, await accountFor(tx, user, email, now), now);
+const wrongCode = () => new Problem('invalid_code', 'This code is wrong. Check it and try again.');
+const spentCode = () =>
+  new Problem('invalid_code', 'This link or code is used up or has expired. Ask for a new one.', {
+    reason: 'code_spent',
   });
-  if (session) return session;
-  throw new Problem(
-    'invalid_code',
-    'This link or code is wrong, has expired, or was asked for on another device. Ask for a new one.',
-  );
+const otherDevice = () =>
+  new Problem('invalid_code', 'This link works only on the device that asked for it. Type the code there.', {
+    reason: 'other_device',
+  });
+
+const askedBy = (token: string) => eq(signInRequests.askerHash, digest(token));
+
+const proves = (proof: SignInProof, token: string) => (request: SignInRequest) =>
+  'token' in proof
+    ? digest(proof.token) === request.tokenHash
+    : keyedDigest(token, proof.code) === request.codeHash;
+
+/** Derived, so that it can be given again without having been stored. */
+const tokenAfter = (token: string, request: SignInRequest) => keyedDigest(token, request.id);
+
+/** Exchanges the asking session's token for the account's. A retry gets the same answer until that is used. */
+export async function completeSignIn(db: Db, token: string, proof: SignInProof, now: Date): Promise<Session> {
+  try {
+    return await redeem(db, await identifyCaller(db, token, now), proof, now);
+  } catch (error) {
+    const session = error instanceof Problem && (await undeliveredSession(db, token, proof, now));
+    if (!session) throw error;
+    return session;
+  }
 }
 
-async function provenAddress(tx: Db, caller: Caller, proof: SignInProof, now: Date) {
-  const ofSession = eq(signInRequests.sessionId, caller.sessionId);
+async function redeem(db: Db, caller: Caller, proof: SignInProof, now: Date): Promise<Session> {
+  // A refusal is returned rather than thrown, so that the spent try is committed.
+  const outcome = await db.transaction(async (tx) => {
+    const user = await lockUser(tx, caller.user.id);
+    if (!(await tx.$count(sessions, eq(sessions.id, caller.sessionId)))) return signedOut();
+    const request = await provenRequest(tx, caller.token, proof, now);
+    if (request instanceof Problem) return request;
+
+    await endSession(tx, caller.sessionId);
+    await tx.delete(signInRequests).where(and(askedBy(caller.token), ne(signInRequests.id, request.id)));
+    const userId = await accountFor(tx, user, request.email, now);
+    const redeemed = { userId, redeemed: true, expiresAt: addMinutes(now, VALID_MINUTES) };
+    // A merge has deleted the row with the anonymous user.
+    await tx
+      .insert(signInRequests)
+      .values({ ...request, ...redeemed })
+      .onConflictDoUpdate({ target: signInRequests.id, set: redeemed });
+    return openSession(tx, userId, now, {
+      replacesId: caller.sessionId,
+      token: tokenAfter(caller.token, request),
+    });
+  });
+  if (outcome instanceof Problem) throw outcome;
+  return outcome;
+}
+
+async function provenRequest(tx: Db, token: string, proof: SignInProof, now: Date) {
+  const asked = await tx.select().from(signInRequests).where(askedBy(token));
+  const live = asked.filter(({ triesLeft, expiresAt }) => triesLeft > 0 && now < expiresAt);
+  const proven = live.find(proves(proof, token));
+  if ('token' in proof) return proven ?? whyLinkFails(tx, token, proof.token, now);
+
+  const codeLimits = [...new Set(live.map(({ email }) => email))].map(limits.wrongCodes);
+  for (const limit of codeLimits) await requireAllowance(tx, limit, now);
+  if (proven) return proven;
+  if (asked.some(proves(proof, token))) return spentCode();
+  await spendTry(tx, token);
+  for (const limit of codeLimits) await countEvent(tx, limit, now);
+  return live.some(({ triesLeft }) => triesLeft > 1) ? wrongCode() : spentCode();
+}
+
+async function whyLinkFails(tx: Db, token: string, linkToken: string, now: Date): Promise<Problem> {
   const [request] = await tx
     .select()
     .from(signInRequests)
-    .where(and(ofSession, gt(signInRequests.expiresAt, now), gt(signInRequests.triesLeft, 0)));
-  if (!request) return undefined;
-  if ('token' in proof) return digest(proof.token) === request.tokenHash ? request.email : undefined;
+    .where(and(eq(signInRequests.tokenHash, digest(linkToken)), gt(signInRequests.expiresAt, now)));
+  return request && !request.redeemed && request.askerHash !== digest(token) ? otherDevice() : spentCode();
+}
 
-  await requireAllowance(tx, limits.wrongCodes(request.email), now);
-  if (hashCode(proof.code, caller) === request.codeHash) return request.email;
-  await tx
+const spendTry = (db: Db, token: string) =>
+  db
     .update(signInRequests)
-    .set({ triesLeft: request.triesLeft - 1 })
-    .where(ofSession);
-  await countEvent(tx, limits.wrongCodes(request.email), now);
-  return undefined;
+    .set({ triesLeft: sql`${signInRequests.triesLeft} - 1` })
+    .where(askedBy(token));
+
+/** The session that this proof has opened already, if its token has never been used. */
+async function undeliveredSession(db: Db, token: string, proof: SignInProof, now: Date) {
+  return db.transaction(async (tx) => {
+    const [request] = await tx
+      .select()
+      .from(signInRequests)
+      .where(and(askedBy(token), eq(signInRequests.redeemed, true), gt(signInRequests.expiresAt, now)))
+      .for('no key update');
+    if (!request || request.triesLeft <= 0) return undefined;
+    if (!proves(proof, token)(request)) {
+      await spendTry(tx, token);
+      return undefined;
+    }
+    const session = { userId: request.userId, token: tokenAfter(token, request) };
+    const isUnused = and(eq(sessions.tokenHash, digest(session.token)), isNotNull(sessions.replacesId));
+    return (await tx.$count(sessions, isUnused)) ? session : undefined;
+  });
 }
 
 /** The id of the address's account, after giving it whatever an anonymous caller brings. */

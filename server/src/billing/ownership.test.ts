@@ -69,12 +69,24 @@ describe.each(DATABASES)('subscriptions on the %s database', (database) => {
     );
   });
 
-  test('a bare receipt, as sent after a reinstall, restores the subscription', async () => {
+  test('a subscription leaves an e-mail account only after a confirmation', async () => {
     const receipt = randomUUID();
-    const before = await (await world.signUp()).subscribe(receipt);
-    const after = await world.signUp();
-    await after.call('POST', '/billing/verify', { json: { store: 'test', receipt } });
-    expect([await statusOf(before), await statusOf(after)]).toEqual(['none', 'active']);
+    const payer = await world.signIn(await (await world.signUp()).subscribe(receipt), newAddress());
+    const other = await world.signUp();
+    expect(outcome(await payer.sendReceipt(receipt, { restore: true }))).toBe('200');
+    expect(outcome(await other.sendReceipt(receipt, { restore: true }))).toBe('409 subscription_in_account');
+    await other.sendReceipt(receipt, { confirmMove: true });
+    expect([await statusOf(payer), await statusOf(other)]).toEqual(['active', 'none']);
+    await other.sendReceipt(receipt, { restore: true, confirmMove: true });
+    expect([await statusOf(payer), await statusOf(other)]).toEqual(['none', 'active']);
+  });
+
+  test('an account’s ended subscription is nothing to restore, so nothing is asked', async () => {
+    const receipt = randomUUID();
+    await world.signIn(await (await world.signUp()).subscribe(receipt), newAddress());
+    world.clock.advance({ days: 31 });
+    const answer = await (await world.signUp()).sendReceipt(receipt, { restore: true });
+    expect(answer.body.entitlement.status).toBe('none');
   });
 
   test('only Restore moves a subscription, and it moves nothing else', async () => {

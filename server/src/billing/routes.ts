@@ -6,6 +6,7 @@ import { callerOf } from '../http/authentication.ts';
 import { limits } from '../limits/limits.ts';
 import { spendAllowance } from '../limits/rate-limit.ts';
 import type { Services } from '../services.ts';
+import { givesAccess } from './entitlement.ts';
 import { acceptState } from './subscriptions.ts';
 
 export function billingRoutes(api: Api, services: Services): void {
@@ -22,11 +23,18 @@ export function billingRoutes(api: Api, services: Services): void {
     { schema: { summary: 'Verify a store receipt', body: ReceiptRequest, response: answers(Me) } },
     async (request) => {
       const { user } = callerOf(request);
-      const { store, receipt, restore } = request.body;
+      const { store, receipt, ...terms } = request.body;
       const gateway = stores[store];
       if (!gateway) throw new Problem('invalid_receipt', `This server does not accept ${store} receipts.`);
       await spendAllowance(db, limits.receipts(user.id), now());
-      await acceptState(db, await gateway.verify(receipt), now(), { userId: user.id, restore });
+      const state = await gateway.verify(receipt);
+      const subscription = await acceptState(db, state, now(), { userId: user.id, ...terms });
+      if (terms.restore && subscription.ownerId !== user.id && givesAccess(subscription, now())) {
+        throw new Problem(
+          'subscription_in_account',
+          'This subscription belongs to an e-mail account. Sign in to it, or confirm that the subscription is to leave it.',
+        );
+      }
       return describeUser(services, user);
     },
   );

@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 import { z } from 'zod';
 import { lockUser } from '../accounts/users.ts';
 import type { Db } from '../db/database.ts';
@@ -14,13 +14,20 @@ import { nextRead, soon } from './schedule.ts';
 export interface Claim {
   userId: string;
   restore: boolean;
+  confirmMove?: boolean;
 }
 
 /** Records a state, then tells a store that is waiting for it that the purchase was delivered. */
-export async function acceptState(db: Db, state: StoreState, now: Date, claim?: Claim): Promise<void> {
+export async function acceptState(
+  db: Db,
+  state: StoreState,
+  now: Date,
+  claim?: Claim,
+): Promise<Subscription> {
   const subscription = await recordSubscription(db, state, now, claim);
   // A failure is already logged, and the row is due to be read again in a minute, which retries it.
   if (isDelivered(subscription, now)) await state.acknowledge?.().catch(() => undefined);
+  return subscription;
 }
 
 /** What nobody received stays unacknowledged, so that the store refunds it. */
@@ -40,7 +47,8 @@ export function recordSubscription(
     const stored = await lockSubscription(tx, state, now);
     const formerOwnerId = await takeOver(tx, stored, state, now);
 
-    const ownerId = await rightfulOwner(tx, stored, state, formerOwnerId, claim);
+    const holderId = await rightfulOwner(tx, stored, state, formerOwnerId);
+    const ownerId = claim && (await mayTake(tx, claim, holderId)) ? claim.userId : holderId;
     const changesHands = ownerId !== stored.ownerId;
     if (changesHands && stored.ownerId && claim?.restore && store !== 'test') {
       await spendAllowance(tx, limits.transfers(stored.id), now);
@@ -100,19 +108,19 @@ async function takeOver(tx: Db, successor: Subscription, state: StoreState, now:
   return ownerId;
 }
 
-async function rightfulOwner(
-  tx: Db,
-  stored: Subscription,
-  state: StoreState,
-  formerOwnerId: string | null,
-  claim?: Claim,
-) {
-  if (claim?.restore) return claim.userId;
+async function mayTake(tx: Db, { restore, confirmMove }: Claim, holderId: string | null): Promise<boolean> {
+  if (holderId === null) return true;
+  if (!restore) return false;
+  // An account's other devices would lose the subscription, so its owner should sign in instead.
+  return confirmMove || (await tx.$count(users, and(eq(users.id, holderId), isNotNull(users.email)))) === 0;
+}
+
+async function rightfulOwner(tx: Db, stored: Subscription, state: StoreState, formerOwnerId: string | null) {
   // A renewal may still carry the first buyer's id, so only a new purchase takes a subscription from its owner.
   const boughtAnew = state.boughtAt !== null && state.boughtAt > stored.ownedSince;
   if (stored.ownerId && !boughtAnew) return stored.ownerId;
   const buyerId = await userWithBillingId(tx, state.billingId);
-  return buyerId ?? stored.ownerId ?? formerOwnerId ?? claim?.userId ?? null;
+  return buyerId ?? stored.ownerId ?? formerOwnerId;
 }
 
 async function userWithBillingId(tx: Db, quoted: string | null): Promise<string | undefined> {

@@ -26,7 +26,7 @@ async function presentChecks(db: Db, rows: CheckRow[]): Promise<Check[]> {
     Check.parse({
       ...row,
       imageLocalUri: null,
-      openUntil: row.openUntil?.toISOString() ?? null,
+      openUntil: null,
       createdAt: row.createdAt.toISOString(),
       flags: flagsOf.get(row.id),
     }),

@@ -26,6 +26,7 @@ import type {
   UnseenPart,
   Verdict,
 } from '#contract';
+import type { Listing } from '#engine';
 
 const id = () => uuid().primaryKey().defaultRandom();
 const moment = () => timestamp({ withTimezone: true, precision: 3 });
@@ -54,22 +55,42 @@ export const sessions = pgTable(
   (table) => [index().on(table.userId), index().on(table.lastUsedAt)],
 );
 
-export const signInRequests = pgTable('sign_in_requests', {
-  sessionId: uuid()
-    .primaryKey()
-    .references(() => sessions.id, { onDelete: 'cascade' }),
-  email: text().notNull(),
-  tokenHash: text().notNull(),
-  codeHash: text().notNull(),
-  triesLeft: integer().notNull(),
-  expiresAt: moment().notNull(),
+/** Lets a deleted account's devices be told why they are signed out. Nothing here points to the user. */
+export const deletedSessions = pgTable('deleted_sessions', {
+  tokenHash: text().primaryKey(),
+  /** A week, since a finer time could be matched to a person. */
+  deletedInWeek: date().notNull(),
 });
+
+/** One row for each sign-in mail. */
+export const signInRequests = pgTable(
+  'sign_in_requests',
+  {
+    id: id(),
+    userId: userId().notNull(),
+    /** The digest of the asking session's token. It outlives that session, for a retry after a lost answer. */
+    askerHash: text().notNull(),
+    email: text().notNull(),
+    tokenHash: text().notNull().unique(),
+    codeHash: text().notNull(),
+    triesLeft: integer().notNull(),
+    redeemed: boolean().notNull().default(false),
+    expiresAt: moment().notNull(),
+  },
+  (table) => [index().on(table.askerHash), index().on(table.userId)],
+);
+export type SignInRequest = typeof signInRequests.$inferSelect;
 
 export const quotaWeeks = pgTable(
   'quota_weeks',
   { userId: userId().notNull(), weekStart: date().notNull(), freeUsed: integer().notNull() },
   (table) => [primaryKey({ columns: [table.userId, table.weekStart] })],
 );
+
+export interface Addition {
+  idempotencyKey: string | null;
+  inputHash: string;
+}
 
 export const checks = pgTable(
   'checks',
@@ -86,6 +107,8 @@ export const checks = pgTable(
     /** A pending check's server keeps pushing this on. Once it passes, that server is gone. */
     leaseUntil: moment(),
     errorCode: text(),
+    /** The requests that added pictures, so that a retry is not applied twice. */
+    additions: json().$type<Addition[]>().notNull().default([]),
     createdAt: moment().notNull(),
 
     // Null until the check is done.
@@ -101,8 +124,6 @@ export const checks = pgTable(
     notSeen: json().$type<UnseenPart[]>(),
     seen: json().$type<Seen[]>(),
     pictureCount: integer(),
-    /** Null once no more pictures can be added. */
-    openUntil: moment(),
   },
   (table) => [
     unique('checks_idempotency').on(table.userId, table.idempotencyKey),
@@ -113,6 +134,15 @@ export const checks = pgTable(
   ],
 );
 export type CheckRow = typeof checks.$inferSelect;
+
+/** The text that was read, which an added picture is read together with. It goes when the check closes. */
+export const openListings = pgTable('open_listings', {
+  checkId: uuid()
+    .primaryKey()
+    .references(() => checks.id, { onDelete: 'cascade' }),
+  listing: json().$type<Listing>().notNull(),
+  openUntil: moment().notNull(),
+});
 
 export const flags = pgTable(
   'flags',

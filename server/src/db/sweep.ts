@@ -1,11 +1,20 @@
 import { subHours } from 'date-fns/subHours';
 import { and, eq, exists, isNotNull, lt, ne } from 'drizzle-orm';
+import { quotaWeek } from '#contract';
 import { accountSessionCutoff } from '../accounts/sessions.ts';
 import { fairUseWindowStart } from '../quota/fair-use.ts';
 import { repeat } from '../repeat.ts';
 import type { Services } from '../services.ts';
 import type { Db } from './database.ts';
-import { checks, rateLimits, sessions, signInRequests, subscriptionUses, users } from './schema.ts';
+import {
+  checks,
+  deletedSessions,
+  rateLimits,
+  sessions,
+  signInRequests,
+  subscriptionUses,
+  users,
+} from './schema.ts';
 
 const SWEEP_INTERVAL_MS = 10 * 60_000;
 const UNFINISHED_CHECK_HOURS = 24;
@@ -18,6 +27,8 @@ export async function sweep(db: Db, now: Date): Promise<void> {
   await db
     .delete(checks)
     .where(and(ne(checks.status, 'done'), lt(checks.createdAt, subHours(now, UNFINISHED_CHECK_HOURS))));
+  const oldestWeek = quotaWeek(accountSessionCutoff(now)).weekStart;
+  await db.delete(deletedSessions).where(lt(deletedSessions.deletedInWeek, oldestWeek));
   const ownerHasEmail = db
     .select()
     .from(users)

@@ -73,6 +73,22 @@ describe('a server with the web build, behind a trusted proxy', () => {
     expect((await get('/legal/delete-account')).body).toContain('mailto:help@trust.example');
   });
 
+  test.each([
+    ['?lang=es', 'de', 'es'],
+    ['?lang=fr', '', 'fr'],
+    ['?lang=<b>&lang=nl', 'de-AT', 'de'],
+    ['', 'nl', 'en'],
+  ])('the legal pages for %j in a %j browser are in %s', async (query, browser, language) => {
+    const pages = await times(3, (index) =>
+      get(`/legal/${['terms', 'privacy', 'delete-account'][index]}${query}`, {
+        headers: { 'accept-language': browser },
+      }),
+    );
+    const account = { en: 'account', es: 'cuenta', de: 'Konto', fr: 'compte' }[language];
+    for (const { body } of pages)
+      expect(body).toMatch(new RegExp(`<html lang="${language}">.*<p>[^<]*${account}`, 's'));
+  });
+
   test.each(['application/json', 'application/x-www-form-urlencoded'])(
     'takes a call that names %s but has no body',
     async (type) => {
@@ -159,7 +175,7 @@ describe('a server as an operator first starts it', () => {
 
   test('says that sign-in is not set up, and has no app to serve', async () => {
     const shopper = await world.signUp();
-    expect((await shopper.askForMail(newAddress())).body.message).toContain('not set up');
+    expect((await shopper.askForMail(newAddress())).body.reason).toBe('no_mail');
     expect(outcome(await shopper.call('GET', '/history', navigation))).toBe('404 not_found');
     expect((await shopper.call('GET', '/auth/open')).body).not.toContain('/sign-in#');
   });

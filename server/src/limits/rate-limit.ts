@@ -57,6 +57,14 @@ export async function requireAllowance(db: Db, limit: RateLimit, now: Date): Pro
   if (window && window.count >= limit.most) throw refusal(limit, window.resetsAt, now);
 }
 
+/** Takes back an event that was counted before it was known to happen. */
+export async function refundEvent(db: Db, limit: RateLimit): Promise<void> {
+  await db
+    .update(rateLimits)
+    .set({ count: sql`greatest(0, ${rateLimits.count} - 1)` })
+    .where(eq(rateLimits.key, keyOf(limit)));
+}
+
 export async function forgetEvents(db: Db, limit: RateLimit): Promise<void> {
   await db.delete(rateLimits).where(eq(rateLimits.key, keyOf(limit)));
 }

@@ -1,4 +1,5 @@
-import { Language } from '#contract';
+import type { Language } from '#contract';
+import type { Settings } from '../settings.ts';
 import type { Page } from './layout.ts';
 
 const WORDING: Record<Language, { title: string; app: string; web: string; elsewhere: string }> = {
@@ -41,19 +42,14 @@ const links = [...document.querySelectorAll('a')].map((link) => [link, link.getA
 })();`;
 
 /** Where the mailed link leads. It redeems nothing: only the app that asked for the link can. */
-export function openAppPage(acceptLanguage: string, hasWebBuild: boolean): Page {
-  const language =
-    acceptLanguage
-      .split(',')
-      .map((tag) => Language.safeParse(tag.trim().slice(0, 2).toLowerCase()).data)
-      .find(Boolean) ?? 'en';
+export function openAppPage(language: Language, { WEB_DIR }: Settings): Page {
   const { title, app, web, elsewhere } = WORDING[language];
   return {
     title,
     language,
     script: PASS_TOKEN_ON,
     body: `<a class="button" href="trustcheck://sign-in?token=">${app}</a>
-${hasWebBuild ? `<a class="button" href="/sign-in#token=">${web}</a>` : ''}
+${WEB_DIR ? `<a class="button" href="/sign-in#token=">${web}</a>` : ''}
 <p>${elsewhere}</p>`,
   };
 }

@@ -47,8 +47,8 @@ export class Shopper {
     return this.call('POST', '/checks', { ...options, body: form });
   }
 
-  sendReceipt(receipt, { restore = false, store = 'test' } = {}) {
-    return this.call('POST', '/billing/verify', { json: { store, receipt, restore } });
+  sendReceipt(receipt, { store = 'test', ...terms } = {}) {
+    return this.call('POST', '/billing/verify', { json: { store, receipt, ...terms } });
   }
 
   async subscribe(receipt = randomUUID()) {
@@ -82,6 +82,9 @@ export class Shopper {
 
 /** An answer's status and error code, such as "402 quota_exhausted", or just "200". */
 export const outcome = ({ status, body }) => [status, body?.code].filter(Boolean).join(' ');
+
+/** As `outcome`, with the error's reason. */
+export const cause = (answer) => [outcome(answer), answer.body?.reason].filter(Boolean).join(' ');
 
 export function tally(answers) {
   const counts = {};

@@ -1,7 +1,7 @@
 import { afterAll, afterEach, beforeAll, expect } from 'vitest';
 import { readSettings, startServer } from '../index.ts';
 import { freshDatabase } from './databases.ts';
-import { openMailbox } from './mailbox.ts';
+import { newAddress, openMailbox } from './mailbox.ts';
 import { loopbackLookup, openShop } from './shop.ts';
 import { Shopper } from './shopper.ts';
 
@@ -43,9 +43,14 @@ export async function startTestServer(env, options) {
 export function useTestServer(databaseKind, env = {}) {
   const world = {
     clock: testClock(),
-    async signIn(shopper, email) {
+    async askForMail(email = newAddress(), shopper = undefined) {
+      shopper ??= await world.signUp();
       expect((await shopper.askForMail(email)).status).toBe(204);
-      expect((await shopper.verify({ token: world.mailbox.lastTo(email).token })).status).toBe(200);
+      return { shopper, email, ...world.mailbox.lastTo(email) };
+    },
+    async signIn(shopper, email) {
+      const { token } = await world.askForMail(email, shopper);
+      expect((await shopper.verify({ token })).status).toBe(200);
       return shopper;
     },
   };
