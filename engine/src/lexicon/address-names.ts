@@ -1,9 +1,10 @@
 import { distance } from 'fastest-levenshtein';
 import type { Span } from '../listing.ts';
 import { type AddedWord, addedWordsIn, kindOfWord, splitAddedWords } from './address-words.ts';
+import { brandIndex } from './brand-index.ts';
 import { ownerOfHost } from './brand-list.ts';
 import { type Host, hostOf, wordsOfLabels } from './host.ts';
-import { fold } from './letters.ts';
+import { fold, keyOf } from './letters.ts';
 
 /** A host read as a name with words added. The span is the host's, in the address. */
 export interface NameReading extends Span {
@@ -26,7 +27,7 @@ function splitAll(words: string[]): string[] | null {
 }
 
 /** Every way to read a label as one name with known words before and after it, the shortest name first. */
-export function readingsOfLabel(label: string): Omit<NameReading, 'start' | 'end'>[] {
+export function readingsOfLabel(label: string, shortest?: number): Omit<NameReading, 'start' | 'end'>[] {
   const text = wordsOfLabels(fold(label)).join('-');
   const cuts = Array.from({ length: text.length + 1 }, (_, at) => at);
   const isGlued = (at: number) => at > 0 && at < text.length && !/-/.test(text.slice(at - 1, at + 1));
@@ -43,9 +44,9 @@ export function readingsOfLabel(label: string): Omit<NameReading, 'start' | 'end
     .flatMap((head) =>
       tails.flatMap((tail) => {
         const name = text.slice(head.at, Math.max(head.at, tail.at)).replaceAll('-', '');
-        const shortest = isGlued(head.at) || isGlued(tail.at) ? 4 : 3;
+        const needed = shortest ?? (isGlued(head.at) || isGlued(tail.at) ? 4 : 3);
         const added = addedWordsIn([...head.words, ...tail.words]);
-        return name.length >= shortest && added.length > 0 ? [{ name, added }] : [];
+        return name.length >= needed && added.length > 0 ? [{ name, added }] : [];
       }),
     )
     .sort((a, b) => a.name.length - b.name.length);
@@ -57,7 +58,7 @@ export function readingsOfLabel(label: string): Omit<NameReading, 'start' | 'end
  */
 export function nameWithAddedWords(address: string): NameReading[] {
   const host = hostOf(address);
-  if (!host || ownerOfHost(host)) return [];
+  if (!host || ownerOfHost(host) || brandIndex().byKey.has(keyOf(host.label))) return [];
   const isDescriptive = (name: string) => splitAddedWords(name, 2)?.every((word) => word.length > 2);
   return readingsOfLabel(host.label)
     .filter(

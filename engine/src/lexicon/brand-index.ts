@@ -1,6 +1,7 @@
 import { allBrands, type Brand } from './brand-list.ts';
 import { lazy, readWords } from './data-file.ts';
 import { fold, keyOf, shapeOf, soundOf } from './letters.ts';
+import { tradesOfWords } from './trades.ts';
 
 /** One right way to write a brand. */
 export interface Spelling {
@@ -21,6 +22,8 @@ export interface BrandIndex {
   byPart: Map<string, Spelling[]>;
   /** Words, people, places and other firms that lie within reach of a brand. */
   realWords: ReadonlySet<string>;
+  /** Words that listings are full of, keyed like `byRemnant`. */
+  commonByRemnant: Map<string, string[]>;
 }
 
 function spellingsOf(brand: Brand): Spelling[] {
@@ -43,10 +46,10 @@ export function remnantsOf(key: string): string[] {
   return remnants;
 }
 
-function add(map: Map<string, Spelling[]>, key: string, spelling: Spelling): void {
+function add<T>(map: Map<string, T[]>, key: string, value: T): void {
   const list = map.get(key);
-  if (!list) map.set(key, [spelling]);
-  else if (list.at(-1) !== spelling) list.push(spelling);
+  if (!list) map.set(key, [value]);
+  else if (list.at(-1) !== value) list.push(value);
 }
 
 export function buildBrandIndex(brands: readonly Brand[], realWords: ReadonlySet<string>): BrandIndex {
@@ -58,7 +61,11 @@ export function buildBrandIndex(brands: readonly Brand[], realWords: ReadonlySet
     byRemnant: new Map(),
     byPart: new Map(),
     realWords,
+    commonByRemnant: new Map(),
   };
+  for (const word of [...readWords('words-in-listings.txt'), ...tradesOfWords().keys()]) {
+    for (const remnant of remnantsOf(word)) add(index.commonByRemnant, remnant, word);
+  }
   for (const spelling of brands.flatMap(spellingsOf)) {
     const { key, parts } = spelling;
     if (index.byKey.has(key)) continue;

@@ -61,3 +61,12 @@ export const ownerOfDomain = (domain: string): Brand | undefined => ownerByDomai
 
 export const ownerOfHost = ({ domain, hostname }: Host): Brand | undefined =>
   ownerOfDomain(domain) ?? ownerOfDomain(hostname);
+
+export const brandsByShortName = lazy(() => {
+  const byName = new Map(allBrands().map((brand) => [brand.name, brand]));
+  return new Map(
+    readRows(dataFile('brand-short-names.tsv')).flatMap(([name = '', shortNames = '']) =>
+      shortNames.split(' ').map((shortName) => [shortName, byName.get(name)] as const),
+    ),
+  );
+});

@@ -66,7 +66,9 @@ export function slipBetween(written: string, key: string): Slip | null {
   if (undoubled(written) === undoubled(key)) return written.length < key.length ? 'undoubled' : 'doubled';
   if (shapeOf(written) === shapeOf(key)) return 'shape';
   const edit = singleEdit(written, key);
-  return edit !== 'swapped' && soundOf(written) === soundOf(key) ? 'sound' : edit;
+  // A short name that also starts differently is another name, however it sounds: Ziko is not Seiko.
+  const isRecognisable = key.length > 5 || written[0] === key[0] || edit !== null;
+  return edit !== 'swapped' && isRecognisable && soundOf(written) === soundOf(key) ? 'sound' : edit;
 }
 
 /** Whether OCR commonly makes this difference out of the right spelling. */

@@ -1,8 +1,18 @@
 import type { Span } from '../listing.ts';
-import { brandIndex, type BrandIndex, type Spelling } from './brand-index.ts';
+import { brandIndex, type BrandIndex, remnantsOf, type Spelling } from './brand-index.ts';
 import type { Brand } from './brand-list.ts';
 import { isLikelySlip, isOcrSlip, nearestSpelling, slipBetween } from './brand-slips.ts';
-import { fold, hasForeignTwin, isCapitalised, keyOf, shapeOf, soundOf, unmask } from './letters.ts';
+import { lazy, readWords } from './data-file.ts';
+import {
+  fold,
+  hasForeignTwin,
+  isCapitalised,
+  keyOf,
+  shapeOf,
+  soundOf,
+  undoubled,
+  unmask,
+} from './letters.ts';
 
 export interface Misspelling extends Span {
   brand: Brand;
@@ -23,6 +33,9 @@ const SPELT_OUT = String.raw`(?:[\p{L}\d][.\-_*·/]){3,20}[\p{L}\d](?![\p{L}\d])
 const TOKEN = new RegExp(`${SPELT_OUT}|${LETTER}+(?:[!@|*'’]${LETTER}+){0,4}`, 'gu');
 const JOINS_A_NAME = /^(?:[\s\-‐‑.]|\. | ?& ?)$/;
 const PLAIN = /^[a-z]+$/;
+const HONORIFIC = /^(?:mr|mrs|ms|prof|herr|frau|mme|madame|monsieur|sr|sra|sig|dhr|mevr)$/;
+
+const givenNames = lazy(() => new Set(readWords('words-given-names.txt')));
 
 /** A word typed in lower case is less likely to be meant as a name. */
 const doubtOf = (text: string) => (isCapitalised(text) ? 0 : 1);
@@ -78,11 +91,26 @@ function masked(text: string, index: BrandIndex): Finding | null {
   return { brand: spelling.brand, disguised: true, ocrCouldCause };
 }
 
+/** "Natrual" and "Lavendar" are slips for ordinary words, whichever brand lies as near. */
+function isOrdinarySlip(written: string, { brand, key }: Spelling, index: BrandIndex): boolean {
+  if (shapeOf(written) === shapeOf(key)) return false;
+  if (brand.isWord && !brand.isFamous) return true;
+  if (brand.isFamous && undoubled(written) === undoubled(key)) return false;
+  const neighbours = remnantsOf(written).flatMap((remnant) => index.commonByRemnant.get(remnant) ?? []);
+  return neighbours.some((word) => word !== key && (!brand.isFamous || slipBetween(written, word) !== null));
+}
+
+/** After "Mrs" or "Sarah" comes a surname, unless it is all but a household name. */
+function isSurname({ brand, disguised }: Finding, before: Token | undefined, token: Token): boolean {
+  if (disguised || !before || token.start - before.end > 2 || !isCapitalised(before.text)) return false;
+  return HONORIFIC.test(before.key) || (!brand.isFamous && givenNames().has(before.key));
+}
+
 function inOneWord({ text, key }: Token, index: BrandIndex): Finding | null {
   if (text.length < 4 || text.length > 41) return null;
   if (PLAIN.test(key)) {
     const spelling = isRealWord(key, index) ? null : nearestSpelling(key, index, doubtOf(text));
-    return spelling && mistyped(key, spelling);
+    return spelling && !isOrdinarySlip(key, spelling, index) ? mistyped(key, spelling) : null;
   }
   if (/^.[.\-_*·/].[.\-_*·/]/u.test(text)) return speltOut(text, index);
   return text.includes('*') ? starred(text, index) : masked(text, index);
@@ -153,7 +181,7 @@ export function findMisspeltBrands(text: string, index = brandIndex()): Misspell
     if (!byWord.has(token.text)) byWord.set(token.text, inOneWord(token, index));
     // A word that belongs to one brand's name is not a slip for another.
     const finding = index.byPart.has(token.key) ? null : byWord.get(token.text);
-    return finding
+    return finding && !isSurname(finding, tokens[at - 1], token)
       ? [{ start: token.start, end: token.end, ...finding }]
       : phrasesAround(text, tokens, at, index);
   });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { allBrands } from './brand-list.ts';
-import { findBrands, findMisspeltBrands, imitatedInAddress } from './brands.ts';
+import { allBrands, brandsByShortName } from './brand-list.ts';
+import { findBrands, findMisspeltBrands, imitatedInAddress, tradeFit } from './brands.ts';
 
 describe('findBrands', () => {
   test.each([
@@ -22,7 +22,7 @@ describe('findBrands', () => {
 
   test('finds every listed brand by its own name, and calls none misspelt', () => {
     const brands = allBrands().filter(({ isRetailer }) => !isRetailer);
-    expect(brands.length).toBeGreaterThan(1800);
+    expect(brands.length).toBeGreaterThan(3800);
     expect(brands.filter((brand) => findBrands(brand.name)[0]?.brand !== brand)).toEqual([]);
     expect(allBrands().filter(({ name }) => findMisspeltBrands(name).length > 0)).toEqual([]);
   });
@@ -55,6 +55,10 @@ describe('findMisspeltBrands', () => {
     ['Аpple', 'Apple', false],
     ["Arс'tеryx", "Arc'teryx", false],
     ['Rοlex', 'Rolex', false],
+    ['ɴike', 'Nike', false],
+    ['ʀᴏʟᴇx', 'Rolex', false],
+    ['𝐆ᴜᴄᴄɪ', 'Gucci', false],
+    ['Ｒ０ｌｅｘ', 'Rolex', false],
   ])('%s disguises %s', (written, name, ocrCouldCause) => {
     expect(found(written)).toMatchObject([{ brand: { name }, disguised: true, ocrCouldCause }]);
   });
@@ -77,6 +81,10 @@ describe('findMisspeltBrands', () => {
     'A5US B05E-200 iPhone15 PS5 Xbox1',
     'Нока сосо Samsunga',
     'A.P.C. I.K.E.A. Nike!',
+    'Natrual linen dress in Lavendar, great Fetures',
+    'Sold by Mrs Lacosta and Sarah Berkeman',
+    'ZIKO Zheen',
+    '𝐍𝐢𝐤𝐞 Ｒｏｌｅｘ ɴᴇᴡ ɪɴ',
   ])('leaves %s alone', (text) => {
     expect(findMisspeltBrands(text)).toEqual([]);
   });
@@ -99,6 +107,20 @@ describe('imitatedInAddress', () => {
     ['hokashoesuk.example', 'Hoka', 'words_added', ['shoes', 'uk']],
     ['the-north-face-outlet.example', 'The North Face', 'words_added', ['outlet']],
     ['coach-clearance.example', 'Coach', 'words_added', ['clearance']],
+    ['salomonhrvatska.example', 'Salomon', 'words_added', ['hrvatska']],
+    ['vejaskonorge.example', 'Veja', 'words_added', ['sko', 'norge']],
+    ['hokaoutlett2026.us.com', 'Hoka', 'words_added', ['outlett', '2026']],
+    ['ukhoka.example', 'Hoka', 'words_added', ['uk']],
+    ['hoka.vbnshop.example', 'Hoka', 'words_added', ['vbnshop']],
+    ['remonte-schuhe.example', 'Remonte', 'words_added', ['schuhe']],
+    ['birkenstocksandalen.example', 'Birkenstock', 'words_added', ['sandalen']],
+    ['merell-schuhe.example', 'Merrell', 'words_added', ['schuhe']],
+    ['tnfoutlet.example', 'The North Face', 'words_added', ['outlet']],
+    ['wilko-clearance.example', 'Wilko', 'words_added', ['clearance']],
+    ['rolex.store', 'Rolex', 'suffix', ['store']],
+    ['amazon.cc', 'Amazon', 'suffix', ['cc']],
+    ['www.meindl.de.com', 'Meindl', 'suffix', ['de.com']],
+    ['https://www-amaz0n-com.translate.goog/dp/1', 'Amazon', 'misspelt', []],
   ])('%s imitates %s', (address, name, how, added) => {
     expect(imitatedInAddress(address)).toMatchObject({ name, how, added });
   });
@@ -110,6 +132,19 @@ describe('imitatedInAddress', () => {
     'hermès.fr',
     'coachoutlet.com',
     'milwaukeetool.eu',
+    'rolex.ch',
+    'adidas.com.co',
+    'meindl.shop',
+    'apple.club',
+    'shein.top',
+    'keenfootwear.de',
+    'columbiasportswear.co.uk',
+    'targetsports.example',
+    'appletoys.example',
+    'mk-plumbing.example',
+    'nbshoes.example',
+    'https://www-amazon-com.translate.goog/dp/1',
+    'www-ebay-com.cdn.ampproject.org/c/s/www.ebay.com/itm/1',
     'pineapple.example',
     'snikers.example',
     'apple-orchard-farm.example',
@@ -122,9 +157,40 @@ describe('imitatedInAddress', () => {
     expect(imitatedInAddress(address)).toBeNull();
   });
 
+  test('gives the brand and the kinds of the added words', () => {
+    expect(imitatedInAddress('skecher-shoesale-uk.example')).toMatchObject({
+      brand: { name: 'Skechers', trade: 'shoes' },
+      isSpeltRightly: false,
+      addedKinds: [{ kind: 'product' }, { kind: 'lure' }, { kind: 'place' }],
+    });
+  });
+
+  test('every short name stands for a listed brand', () => {
+    expect([...brandsByShortName()].filter(([, brand]) => !brand)).toEqual([]);
+  });
+
   test('spans the host as it was written', () => {
     expect(imitatedInAddress('HTTPS://Nike-Outlet.example:8443/a')).toMatchObject({ start: 8, end: 27 });
   });
+});
+
+test.each([
+  ['Rolex', 'Automatic watch, 41 mm', 'same'],
+  ['Rolex', 'Blackout roller blinds', 'other'],
+  ['Dyson', 'Hair dryer', 'same'],
+  ['Dyson', 'Printer paper A4', 'other'],
+  ['Nike', 'Veste de running', 'same'],
+  ['Garnier', 'Robe longue', 'other'],
+  ['Target', 'Recurve bow for archery', 'other'],
+  ['Walmart', 'Recurve bow for archery', 'same'],
+  ['Rolex', 'Submariner 126610', 'unknown'],
+])('the trade of %s beside "%s" is %s', (name, text, fit) => {
+  expect(
+    tradeFit(
+      allBrands().find((brand) => brand.name === name),
+      text,
+    ),
+  ).toBe(fit);
 });
 
 test('any text gives spans that lie within it', () => {

@@ -4,7 +4,8 @@ import type { Brand } from './brand-list.ts';
 import { fold, isCapitalised } from './letters.ts';
 
 export type { Brand } from './brand-list.ts';
-export { imitatedInAddress, type Imitation } from './brands-address.ts';
+export { imitatedInAddress } from './brands-address.ts';
+export type { Imitation } from './imitation.ts';
 export { tradeFit, type Trade } from './trades.ts';
 export { findMisspeltBrands, type Misspelling } from './brands-misspelt.ts';
 

@@ -1,8 +1,8 @@
-import { getPublicSuffix } from 'tldts';
+import { hostOf } from './host.ts';
 
 /** Code, rough dollars per unit, countries that use it, and the signs and words that may mean it. */
 const CURRENCIES: [string, number, string, string][] = [
-  ['USD', 1, 'us', '$ US$ U$S U$ dollar dollars dólares dollari bucks'],
+  ['USD', 1, 'us', '$ US$ U$S U$ dollar dollars dólares dolares dlls dollari bucks'],
   ['EUR', 1.1, '', '€ euro euros eur'],
   ['GBP', 1.3, '', '£ ₤ quid'],
   ['CHF', 1.15, 'ch', 'Fr. SFr. Franken'],
@@ -60,15 +60,31 @@ const currencies = CURRENCIES.map(([code, dollars, country, signs]) => ({
 
 export const CURRENCY_SIGNS = [...new Set(currencies.flatMap(({ signs }) => signs))];
 
+const bySign = new Map(
+  CURRENCY_SIGNS.map((sign) => [sign.toLowerCase(), currencies.filter(({ signs }) => signs.includes(sign))]),
+);
+const readingsOf = (sign: string) => bySign.get(sign.toLowerCase()) ?? [];
+
+export const isAmbiguous = (sign: string): boolean => readingsOf(sign).length > 1;
+
+/** False for "kr" and "€", or "USD" and "MXN": such amounts are never an old and a new price. */
+export function couldBeSameCurrency(one: string, other: string): boolean {
+  return readingsOf(one).some((currency) => readingsOf(other).includes(currency));
+}
+
+/** Whether a code or word names some of the currencies that a sign may mean. */
+export function narrows(code: string, sign: string): boolean {
+  return couldBeSameCurrency(code, sign) && readingsOf(code).length < readingsOf(sign).length;
+}
+
 /**
  * Good for an order of magnitude only. An ambiguous sign is read by the host's country, or else as its
  * dearest currency, so that doubt never makes an offer look too cheap.
  */
 export function inDollars(amount: number, currency: string, url?: string | null): number | null {
-  const wanted = currency.toLowerCase();
-  const readings = currencies.filter(({ signs }) => signs.some((sign) => sign.toLowerCase() === wanted));
+  const readings = readingsOf(currency);
   if (readings.length === 0) return null;
-  const suffix = url ? getPublicSuffix(url) : null;
+  const suffix = url ? hostOf(url)?.suffix : null;
   // A bare .co is sold worldwide and says nothing of Colombia.
   const hostCountry = suffix === 'co' ? undefined : suffix?.split('.').at(-1);
   const local = readings.find(({ country }) => country === hostCountry);

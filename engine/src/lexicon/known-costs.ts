@@ -1,3 +1,4 @@
+import { kindOfWord } from './address-words.ts';
 import { dataFile, lazy, readRows } from './data-file.ts';
 import { fold } from './letters.ts';
 
@@ -31,11 +32,14 @@ const PLATFORM_WITHIN = 2;
 /** What follows these is what the goods fit or resemble, not what they are. */
 const REFERS_TO =
   /^(?:for|fits|fur|pour|para|voor|compatible|kompatibel|compatibile|compativel|inspired|dupe)$/;
+const COMES_WITH =
+  /^(?:with|w|and|incl|including|includes|no|mit|inkl|und|ohne|avec|et|sans|con|y|sin|com|sem|senza|met|en|zonder)$/;
 
 /** Letters and digits part, so that "iPhone16", "S 25" and "S25+" read like their table entries. */
 function wordsOf(text: string): Phrase {
   const plain = fold(text.replace(/[™®'’]/g, ''))
     .replace(/(?<=\d)\+/g, ' plus')
+    .replace(/ [+&] (?=\d|case|charger|games?\b)| \+ /g, ' with ')
     .replace(/\blv\b/g, 'louis vuitton')
     .replace(/\bde longhi\b/g, 'delonghi');
   return plain.match(/[a-z]+|\d+/g) ?? [];
@@ -66,7 +70,15 @@ const table = lazy(() => {
     const first = lead[0] ?? '';
     byFirstWord.set(first, [...(byFirstWord.get(first) ?? []), line]);
   }
-  return { byFirstWord, consoleWords: new Set(wordsOf(kinds.get('@console') ?? '')) };
+  const phrasesOf = (kind: string) => (kinds.get(kind) ?? '').split('|').map(wordsOf);
+  return {
+    byFirstWord,
+    consoles: phrasesOf('@console'),
+    editions: phrasesOf('@edition'),
+    games: phrasesOf('@game'),
+    accessories: phrasesOf('@accessory'),
+    ownParts: phrasesOf('@own part'),
+  };
 });
 
 function standsAt(words: string[], phrase: Phrase, at: number): boolean {
@@ -78,7 +90,7 @@ const positions = (phrase: Phrase, from: number) => phrase.map((_, offset) => fr
 function matchLine(line: Line, words: string[], at: number): Match[] {
   const { lead, variants, name, dollars, isKind } = line;
   if (!standsAt(words, lead, at)) return [];
-  if (line.isPlatform && !namesPlatformItself(words, at)) return [];
+  if (line.isPlatform && !namesPlatformItself(words, at, at + lead.length)) return [];
   if (variants.length === 0) return [{ name, dollars, isKind, covers: positions(lead, at) }];
   return variants.flatMap(({ phrase, name }) => {
     const from = words.findIndex((_, start) => standsAt(words, phrase, start));
@@ -87,11 +99,39 @@ function matchLine(line: Line, words: string[], at: number): Match[] {
   });
 }
 
-function namesPlatformItself(words: string[], at: number): boolean {
+/** The positions at which any of these phrases stands. */
+function placesOf(phrases: Phrase[], words: string[]): number[] {
+  return words.flatMap((_, at) =>
+    phrases.flatMap((phrase) => (standsAt(words, phrase, at) ? positions(phrase, at) : [])),
+  );
+}
+
+/** The words before the list of what comes with the goods. */
+function withoutExtras(words: string[]): string[] {
+  const from = words.findIndex((word, at) => at > 0 && COMES_WITH.test(word));
+  return from < 0 ? words : words.slice(0, from);
+}
+
+function namesAccessory(words: string[], { covers }: Match): boolean {
+  const offered = withoutExtras(words);
+  const own = [...covers, ...placesOf(table().ownParts, offered)];
+  return placesOf(table().accessories, offered).some((at) => !own.includes(at));
+}
+
+/** "PS5 Slim 1TB" is the console, but "PS5 Gran Turismo" and "PS5 controller" are not. */
+function namesPlatformItself(all: string[], at: number, end: number): boolean {
+  const { consoles, editions, games } = table();
+  const words = withoutExtras(all);
+  if (placesOf(consoles, words).length > 0) return true;
+  if (placesOf(games, words).some((place) => !/^\d$/.test(words[place - 1] ?? '') || place === end))
+    return false;
+  const next = words[end];
+  const goesOnAsConsole =
+    !next || placesOf(editions, [next]).length > 0 || (kindOfWord(next) ?? 'product') !== 'product';
   const opening =
     /^(?:sony|microsoft|nintendo|valve|brand|new|sealed|neue?|nuev[oa]|nov[oa]|nuov[oa]|nieuwe?)$/;
   const isFirst = at <= PLATFORM_WITHIN && words.slice(0, at).every((word) => opening.test(word));
-  return isFirst || words.some((word) => table().consoleWords.has(word));
+  return isFirst && goesOnAsConsole;
 }
 
 function isNarrower(match: Match, than: Match): boolean {
@@ -121,5 +161,7 @@ export function knownCost(title: string): KnownCost | null {
   const [cheapest] = matches
     .filter((match) => !matches.some((other) => isNarrower(other, match)))
     .sort((a, b) => a.dollars - b.dollars);
-  return cheapest ? { name: cheapest.name, dollars: cheapest.dollars } : null;
+  return cheapest && !namesAccessory(words, cheapest)
+    ? { name: cheapest.name, dollars: cheapest.dollars }
+    : null;
 }

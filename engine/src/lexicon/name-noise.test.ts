@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { isKeyboardNoise } from './name-noise.ts';
+import { isKeyboardNoise, noiseInAddress } from './name-noise.ts';
 
 const names = (list: string) => list.split(/,\s+/);
 
@@ -13,8 +13,23 @@ test.each(
 test.each([
   ...names(`HDKW, JBK Hobbies, JBKHobbies, BVLGARI, HSBC, DKNY, BLK MKT, Tumblr, Krzesiwo, Schrijfwaren,
     Strumpfwerk, Szczęście, Cwtch, Shenzhen Xinqizhi, Zhuangxiu, Bhattacharjya Textiles, gregk_1967, jmcknght84,
-    djkrystof22, Northwick Supply, 山田商店, 1234567`),
+    Chrzaszczyk, Skrzypczak, Zmrzlinarstvi, Llwyngwril, Gwlyptir, Yildizkaya, Skjaergaard, Xuzhiqiang, Nguyenthuy,
+    Kshirsagar, Nkwenkwezi, Mkhwanazi, djkrystof22, Northwick Supply, 山田商店, 1234567`),
   '',
 ])('%s is not noise', (name) => {
   expect(isKeyboardNoise(name)).toBe(false);
+});
+
+test.each([
+  ['https://www.xkqztv.example/a', 'xkqztv'],
+  ['jhgfdsa-outlet.example', 'jhgfdsa'],
+  ['shopvbnqzk.example', 'shopvbnqzk'],
+  ['a8k3x9.top', 'a8k3x9'],
+  ['jbkgolf.shop', null],
+  ['wszystkodladomu.example', null],
+  ['b2b4you.example', null],
+  ['x7kq2z-9w.myshopify.com', null],
+  ['xkqztv.zorbel.example', null],
+])('the noise in %s is %s', (address, word) => {
+  expect(noiseInAddress(address)).toBe(word);
 });

@@ -1,7 +1,10 @@
 import { readFileSync } from 'node:fs';
+import { readingsOfLabel } from './address-names.ts';
 import { kindOfWord } from './address-words.ts';
 import { brandIndex, type BrandIndex } from './brand-index.ts';
+import { ownerOfHost } from './brand-list.ts';
 import { weightsFile, lazy } from './data-file.ts';
+import { hasCheapSuffix, hostOf, wordsOfLabels } from './host.ts';
 import { fold } from './letters.ts';
 import { noiseOdds, type NameModel } from './name-model.ts';
 
@@ -13,7 +16,7 @@ const SHORTEST_NOISE = 5;
 const trainedModel = lazy(() => new Int8Array(readFileSync(NAME_MODEL_FILE)));
 
 /** Five letters may well be initials, so they need stronger odds. */
-const oddsNeeded = (word: string) => (word.length === SHORTEST_NOISE ? 5 : 2);
+const oddsNeeded = (word: string) => (word.length === SHORTEST_NOISE ? 5 : 1);
 
 /** "JBKHobbies" is two words, but "xKqZtR" and "x7kq2zt" are one each. */
 function wordsOf(name: string): string[] {
@@ -43,4 +46,25 @@ export function isKeyboardNoise(
     .filter((word) => word.length >= SHORTEST_NOISE && /^[a-z]+$/i.test(word))
     .map((word) => withoutShopWord(fold(word)))
     .some((word) => !byKey.has(word) && noiseOdds(word, model) > oddsNeeded(word));
+}
+
+/** Hosts glue initials to words, so they need stronger odds than names do, unless the suffix is cheap. */
+const SUFFIX_WEIGHT = 1;
+/** Letters and digits that change places three times, as in a generated key. */
+const SHUFFLED = /^(?=.{6})(?:[a-z]{1,3}\d{1,3}[a-z]{1,3}\d|\d{1,3}[a-z]{1,3}\d{1,3}[a-z])[a-z\d]*$/;
+
+/** The word of a host's own label that is keyboard noise, as written there, or null. */
+export function noiseInAddress(address: string): string | null {
+  const host = hostOf(address);
+  // Shop hosts give every new shop a generated label, and content networks give one to every customer.
+  if (!host || ownerOfHost(host) || (host.isRented && /\d/.test(host.label))) return null;
+  const isCheap = hasCheapSuffix(host);
+  const isNoise = (word: string) => {
+    if (isCheap && SHUFFLED.test(word)) return true;
+    // Initials before a known word, as in "jbkgolf", leave too little to judge.
+    const name = (readingsOfLabel(word)[0]?.name ?? word).replace(/\d/g, '');
+    if (name.length < SHORTEST_NOISE || !/^[a-z]+$/.test(name) || brandIndex().byKey.has(name)) return false;
+    return noiseOdds(name, trainedModel()) > oddsNeeded(name) + (isCheap ? -SUFFIX_WEIGHT : SUFFIX_WEIGHT);
+  };
+  return wordsOfLabels(host.label).find(isNoise) ?? null;
 }

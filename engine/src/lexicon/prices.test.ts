@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { findPercents, findPrices, inDollars, parseAmount } from './prices.ts';
+import { couldBeSameCurrency, findPercents, findPrices, inDollars, parseAmount } from './prices.ts';
 
 test.each([
   ['1.226 €', 1226],
@@ -48,6 +48,19 @@ test.each([
   ['Gr. 42, 90 €', [90]],
   ['fits 5S/6 and XS/S/8, S/ 199', [199]],
   ['asking $2.5k', [2500]],
+  ['$5k or 4,5k €', [5000, 4500]],
+  ['Preis 1.350,- VB', [1350]],
+  ['VB 80, nur Abholung', [80]],
+  ['150 ono, was £300', [150, 300]],
+  ['£150 ono', [150]],
+  ['5k obo', [5000]],
+  ['200 à débattre', [200]],
+  ['iPhone 13 obo, Golf 2015 VB, 4k TV, 10 onions, 3 VB, Zimmer 2,-3', []],
+  ['£3.355 £2.95', [3.355, 2.95]],
+  ['$1.125 $0.985', [1.125, 0.985]],
+  ['1,659 €/l', [1.659]],
+  ['£1.200, £3,355, 3.355 €, $12.990, R$ 1.299', [1200, 3355, 3355, 12990, 1299]],
+  ['$1,199 USD 2 left', [1199]],
   ['Canon R5, 6 Ft cable, TRY 2 free, size EUR 42', []],
 ])('finds the prices in %s', (text, amounts) => {
   expect(findPrices(text).map(({ amount }) => amount)).toEqual(amounts);
@@ -109,4 +122,35 @@ test('an ambiguous sign follows the host, or else the dearest reading', () => {
   expect(inDollars(1000, 'kr')).toBeCloseTo(150);
   expect(inDollars(100, 'Euro')).toBeCloseTo(110);
   expect(inDollars(100, 'shells')).toBeNull();
+});
+
+test.each([
+  ['$1,199 USD', ['USD']],
+  ['US $1,199', ['US$']],
+  ['$20 USD $27 CAD', ['USD', 'CAD']],
+  ['USD $20 CAD $27', ['USD', 'CAD']],
+  ['$60 dólares ($1,100 MXN)', ['dólares', 'MXN']],
+  ['899 kr €79', ['kr', '€']],
+  ['¥12,000 (US$80.00)', ['¥', 'US$']],
+  ['$20 each, NEW $30', ['$', '$']],
+  ['150 ono', ['£']],
+])('the currencies of %s', (text, currencies) => {
+  expect(findPrices(text).map(({ currency }) => currency)).toEqual(currencies);
+});
+
+test('a stated code wins over the host, also behind a proxy', () => {
+  const [{ amount, currency }] = findPrices('$1,199 USD');
+  expect(inDollars(amount, currency, 'https://tienda.com.mx/')).toBe(1199);
+  expect(inDollars(1000, '$', 'https://tienda-com-mx.translate.goog/')).toBeCloseTo(55);
+});
+
+test('tells currencies apart only when it is sure', () => {
+  expect(couldBeSameCurrency('$', 'MXN')).toBe(true);
+  expect(couldBeSameCurrency('€', 'Euro')).toBe(true);
+  expect(couldBeSameCurrency('USD', 'MXN')).toBe(false);
+  expect(couldBeSameCurrency('kr', '€')).toBe(false);
+});
+
+test('keeps both readings of dollars with a point and three digits', () => {
+  expect(findPrices('$1.125')).toMatchObject([{ amount: 1125, otherReading: 1.125 }]);
 });

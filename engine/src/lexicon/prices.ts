@@ -1,14 +1,18 @@
 import type { Span } from '../listing.ts';
 import { NUMBER, numberValue } from './amounts.ts';
+import { findBarePrices, NUMBER_LABEL } from './bare-prices.ts';
 import { CURRENCY_SIGNS } from './currencies.ts';
+import { withStatedCurrency, withThreeDecimals } from './price-context.ts';
 
 export { parseAmount } from './amounts.ts';
-export { inDollars } from './currencies.ts';
+export { couldBeSameCurrency, inDollars } from './currencies.ts';
 
 export interface Price extends Span {
   amount: number;
-  /** The sign, code or word as written, which is what `inDollars` takes. */
+  /** The sign, code or word as written (or as "VB" or "ono" implies it), which is what `inDollars` takes. */
   currency: string;
+  /** "$1.125" is 1125 in Chile and 1.125 in the US. Where the text does not tell, this is the smaller. */
+  otherReading?: number;
 }
 
 export interface Percent extends Span {
@@ -42,7 +46,7 @@ const SIGN = CURRENCY_SIGNS.toSorted((a, b) => b.length - a.length)
   .map(signPattern)
   .join('|');
 const TOKEN = new RegExp(
-  String.raw`(?<sign>${SIGN})|(?<!\d)${NUMBER}(?!\d)(?:[.,] ?[-–—]{1,2}(?!\d))?`,
+  String.raw`(?<sign>${SIGN})|(?<!\d)${NUMBER}(?!\d)(?:[.,] ?[-–—]{1,2}(?!\d)|(?<![$£€] ?[\d.,]{1,9})k(?= ?(?:€|[$£](?! ?\d)|euro?s?\b)))?`,
   'gu',
 );
 
@@ -83,10 +87,6 @@ function leads(before: Token, sign: Token, after: Token, afterHasOwnSign: boolea
   return !afterHasOwnSign && /[$£₹¥]|^R|^CHF/.test(sign.text);
 }
 
-/** The label of a size, model or quantity, whose number must not be taken as the thousands of a price. */
-const NUMBER_LABEL =
-  /(?:\b(?:size|gr|größe|taille|talla|taglia|tamanho|maat|eu|uk|qty|no|nr|model|iphone|ipad|pixel|series|playstation|ps|switch|jordan|max|pro|mini|gen|of|x)[.:]? |\p{L})$/iu;
-
 function withoutLabelledNumber(text: string, number: Token): Token {
   const space = number.text.search(/ \d{3}/);
   if (space < 0 || !NUMBER_LABEL.test(text.slice(Math.max(0, number.start - 14), number.start)))
@@ -107,7 +107,7 @@ function toPrice(sign: Token, number: Token): Price {
   return {
     start: Math.min(sign.start, number.start),
     end: Math.max(sign.end, number.end),
-    amount: numberValue(number.text.replace(/\D+$/, '')),
+    amount: numberValue(number.text.replace(/\D+$/, '')) * (number.text.endsWith('k') ? 1000 : 1),
     currency: sign.text,
   };
 }
@@ -181,8 +181,19 @@ function isSplitByEuroSign(before: Token, sign: Token, after: Token): boolean {
 /** Amounts that carry a currency, in running text. */
 export function findPrices(text: string): Price[] {
   if (!/\d/.test(text)) return [];
-  const prices = chains(text).flatMap((chain) => pricesInChain(text, chain));
-  return prices.filter((price, at) => price.start >= (prices[at - 1]?.end ?? 0));
+  const signed: Price[] = [];
+  for (const price of chains(text).flatMap((chain) => pricesInChain(text, chain))) {
+    const freeFrom = signed.at(-1)?.end ?? 0;
+    if (price.start >= freeFrom) signed.push(withStatedCurrency(text, price, freeFrom));
+  }
+  return withThreeDecimals(text, withBarePrices(text, signed));
+}
+
+function withBarePrices(text: string, signed: Price[]): Price[] {
+  const taken = new Uint8Array(text.length);
+  const claims = ({ start, end }: Price) =>
+    !taken.subarray(start, end).includes(1) && taken.fill(1, start, end);
+  return [...signed, ...findBarePrices(text)].filter(claims).sort((a, b) => a.start - b.start);
 }
 
 // A dash is a minus when it is not the middle of a range such as "20-70%" or "20% - 70%".

@@ -13,20 +13,19 @@ export interface ListedRetailer extends Retailer {
   marks: string;
 }
 
-// Subdomains are allowed rather than denied, since retailers also run forums, clouds and link shorteners.
+// Subdomains are allowed rather than denied, since retailers also run forums and clouds.
 const STOREFRONT_LABELS = new Set(
   `mobile web touch shop shops store stores shopping smile intl global world international eur asia row euqs
   item items product products produto articulo lista listado detail page catalog search suchen
   groceries grocery direct outlet fashion books music home tienda loja boutique spesaonline simple super
-  befr benl cafr cgi offer motors auto carro moto secure checkout cart basket buy deals marketplace`.split(
-    /\s+/,
-  ),
+  befr benl cafr cgi offer motors auto carro moto secure checkout cart basket buy deals marketplace
+  sale best campaign pages inmueble casa departamento imovel`.split(/\s+/),
 );
-// "dl" is no locale: it is how deep-link redirectors are named.
-const MOBILE_OR_LOCALE_LABEL = /^(?:www\d?|m|(?!dl$)[a-z]{2}(?:-[a-z]{2})?)$/;
+const SHARE_LABEL = /^(?:a|s|dl|app|share|sharing|star|click|onelink|api-shein)$/;
+const MOBILE_OR_LOCALE_LABEL = /^(?:www\d?|m|[a-z]{2}(?:-[a-z]{2})?)$/;
 
 function isStorefrontLabel(label: string): boolean {
-  return MOBILE_OR_LOCALE_LABEL.test(label) || STOREFRONT_LABELS.has(label);
+  return MOBILE_OR_LOCALE_LABEL.test(label) || SHARE_LABEL.test(label) || STOREFRONT_LABELS.has(label);
 }
 
 export function expandDomains(pattern: string): string[] {
@@ -55,7 +54,10 @@ export function allRetailers(): readonly ListedRetailer[] {
   return directory().all;
 }
 
-/** The retailer whose own storefront serves this address, directly or through a translation or AMP proxy. */
+/**
+ * The retailer whose storefront or share page is at this address, directly or through a translation or AMP proxy.
+ * A share link can lead anywhere, so ask only of the address that finally served or refused the page.
+ */
 export function retailerAt(url: string): Retailer | null {
   const address = URL.parse(url);
   if (!address || !/^https?:$/.test(address.protocol)) return null;

@@ -2,7 +2,7 @@ import type { Brand } from './brand-list.ts';
 import { dataFile, lazy, readRows } from './data-file.ts';
 import { fold } from './letters.ts';
 
-/** Each trade, with those into which its brands commonly reach. `retail` is a chain that sells anything. */
+/** Each trade, with those into which its brands commonly reach. `retail` is a chain that sells anything; no listed brand is in `other`. */
 const NEIGHBOURS = {
   fashion: ['shoes', 'watches'],
   watches: [],
@@ -11,11 +11,12 @@ const NEIGHBOURS = {
   sports: ['fashion', 'shoes', 'outdoor'],
   beauty: [],
   electronics: ['home', 'music'],
-  home: ['electronics', 'tools'],
+  home: ['tools'],
   tools: ['home'],
   toys: [],
   music: ['electronics'],
   retail: [],
+  other: [],
 } as const;
 
 export type Trade = keyof typeof NEIGHBOURS;

@@ -6,9 +6,10 @@ import { FEATURE_COUNT, featuresOf, WEIGHT_STEP } from '../../src/lexicon/name-m
 import { NAME_MODEL_FILE } from '../../src/lexicon/name-noise.ts';
 import { Random } from '../random.ts';
 import { ALPHABET, NOISE_KINDS } from './noise.ts';
-import { dictionaries, peopleNames, placeWords } from './sources.ts';
+import { dictionaries, otherDictionaries, peopleNames, placeWords } from './sources.ts';
+import { nameOfSyllables } from './syllables.ts';
 
-const STEPS = 3_000_000;
+const STEPS = 4_000_000;
 const FIRST_RATE = 0.03;
 
 const withoutVowels = (word: string) => word.charAt(0) + word.slice(1).replace(/[aeiou]/g, '');
@@ -16,6 +17,8 @@ const withoutVowels = (word: string) => word.charAt(0) + word.slice(1).replace(/
 /** Ways to draw an honest name, each as likely as the next. */
 function honestNames(random: Random, brands: readonly Brand[]): (() => string)[] {
   const languages = dictionaries();
+  const others = otherDictionaries();
+  const otherWord = () => random.pick(random.pick(others));
   const short = languages.map((words) => words.filter((word) => word.length <= 6));
   const [people, places] = [peopleNames(), placeWords()];
   const brandKeys = brands.map(({ name }) => keyOf(name).replace(/\d/g, ''));
@@ -28,6 +31,9 @@ function honestNames(random: Random, brands: readonly Brand[]): (() => string)[]
   return [
     word,
     person,
+    otherWord,
+    otherWord,
+    () => nameOfSyllables(random),
     () => random.pick(places),
     () => random.pick(places),
     () => random.pick([brand, brand, () => random.pick(written)])(),
@@ -63,7 +69,7 @@ export function fitNameModel(brands: readonly Brand[]): Int8Array {
   return Int8Array.from(weights, (weight) => Math.max(-127, Math.min(127, Math.round(weight / WEIGHT_STEP))));
 }
 
-/** Trains the model behind `isKeyboardNoise` and writes it to engine/data. The same sources give the same bytes. */
+/** Trains the model behind `isKeyboardNoise` and writes it to engine/weights. The same sources give the same bytes. */
 export function trainNameModel(): void {
   writeFileSync(NAME_MODEL_FILE, fitNameModel(allBrands()));
 }

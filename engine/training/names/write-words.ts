@@ -5,7 +5,7 @@ import { allBrands } from '../../src/lexicon/brand-list.ts';
 import { DOUBT_BESIDE_SELLING_WORDS, nearestSpelling } from '../../src/lexicon/brand-slips.ts';
 import { dataFile } from '../../src/lexicon/data-file.ts';
 import { keyOf, soundOf } from '../../src/lexicon/letters.ts';
-import { cities, dictionaries, peopleNames, placeWords } from './sources.ts';
+import { cities, dictionaries, givenNames, peopleNames, placeWords } from './sources.ts';
 
 const LANGUAGES = 'en de fr es pt it nl pl cs sk hu ro hr sl sv da nb fi et lv lt tr'.split(' ');
 const MAIN_LANGUAGE_COUNT = 7;
@@ -87,4 +87,9 @@ write(
     '(GeoNames, CC BY 4.0).',
   ],
   places(),
+);
+write(
+  'words-given-names.txt',
+  ['First names. Made by engine/training/names/write-words.ts from @faker-js/faker (MIT).'],
+  givenNames(),
 );
