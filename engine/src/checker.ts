@@ -2,7 +2,7 @@ import type { Assessment } from '#contract';
 import { ENCODER_MODEL } from './model/encoder-model.ts';
 import type { Listing, Source } from './listing.ts';
 import { fetchModel } from './model/hub.ts';
-import { openImageReader, prepareOcrModels } from './read/image/index.ts';
+import { prepareOcrModels } from './read/image/models.ts';
 import type { EngineSettings } from './settings.ts';
 import { type Checked, judgeAddition } from './verdict/addition.ts';
 
@@ -29,9 +29,10 @@ export async function openChecker(
   { threads }: { threads: number },
 ): Promise<Checker> {
   // Imported only now, so that a process that hands its checks to workers loads no model code.
-  const [{ readPage }, { conclude, openJudge }] = await Promise.all([
+  const [{ readPage }, { conclude, openJudge }, { openImageReader }] = await Promise.all([
     import('./read/page/index.ts'),
     import('./verdict/index.ts'),
+    import('./read/image/index.ts'),
   ]);
   const [images, judge] = await Promise.all([
     openImageReader(settings, { threads }),

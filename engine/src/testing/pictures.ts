@@ -1,5 +1,6 @@
 import sharp from 'sharp';
-import { openImageReader, prepareOcrModels } from '../read/image/index.ts';
+import { openImageReader } from '../read/image/index.ts';
+import { prepareOcrModels } from '../read/image/models.ts';
 import { engineSettings, parseSettings } from '../settings.ts';
 
 export const PHONE = { width: 740, height: 1600 };

@@ -8,19 +8,17 @@ import {
   type Verdict,
   writeSummary,
 } from '#contract';
-import type { Block, Listing } from '../listing.ts';
+import type { Listing } from '../listing.ts';
+import { appendScreen, lettersOf } from '../read/image/append.ts';
 
 export interface Checked {
   assessment: Assessment;
   listing: Listing;
 }
 
-/** Shorter lines, such as a price or "Yes", can stand in a listing twice. */
-const MIN_REPEATED_LETTERS = 12;
 /** A checkout or a footer says these better than the item's own page does. */
 const BETTER_WHEN_ADDED: SeenKind[] = ['payment', 'company'];
 
-const lettersOf = (text: string) => text.toLowerCase().replace(/[^\p{L}\d]/gu, '');
 const isJudged = ({ verdict }: Assessment) => verdict !== 'not_enough_data';
 
 /** Judges added pictures as more of an earlier listing. No earlier warning is lost or lowered. */
@@ -56,18 +54,10 @@ export async function judgeAddition(
   };
 }
 
-/** What was read before is left out, or a review that is shown twice would look copied. */
 function join(earlier: Listing, added: Listing): Listing {
-  const known = earlier.blocks.map(({ text }) => lettersOf(text)).join('');
-  const isNew = ({ text }: Block) =>
-    lettersOf(text).length < MIN_REPEATED_LETTERS || !known.includes(lettersOf(text));
-  const firstGroup = earlier.blocks.reduce((next, { group = -1 }) => Math.max(next, group + 1), 0);
-  const blocks = added.blocks
-    .filter(isNew)
-    .map((block) => (block.group === undefined ? block : { ...block, group: firstGroup + block.group }));
   return {
     ...earlier,
-    blocks: [...earlier.blocks, ...blocks],
+    blocks: appendScreen(earlier.blocks, added.blocks),
     extent: added.extent === 'broken' ? 'broken' : earlier.extent,
     unread: Math.max(earlier.unread ?? 0, added.unread ?? 0),
   };

@@ -1,7 +1,7 @@
 import { fileTypeFromBuffer } from 'file-type';
 import decodeHeic from 'heic-decode';
 import sharp, { type Sharp } from 'sharp';
-import { Problem } from '#contract';
+import { MAX_PICTURE_PARTS, Problem } from '#contract';
 import type { Picture } from './picture.ts';
 
 const MAX_MEGAPIXELS = 64;
@@ -14,6 +14,7 @@ const SCROLLING_RATIO = 2.5;
 const SCROLLING_WIDTH = 1200;
 const MAX_HEIGHT = 20_000;
 const MAX_WIDTH = 4000;
+const MAX_READING_PIXELS = SCROLLING_WIDTH * MAX_HEIGHT;
 
 // Each picture is read once, so a cache would only hold memory.
 sharp.cache(false);
@@ -24,12 +25,36 @@ interface Opened {
   height: number;
 }
 
+/** Parts of one width stay so, however their heights differ, or their overlaps would not match. */
+export async function decodeParts(parts: Uint8Array[]): Promise<Picture[]> {
+  if (parts.length < 1 || parts.length > MAX_PICTURE_PARTS) {
+    throw new Problem('invalid_request', `Send one to ${MAX_PICTURE_PARTS} parts of a capture.`);
+  }
+  const scaleByWidth = new Map<number, number>();
+  let rows = 0;
+  const sizeOf = (width: number, height: number) => {
+    const scale = scaleByWidth.get(width) ?? readingScale(width, height);
+    scaleByWidth.set(width, scale);
+    rows += height * scale;
+    if (rows > MAX_HEIGHT || rows * width * scale > MAX_READING_PIXELS) {
+      throw new Problem('too_large', 'This capture is too long to read. Crop it to the part with the offer.');
+    }
+    return { width: Math.ceil(width * scale), height: Math.ceil(height * scale) };
+  };
+  const pictures: Picture[] = [];
+  for (const bytes of parts) pictures.push(await decodePicture(bytes, sizeOf));
+  return pictures;
+}
+
 /** Gives upright, opaque sRGB pixels at the size at which they are read. */
-export async function decodePicture(bytes: Uint8Array): Promise<Picture> {
+async function decodePicture(
+  bytes: Uint8Array,
+  sizeOf: (width: number, height: number) => { width: number; height: number },
+): Promise<Picture> {
   try {
     const { image, width, height } = await open(bytes);
     const { data, info } = await image
-      .resize({ ...readingSize(width, height), fit: 'fill' })
+      .resize({ ...sizeOf(width, height), fit: 'fill' })
       .toColourspace('srgb')
       .raw()
       .toBuffer({ resolveWithObject: true });
@@ -99,16 +124,11 @@ function refuseHuge(width: number, height: number): void {
   }
 }
 
-function readingSize(width: number, height: number): { width: number; height: number } {
+function readingScale(width: number, height: number): number {
   const enlarged = Math.min(2, Math.max(1, COMFORTABLE_SIDE / Math.max(width, height)));
-  const scale =
-    height > SCROLLING_RATIO * width
-      ? Math.min(enlarged, SCROLLING_WIDTH / width)
-      : Math.min(enlarged, Math.sqrt(READING_PIXELS / (width * height)), MAX_WIDTH / width);
-  if (height * scale > MAX_HEIGHT) {
-    throw new Problem('too_large', 'This capture is too long to read. Crop it to the part with the offer.');
-  }
-  return { width: Math.ceil(width * scale), height: Math.ceil(height * scale) };
+  return height > SCROLLING_RATIO * width
+    ? Math.min(enlarged, SCROLLING_WIDTH / width)
+    : Math.min(enlarged, Math.sqrt(READING_PIXELS / (width * height)), MAX_WIDTH / width);
 }
 
 /** Picks a ground on which whatever borders on transparency shows, be it dark text, light text or both. */

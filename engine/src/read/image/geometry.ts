@@ -29,6 +29,13 @@ export const overlapY = (a: Rect, b: Rect): number => Math.min(a.bottom, b.botto
 export const sharesRow = (a: Rect, b: Rect): boolean =>
   overlapY(a, b) > 0.5 * Math.min(heightOf(a), heightOf(b));
 
+/** With a pixel or two to spare. */
+export const contains = (outer: Rect, inner: Rect): boolean =>
+  inner.left > outer.left - 2 &&
+  inner.right < outer.right + 2 &&
+  inner.top > outer.top - 2 &&
+  inner.bottom < outer.bottom + 2;
+
 export const around = (rects: Rect[]): Rect => ({
   left: Math.min(...rects.map((rect) => rect.left)),
   top: Math.min(...rects.map((rect) => rect.top)),

@@ -1,9 +1,14 @@
 import type { Block, Listing, Source } from '../../listing.ts';
 import type { ModelSettings } from '../../model/hub.ts';
-
-export { prepareOcrModels } from './models.ts';
+import { appendScreen } from './append.ts';
+import { stitch } from './capture.ts';
+import { decodeParts } from './decode.ts';
+import { layOut } from './layout/index.ts';
+import { MAX_COLUMNS, ocrFiles, openOcr } from './ocr/index.ts';
+import { placeOnParts } from './parts.ts';
 
 export interface ImageReader {
+  /** `firstPicture` is the number that the first picture has in its check. */
   read(
     source: Exclude<Source, { kind: 'page' }>,
     options?: { firstPicture?: number; signal?: AbortSignal },
@@ -14,29 +19,26 @@ export async function openImageReader(
   settings: ModelSettings,
   { threads }: { threads: number },
 ): Promise<ImageReader> {
-  // Imported only now, so that a process that just prepares the models loads no native code.
-  const [{ decodePicture }, { ocrFiles, openOcr }, { layOut }] = await Promise.all([
-    import('./decode.ts'),
-    import('./ocr/index.ts'),
-    import('./layout/index.ts'),
-  ]);
   const ocr = await openOcr(ocrFiles(settings), threads);
 
   return {
     async read(source, { firstPicture = 0, signal } = {}) {
       const [parts, url] = source.kind === 'image' ? [[source.bytes], source.url] : [source.parts, null];
-      const blocks: Block[] = url ? [{ text: url, role: 'address' }] : [];
-      let unread = 0;
-      for (const [index, bytes] of parts.entries()) {
-        signal?.throwIfAborted();
-        const picture = await decodePicture(bytes);
-        const seen = await ocr(picture, signal);
-        const known = new Set(blocks.map(({ text }) => text));
-        const fresh = layOut(seen, picture).filter(({ text }) => !known.has(text));
-        blocks.push(...fresh.map((block) => (url ? block : { ...block, picture: firstPicture + index })));
+      signal?.throwIfAborted();
+      let blocks: Block[] = [];
+      let [unread, columnsLeft, nextPicture] = [0, MAX_COLUMNS, firstPicture];
+      for (const sheet of stitch(await decodeParts(parts))) {
+        const seen = await ocr(sheet.picture, { maxColumns: columnsLeft, signal });
+        const laidOut = layOut(seen, sheet.picture);
+        // The shopper has no copy of a linked picture, so it has no number.
+        blocks = appendScreen(blocks, url ? laidOut : placeOnParts(laidOut, sheet, nextPicture));
+        nextPicture += sheet.parts.length;
         unread = Math.max(unread, seen.unread);
+        columnsLeft -= seen.columns;
+        if (columnsLeft < 0) break;
       }
-      return { source: 'image', url, blocks, extent: 'partial', unread };
+      if (url) blocks.unshift({ text: url, role: 'address' });
+      return { source: 'image', url, blocks, extent: columnsLeft < 0 ? 'broken' : 'partial', unread };
     },
   };
 }

@@ -5,8 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { engineSettings, parseSettings } from '../../settings.ts';
-import { prepareOcrModels } from './index.ts';
-import { DETECTOR, RECOGNISER } from './models.ts';
+import { DETECTOR, prepareOcrModels, RECOGNISER } from './models.ts';
 
 test('takes the pinned files from the hub once, and loads no runtime for it', async () => {
   const own = parseSettings(engineSettings, process.env);

@@ -1,12 +1,10 @@
 import type { EvidenceBox } from '#contract';
 import type { Block, Span, Word } from '../../../listing.ts';
 import { around, type Rect } from '../geometry.ts';
-import { clamp, colourDistance, medianColour } from '../picture.ts';
+import { clamp } from '../picture.ts';
+import { findHeadings } from './headings.ts';
 import type { Screen } from './screen.ts';
-import { type Passage, type Token, wordCount } from './text.ts';
-
-/** How many times the size of the body text a heading is at least. */
-const HEADING_MIN = 1.2;
+import type { Passage, Token } from './text.ts';
 
 export function toBlocks(passages: Passage[], screen: Screen): Block[] {
   const headings = findHeadings(passages, screen);
@@ -25,33 +23,13 @@ export function toBlocks(passages: Passage[], screen: Screen): Block[] {
       text: passage.text,
       role: passage.role,
       ...(headings.has(passage) && { heading: headings.get(passage) }),
+      ...(passage.isAlt && { isAlt: true }),
       ...(struck.length > 0 && { struck }),
       ...(passage.group !== undefined && { group: passage.group }),
       box: boxOf(passage.tokens, screen),
       words,
     };
   });
-}
-
-/** Level 1 is the largest wording; a large price or timer is no heading. */
-function findHeadings(passages: Passage[], screen: Screen): Map<Passage, number> {
-  const worded = passages.filter(
-    ({ role, text, tokens }) =>
-      role === 'main' && !/^\d+ \S+ \d+ /.test(text) && wordCount(text) >= Math.min(2, tokens.length / 2),
-  );
-  const sizes = worded.map((passage) => passage.size).sort((a, b) => a - b);
-  const body = sizes[(sizes.length - 1) >> 1] ?? 0;
-  // Large letters on another ground belong to a button, a banner or the goods in the photo.
-  const grounds = [screen.pageColour(), medianColour(worded.map((passage) => passage.ground))];
-  const isOnPage = (passage: Passage) =>
-    grounds.some((ground) => colourDistance(passage.ground, ground) < 16) ||
-    (screen.isPhone && !screen.isBoxed(passage));
-  const large = worded.filter(
-    (passage) => passage.size > HEADING_MIN * body && passage.lines.length <= 4 && isOnPage(passage),
-  );
-  const largest = Math.max(...large.map((passage) => passage.size));
-  const levelOf = ({ size }: Passage) => (size > 0.93 * largest ? 1 : size > 0.75 * largest ? 2 : 3);
-  return new Map(large.map((passage) => [passage, levelOf(passage)]));
 }
 
 function boxOf(tokens: Token[], { picture: { width, height } }: Screen): EvidenceBox {

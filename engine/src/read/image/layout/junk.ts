@@ -13,7 +13,9 @@ export function withoutJunk(pieces: SeenWord[][]): SeenWord[][] {
       const kept = words
         .map((word) => ({ ...word, text: clean(isLatin ? word.text.replace(IDEOGRAPH, '') : word.text) }))
         .filter((word) => word.text !== '');
-      return kept.filter((word, index) => !((index === 0 || index === kept.length - 1) && isIcon(word)));
+      return withoutPins(kept).filter(
+        (word, index, { length }) => !((index === 0 || index === length - 1) && isIcon(word)),
+      );
     })
     .filter((words) => MEANINGFUL.test(textOf(words)) && !isNoise(words));
 }
@@ -25,6 +27,18 @@ const clean = (text: string) =>
 
 const isIcon = ({ text, confidence }: SeenWord) =>
   text.length === 1 && (/[<>]/.test(text) || (confidence < 0.7 && /\p{L}/u.test(text)));
+
+/** A map pin is read as "©", but unsurely, and it is taller than it is wide, or than the text beside it. */
+function withoutPins(words: SeenWord[]): SeenWord[] {
+  const hasYear = /(?:19|20)\d\d/.test(textOf(words));
+  return words.flatMap((word, index) => {
+    const { text, confidence, region, size } = word;
+    if (!text.startsWith('©') || confidence > 0.95) return word;
+    if (text !== '©') return confidence < 0.7 && !hasYear ? { ...word, text: text.slice(1) } : word;
+    const isTall = region.height > 1.15 * region.width;
+    return isTall || (!hasYear && size > 1.2 * (words[index + 1]?.size ?? 0)) ? [] : word;
+  });
+}
 
 function isNoise(words: SeenWord[]): boolean {
   const { length } = textOf(words);

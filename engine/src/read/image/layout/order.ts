@@ -1,4 +1,4 @@
-import { around, heightOf, overlapY, type Rect } from '../geometry.ts';
+import { around, heightOf, overlapY, type Rect, sharesRow } from '../geometry.ts';
 
 /** Reading order: cuts at the widest empty band, across or down, and reads each side in turn. */
 export function inReadingOrder<Item extends Rect>(items: Item[]): Item[] {
@@ -10,7 +10,10 @@ export function inReadingOrder<Item extends Rect>(items: Item[]): Item[] {
   return [...inReadingOrder(cut.before), ...inReadingOrder(cut.after)];
 }
 
-/** Chat bubbles leave a band down the middle too, as does a lone price beside a list. */
+export const inRowOrder = <Item extends Rect>(items: Item[]): Item[] =>
+  items.toSorted((a, b) => (sharesRow(a, b) ? a.left - b.left : a.top - b.top));
+
+/** A lone price beside a list leaves a band down the middle too. */
 function areColumns({ before, after }: { before: Rect[]; after: Rect[] }): boolean {
   const heights = [heightOf(around(before)), heightOf(around(after))];
   return (

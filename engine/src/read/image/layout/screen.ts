@@ -1,3 +1,4 @@
+import { type Flood, flooder } from '../flood.ts';
 import { boundsOf, centreY, type Point, type Rect, turn } from '../geometry.ts';
 import type { SeenWord } from '../ocr/words.ts';
 import { type Colour, colourAt, colourDistance, medianColour, type Picture } from '../picture.ts';
@@ -10,6 +11,7 @@ const EDGE = 9;
 export class Screen {
   readonly width: number;
   readonly height: number;
+  readonly flood: Flood;
   private readonly centre: Point;
   /** From the levelled screen to the picture, after turning about the centre. */
   private readonly shift: Point;
@@ -21,6 +23,7 @@ export class Screen {
     const isSideways = Math.abs(Math.sin(skew)) > Math.SQRT1_2;
     this.width = isSideways ? picture.height : picture.width;
     this.height = isSideways ? picture.width : picture.height;
+    this.flood = flooder(this.width, this.height);
     this.centre = { x: this.width / 2, y: this.height / 2 };
     this.shift = { x: (picture.width - this.width) / 2, y: (picture.height - this.height) / 2 };
   }
@@ -35,6 +38,7 @@ export class Screen {
   }
 
   colourAt(x: number, y: number): Colour {
+    if (this.skew === 0) return colourAt(this.picture, x, y);
     const point = turn({ x, y }, this.skew, this.centre);
     return colourAt(this.picture, point.x + this.shift.x, point.y + this.shift.y);
   }

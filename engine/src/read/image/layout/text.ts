@@ -23,6 +23,8 @@ export interface Passage extends Run {
   lines: Run[];
   role: Role;
   group?: number;
+  isInPhoto?: boolean;
+  isAlt?: boolean;
 }
 
 export function runOf(tokens: Token[]): Run {

@@ -1,4 +1,6 @@
 import { centreX, centreY, overlapX, sharesRow } from '../geometry.ts';
+import { colourDistance } from '../picture.ts';
+import type { Screen } from './screen.ts';
 import { fuse, ratio, type Run, runOf, type Token } from './text.ts';
 
 /** Digits, perhaps with a short unit each: "01", "04m 31s", "00 : 12". */
@@ -7,7 +9,7 @@ const isCounter = (run: Run) =>
 const isUnits = (run: Run) => run.tokens.every(({ text }) => /^(\p{L}[\p{L}.()]{0,10}|:)$/u.test(text));
 
 /** Rejoins a countdown whose digits stand in boxes of their own, each with the unit above or below it. */
-export function joinTimers(pieces: Run[]): { timers: Run[]; rest: Run[] } {
+export function joinTimers(pieces: Run[], screen: Screen): { timers: Run[]; rest: Run[] } {
   const rest = new Set(pieces);
   const timers: Run[] = [];
   for (const row of counterRows(pieces)) {
@@ -16,14 +18,41 @@ export function joinTimers(pieces: Run[]): { timers: Run[]; rest: Run[] } {
     const inline = others.filter((piece) => isUnitBeside(piece, digits));
     const stacked = [1, -1].map((side) => others.filter((piece) => isUnitStacked(piece, digits, side)));
     const units = stacked.find((candidates) => withUnits(digits, candidates)) ?? [];
-    if (units.length === 0 && row.length < 2) continue;
-
     const beside = units.length > 0 ? [] : inline;
-    const tokens = [...digits.tokens, ...beside.flatMap((piece) => piece.tokens)];
+    const clock = units.length + beside.length === 0 ? asClock(digits.tokens, screen) : undefined;
+    if (!clock && units.length === 0 && row.length < 2) continue;
+
+    const tokens = clock ? [clock] : [...digits.tokens, ...beside.flatMap((piece) => piece.tokens)];
     timers.push(runOf(withUnits(digits, units) ?? tokens.sort((a, b) => a.left - b.left)));
     for (const piece of [...row, ...units, ...beside]) rest.delete(piece);
   }
   return { timers, rest: [...rest] };
+}
+
+/** "02" "14" "37" as "02:14:37", if colons stand between them. Those outside the boxes are seldom read. */
+function asClock(tokens: Token[], screen: Screen): Token | undefined {
+  const digits = tokens.flatMap(characters);
+  if (tokens.length < 2 || ![4, 6, 8].includes(digits.length) || /\p{L}/u.test(runOf(tokens).text)) return;
+  const pairs = digits.flatMap((digit, index) =>
+    index % 2 ? [] : fuse([digit, digits[index + 1]!], digit.text + digits[index + 1]!.text),
+  );
+  const hasColon =
+    tokens.some(({ text }) => text.includes(':')) ||
+    pairs.slice(1).some((pair, index) => showsColon(pairs[index]!, pair, screen));
+  return hasColon ? fuse(tokens, pairs.map((pair) => pair.text).join(':')) : undefined;
+}
+
+/** Whether a column about midway between two numbers crosses two dots. */
+function showsColon(before: Token, after: Token, screen: Screen): boolean {
+  const [middle, reach] = [(before.right + after.left) / 2, (after.left - before.right) / 4];
+  for (let x = middle - reach; x <= middle + reach; x++) {
+    const ground = screen.colourAt(x, before.top);
+    let marks = '';
+    for (let y = before.top; y < before.bottom + 0.3 * before.size; y++)
+      marks += colourDistance(screen.colourAt(x, y), ground) > 60 ? 'x' : ' ';
+    if (/^ +x{2,} +x{2,} +$/.test(marks)) return true;
+  }
+  return false;
 }
 
 function counterRows(pieces: Run[]): Run[][] {

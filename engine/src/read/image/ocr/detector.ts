@@ -3,9 +3,11 @@ import { Tensor } from '../../../model/runtime.ts';
 import type { Picture } from '../picture.ts';
 
 const STRIDE = 32;
-const TILE_HEIGHT = 2240;
+const TILE_HEIGHT = 1600;
 /** Rows that a tile sees beyond its share, so that no line is judged by half of its letters. */
-const TILE_MARGIN = 96;
+const TILE_MARGIN = 64;
+/** The faintest letters change a pixel by so many levels within so many rows. */
+const CHANGE = { levels: 10, rows: 4 };
 /** The model's input is blue, green, red, normalised in that order. */
 const CHANNELS = [
   { offset: 2, mean: 0.485, spread: 0.229 },
@@ -21,10 +23,8 @@ export async function mapText(
 ): Promise<Uint8Array> {
   const { width, height } = picture;
   const map = new Uint8Array(width * height);
-  const share = height <= TILE_HEIGHT ? height : TILE_HEIGHT - 2 * TILE_MARGIN;
-  for (let start = 0; start < height; start += share) {
+  for (const { start, end } of busyBands(picture).flatMap(intoTiles)) {
     signal?.throwIfAborted();
-    const end = Math.min(height, start + share);
     const top = Math.max(0, start - TILE_MARGIN);
     const tile = tileTensor(picture, top, Math.min(height, end + TILE_MARGIN));
     const likelihood = (await session.run({ x: tile }))[session.outputNames[0]!]!.data as Float32Array;
@@ -34,6 +34,32 @@ export async function mapText(
     }
   }
   return map;
+}
+
+interface Band {
+  start: number;
+  end: number;
+}
+
+/** The rows in which anything changes from top to bottom. The rest can hold no text, and skip the model. */
+function busyBands({ data, width, height }: Picture): Band[] {
+  const bands: Band[] = [];
+  const [row, step] = [3 * width, 3 * width * CHANGE.rows];
+  for (let y = CHANGE.rows; y < height; y++) {
+    let at = y * row;
+    while (at < (y + 1) * row && Math.abs(data[at]! - data[at - step]!) < CHANGE.levels) at++;
+    if (at === (y + 1) * row) continue;
+    const last = bands.at(-1);
+    if (last && y - last.end < 3 * TILE_MARGIN) last.end = Math.min(height, y + STRIDE);
+    else bands.push({ start: Math.max(0, y - STRIDE), end: Math.min(height, y + STRIDE) });
+  }
+  return bands;
+}
+
+function intoTiles({ start, end }: Band): Band[] {
+  const count = Math.ceil((end - start) / TILE_HEIGHT);
+  const edge = (index: number) => start + Math.round((index * (end - start)) / count);
+  return Array.from({ length: count }, (_, index) => ({ start: edge(index), end: edge(index + 1) }));
 }
 
 /** Repeats the last row and column up to the sizes that the model accepts. */

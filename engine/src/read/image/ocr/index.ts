@@ -1,20 +1,26 @@
 import { join } from 'node:path';
 import { modelFolder, type ModelSettings } from '../../../model/hub.ts';
 import { openSession } from '../../../model/runtime.ts';
+import { flooder } from '../flood.ts';
+import { boundsOf, overlapX, type Rect, type Region, sharesRow } from '../geometry.ts';
 import { DETECTOR, RECOGNISER } from '../models.ts';
 import type { Picture } from '../picture.ts';
+import { readBoxedDigits } from './boxed-digits.ts';
 import { mapText } from './detector.ts';
 import { findQuarterTurns, turnedBy } from './orientation.ts';
-import { readAlphabet, recogniser } from './recogniser.ts';
+import { readAlphabet, type Recognise, recogniser } from './recogniser.ts';
 import { findRegions } from './regions.ts';
 import { stripWidth } from './strip.ts';
 import { unreadShare } from './unread.ts';
 import { readWords, type SeenWord } from './words.ts';
 
-/** Reading stops after this many strip columns, some 4,500 characters, which bounds the time on a wall of text. */
-const COLUMN_BUDGET = 80_000;
+/** Reading stops after this many strip columns, some 13,000 characters, which bounds the time on a wall of text. */
+export const MAX_COLUMNS = 240_000;
 /** What one more run of the model costs, in columns. */
 const COLUMNS_PER_RUN = 48;
+
+/** How many bare numbers are looked at for boxes around them, which bounds the time on a calendar. */
+const MAX_COUNTERS = 40;
 
 export interface SeenText {
   /** The words of each stretch of text that was found, left to right. */
@@ -23,9 +29,14 @@ export interface SeenText {
   skew: number;
   /** The share of the lines' length that gave no sure words: blurred, in a script the model lacks, or past the budget. */
   unread: number;
+  /** The strip columns that were spent; more than were allowed if reading stopped early. */
+  columns: number;
 }
 
-export type Ocr = (picture: Picture, signal?: AbortSignal) => Promise<SeenText>;
+export type Ocr = (
+  picture: Picture,
+  options?: { maxColumns?: number; signal?: AbortSignal },
+) => Promise<SeenText>;
 
 export interface OcrFiles {
   detector: string;
@@ -45,18 +56,52 @@ export async function openOcr(files: OcrFiles, threads: number): Promise<Ocr> {
   const detector = await open(files.detector);
   const recognise = recogniser(await open(files.recogniser), await readAlphabet(files.alphabet));
 
-  return async (picture, signal) => {
+  return async (picture, { maxColumns = MAX_COLUMNS, signal } = {}) => {
     const { regions, skew } = findRegions(await mapText(detector, picture, signal), picture.width);
     const quarters = await findQuarterTurns(picture, regions, recognise);
     const pieces: SeenWord[][] = [];
     const upright = regions.map((found) => turnedBy(found, quarters));
-    let budget = COLUMN_BUDGET;
+    let columns = 0;
     for (const region of upright) {
       signal?.throwIfAborted();
-      budget -= stripWidth(region) + COLUMNS_PER_RUN;
-      if (budget < 0) break;
+      columns += stripWidth(region) + COLUMNS_PER_RUN;
+      if (columns > maxColumns) break;
       pieces.push(await readWords(picture, region, recognise));
     }
-    return { pieces, skew: skew + (quarters * Math.PI) / 2, unread: unreadShare(upright, pieces) };
+    const unread = unreadShare(upright, pieces);
+    return {
+      pieces: await withBoxedDigits(picture, upright, pieces, recognise),
+      skew: skew + (quarters * Math.PI) / 2,
+      unread,
+      columns,
+    };
   };
+}
+
+/** Replaces what was read of each row of boxed digits with a reading of its boxes one by one. */
+async function withBoxedDigits(
+  picture: Picture,
+  regions: Region[],
+  pieces: SeenWord[][],
+  recognise: Recognise,
+) {
+  const flood = flooder(picture.width, picture.height);
+  const timers: { row: Rect; words: SeenWord[] }[] = [];
+  const isReplaced = (region: Region) =>
+    timers.some(
+      ({ row }) => sharesRow(row, boundsOf(region)) && overlapX(row, boundsOf(region)) > 0.7 * region.width,
+    );
+  const counters = regions.filter(
+    ({ angle }, index) =>
+      angle === 0 && /^[\d:]+$/.test(pieces[index]?.map(({ text }) => text).join('') ?? ''),
+  );
+  for (const region of counters.slice(0, MAX_COUNTERS)) {
+    if (isReplaced(region)) continue;
+    const timer = await readBoxedDigits(picture, region, flood, (box) => readWords(picture, box, recognise));
+    if (timer) timers.push(timer);
+  }
+  return [
+    ...pieces.filter((_, index) => !isReplaced(regions[index]!)),
+    ...timers.flatMap(({ words }) => words.map((word) => [word])),
+  ];
 }
