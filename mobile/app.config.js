@@ -1,8 +1,25 @@
 const { version } = require('./package.json');
+const { SHARING_APIS, withShareExtensionPrivacy } = require('./plugins/shareExtensionPrivacy');
 const { colors } = require('./src/theme/tokens.json');
 
 const appId = process.env.APP_ID ?? 'com.example.trustcheck';
+const buildNumber = process.env.BUILD_NUMBER ?? '1';
 const languages = ['en', 'es', 'de', 'fr'];
+
+if (!/^[1-9]\d{0,8}$/.test(buildNumber)) throw new Error('BUILD_NUMBER must be a whole number from 1 up.');
+
+const collected = ['UserID', 'EmailAddress', 'PurchaseHistory', 'PhotosorVideos', 'OtherUserContent'];
+const privacyManifests = {
+  NSPrivacyTracking: false,
+  NSPrivacyCollectedDataTypes: collected.map((type) => ({
+    NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
+    NSPrivacyCollectedDataTypeLinked: true,
+    NSPrivacyCollectedDataTypeTracking: false,
+    NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+  })),
+  // For reading what the share extension left. `pod install` adds the reasons that other libraries declare.
+  NSPrivacyAccessedAPITypes: SHARING_APIS,
+};
 
 module.exports = {
   name: 'Trust Check',
@@ -13,9 +30,16 @@ module.exports = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   locales: Object.fromEntries(languages.map((code) => [code, `./assets/permissions/${code}.json`])),
-  ios: { bundleIdentifier: appId, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: appId,
+    buildNumber,
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    privacyManifests,
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: appId,
+    versionCode: Number(buildNumber),
     // History and screenshots belong to a session, and the session's key cannot be backed up.
     allowBackup: false,
     adaptiveIcon: {
@@ -31,6 +55,10 @@ module.exports = {
   // metro.config.js resolves the aliases; tsconfig.json's other paths are for types only.
   experiments: { tsconfigPaths: false },
   plugins: [
+    // An app built with Xcode 27 does not start on iOS 27 without scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    // Listed before expo-sharing, so that it runs after that has made the extension.
+    withShareExtensionPrivacy,
     ['expo-router', { sitemap: false }],
     ['expo-localization', { supportedLocales: languages }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],

@@ -18,7 +18,11 @@ const project = (platform) => ({
 });
 
 module.exports = {
-  projects: [project('ios'), project('android')],
+  projects: [
+    project('ios'),
+    project('android'),
+    { displayName: 'prebuild', roots: ['<rootDir>/plugins'], transform: {} },
+  ],
   maxWorkers: 2,
   // The first test of a cold run waits for all of React Native to be transformed.
   testTimeout: 240_000,
