@@ -1,24 +1,26 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { Stack, type ErrorBoundaryProps } from 'expo-router';
+import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
-import { offlineCopy, queryClient } from '@/api';
-import { useSignInWhenEnded } from '@/features/account';
+import { offlineCopy, queryClient, serverAnswers } from '@/api';
+import { AccountDeletedNotice, useSignInWhenEnded } from '@/features/account';
 import { usePurchaseSync } from '@/features/billing';
-import { useIncomingShare, useScreenshotSweep } from '@/features/check';
+import { resumeInterruptedPick, useIncomingShare, usePictureSweep } from '@/features/check';
 import { useCommonText, useLanguageSync } from '@/i18n';
 import { useDeviceSignals } from '@/lib/connection';
 import { Themed } from '@/theme';
 import { Button, CentredMessage, Frame, Page } from '@/ui';
 
 export default function RootLayout() {
-  useDeviceSignals();
+  useDeviceSignals(serverAnswers);
   useLanguageSync();
   return (
     <GestureHandlerRootView>
       <PersistQueryClientProvider client={queryClient} persistOptions={offlineCopy}>
         <Themed>
           <Frame>
+            <AccountDeletedNotice />
             <Screens />
           </Frame>
         </Themed>
@@ -29,9 +31,10 @@ export default function RootLayout() {
 
 function Screens() {
   useIncomingShare();
-  useScreenshotSweep();
+  usePictureSweep();
   useSignInWhenEnded();
   usePurchaseSync();
+  useEffect(() => void resumeInterruptedPick(), []);
   return <Stack screenOptions={{ headerShown: false, animation: useReducedMotion() ? 'fade' : 'default' }} />;
 }
 

@@ -6,7 +6,7 @@ export const keys = {
   history: ['history'],
   olderHistory: ['older history'],
   check: (id: string) => ['check', id],
-  screenshot: (name: string | null) => ['screenshot', name],
+  pictures: (names: string[]) => ['pictures', names],
 } as const;
 
 export const queryClient = new QueryClient({

@@ -1,19 +1,26 @@
-import { CHECK_TIMEOUT_MS, type Me } from '@contract';
+import { CHECK_TIMEOUT_MS } from '@contract';
 import { localFile } from '@/storage/localFile';
 import { screenshots } from '@/storage/screenshots';
-import { keys, queryClient } from './cache';
 import { toFailure } from './failure';
-import { saveToHistory, rereadHistory } from './history';
-import { rereadMe } from './me';
+import { rereadHistory, saveToHistory } from './history';
+import { rereadMe, spendFreeCheck } from './me';
+import { pictureNames, pictureOwner, removePictures } from './pictures';
 import { request } from './request';
 import { Check } from './schemas';
 
-export type CheckInput = { url: string } | { image: { uri: string; mimeType: string } };
+export interface PictureFile {
+  uri: string;
+  mimeType: string;
+}
 
-/** One tap on Check. Every retry sends the same key, so the server answers it once. */
+export type CheckInput = { url: string } | { parts: PictureFile[] };
+
+/** One input sent for a verdict. Every retry sends the same key, so the server answers it once. */
 export interface Attempt {
   key: string;
   input: CheckInput;
+  /** The check that these pictures are more of, as it was before them. */
+  addTo?: Check;
 }
 
 /** Lets the server's own timeout, which is sure to cost nothing, speak first. */
@@ -21,27 +28,49 @@ const GRACE_MS = 2000;
 /** Time for the server to notice a dropped connection and settle the check one way or the other. */
 const SETTLE_MS = 1500;
 
-async function bodyOf({ key, input }: Attempt) {
+const partsOf = ({ input }: Attempt) => ('parts' in input ? input.parts : []);
+
+/** The names that the attempt's pictures are kept under, if the first gets that number. */
+export const picturesSentBy = (attempt: Attempt, first = attempt.addTo?.pictureCount) =>
+  pictureNames(attempt.addTo ? pictureOwner(attempt.addTo) : attempt.key, partsOf(attempt).length, first);
+
+/** A full disk costs only the crop, not the check. */
+async function keepPictures(attempt: Attempt, first?: number) {
+  const names = picturesSentBy(attempt, first);
+  await Promise.allSettled(partsOf(attempt).map(({ uri }, index) => screenshots.keep(names[index]!, uri)));
+}
+
+async function bodyOf(input: CheckInput) {
   if ('url' in input) return { data: input };
-  // Kept before it is sent, so that a verdict whose answer gets lost still finds its picture.
-  // A full disk costs only the crop, not the check.
-  await screenshots.keep(key, input.image.uri).catch(() => undefined);
   const data = new FormData();
-  data.append('image', await localFile.asFormPart(input.image.uri, input.image.mimeType));
+  for (const { uri, mimeType } of input.parts)
+    data.append('image', await localFile.asFormPart(uri, mimeType));
   return { data, contentType: { 'Content-Type': 'multipart/form-data' } };
 }
 
+/** If the check had gained pictures that this device had not heard of, ours have later numbers. */
+async function renumberPictures(attempt: Attempt, { pictureCount }: Check) {
+  const first = pictureCount - partsOf(attempt).length;
+  if (!attempt.addTo || first === attempt.addTo.pictureCount) return;
+  await removePictures(picturesSentBy(attempt));
+  await keepPictures(attempt, first);
+}
+
 export async function sendCheck(attempt: Attempt, signal: AbortSignal): Promise<Check> {
+  const { key, input, addTo } = attempt;
   try {
-    const { data, contentType } = await bodyOf(attempt);
-    const check = await request('POST /checks', {
+    // Kept before they are sent, so that a verdict whose answer gets lost still finds its pictures.
+    await keepPictures(attempt);
+    const { data, contentType } = await bodyOf(input);
+    const check = await request(addTo ? `POST /checks/${addTo.id}/pictures` : 'POST /checks', {
       answer: Check,
       data,
-      headers: { ...contentType, 'Idempotency-Key': attempt.key },
+      headers: { ...contentType, 'Idempotency-Key': key },
       timeout: CHECK_TIMEOUT_MS + GRACE_MS,
       signal,
     });
-    if (check.countedAgainst === 'free') spendFreeCheck();
+    await renumberPictures(attempt, check);
+    if (!addTo && check.countedAgainst === 'free') spendFreeCheck();
     void rereadMe();
     await saveToHistory(check);
     return check;
@@ -53,9 +82,8 @@ export async function sendCheck(attempt: Attempt, signal: AbortSignal): Promise<
   }
 }
 
-/** Known before /me says so, which matters if the connection drops just now. */
-const spendFreeCheck = () =>
-  queryClient.setQueryData<Me>(
-    keys.me,
-    (me) => me && { ...me, quota: { ...me.quota, freeLeft: Math.max(0, me.quota.freeLeft - 1) } },
+/** The attempt's verdict, if it has turned up in History. */
+export const verdictOf = ({ key, addTo }: Attempt, checks: Check[] = []) =>
+  checks.find((check) =>
+    addTo ? check.id === addTo.id && check.pictureCount > addTo.pictureCount : check.idempotencyKey === key,
   );

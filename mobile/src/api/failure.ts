@@ -1,19 +1,12 @@
-import type { ProblemCode } from '@contract';
+import type { ProblemCode, ProblemReason } from '@contract';
 import { isAxiosError, isCancel } from 'axios';
 import { ProblemBody } from './schemas';
 
 export type FailureCode = ProblemCode | 'offline' | 'no_connection' | 'no_server' | 'canceled';
 type Details = Omit<ProblemBody, 'code' | 'message'>;
 
-const PASSING: FailureCode[] = [
-  'offline',
-  'no_connection',
-  'timeout',
-  'busy',
-  'internal',
-  'rate_limited',
-  'fetch_failed',
-];
+const UNANSWERED: FailureCode[] = ['offline', 'no_connection', 'timeout'];
+const PASSING: FailureCode[] = [...UNANSWERED, 'busy', 'internal', 'rate_limited', 'fetch_failed'];
 
 /** The one kind of error that leaves this folder. `useFailureText` puts it into words. */
 export class Failure extends Error {
@@ -27,6 +20,11 @@ export class Failure extends Error {
 
   get retryCanHelp(): boolean {
     return PASSING.includes(this.code);
+  }
+
+  /** No answer came, so only the server knows whether the call went through. */
+  get isUnanswered(): boolean {
+    return UNANSWERED.includes(this.code);
   }
 }
 
@@ -42,6 +40,9 @@ export function toFailure(error: unknown): Failure {
 
 export const failedWith = (error: unknown, code: FailureCode) =>
   error instanceof Failure && error.code === code;
+
+export const failedBecause = (error: unknown, reason: ProblemReason) =>
+  error instanceof Failure && error.details.reason === reason;
 
 declare module '@tanstack/react-query' {
   interface Register {

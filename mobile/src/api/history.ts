@@ -1,8 +1,9 @@
-import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { screenshots } from '@/storage/screenshots';
 import { keys, queryClient } from './cache';
 import { failedWith } from './failure';
 import { endOf, withChecks, withPage } from './historyPages';
+import { picturesOf, removePictures } from './pictures';
 import { request } from './request';
 import { Check, CheckPage } from './schemas';
 
@@ -99,7 +100,7 @@ export const useDeleteCheck = () =>
       await request(`DELETE /checks/${check.id}`).catch((error: unknown) => {
         if (!failedWith(error, 'not_found')) throw error;
       });
-      await screenshots.removeWhere((name) => name === check.idempotencyKey);
+      await removePictures(picturesOf(check));
       await editHistory((checks) => checks.filter(({ id }) => id !== check.id));
     },
   });
@@ -112,17 +113,3 @@ export const useDeleteHistory = () =>
       await screenshots.removeWhere(() => true);
     },
   });
-
-/** The address of the picture behind a check, null when this device has none, or undefined while looking. */
-export function useScreenshot({ sourceType, idempotencyKey }: Check): string | null | undefined {
-  // The key is only ours to use as a file name if it looks like one that the app made.
-  const name = sourceType === 'screenshot' && /^[\w-]+$/.test(idempotencyKey ?? '') ? idempotencyKey : null;
-  const { data } = useQuery({
-    queryKey: keys.screenshot(name),
-    queryFn: name ? () => screenshots.find(name).catch(() => null) : skipToken,
-    networkMode: 'always',
-    staleTime: Infinity,
-    gcTime: 0,
-  });
-  return name ? data : null;
-}

@@ -31,7 +31,7 @@ export async function send<Answer = void>(
   if (!isOnline()) throw new Failure('offline');
   const [method, url] = route.split(' ');
   try {
-    const { data } = await http.request({
+    const { status, data } = await http.request({
       ...config,
       method,
       url,
@@ -42,8 +42,17 @@ export async function send<Answer = void>(
         ...headers,
       },
     });
+    // A Wi-Fi login page answers 200 to anything, where our server would send JSON or a 204.
+    if (answer ? typeof data !== 'object' : status !== 204) throw new Failure('no_connection');
     return answer?.parse(data) as Answer;
   } catch (error) {
     throw toFailure(error);
   }
 }
+
+/** Asks even when the phone says that it is offline. Any answer shows that it is not. */
+export const serverAnswers = () =>
+  http.get('/health', { validateStatus: null }).then(
+    () => true,
+    () => false,
+  );

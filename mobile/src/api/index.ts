@@ -1,9 +1,13 @@
 export { keys, queryClient } from './cache';
 export * from './checks';
 export * from './failure';
+export * from './forgetUser';
 export * from './history';
+export { send, serverAnswers } from './http';
 export * from './me';
 export { offlineCopy } from './offlineCopy';
-export { request, requestSigningIn } from './request';
+export { picturesOf, usePictures, type Pictures } from './pictures';
+export { request, requestEvenIfEnded } from './request';
 export type { Check } from './schemas';
-export { replaceSession, useSessionEnded } from './session';
+export { askerToken, replaceSession, sessionToken, useSessionEnded } from './session';
+export * from './unconfirmedPurchase';

@@ -18,3 +18,10 @@ export const freeChecksLeft = ({ quota }: Me, now: Date): number =>
 
 export const mayCheck = (me: Me, now: Date): boolean =>
   isSubscribed(me.entitlement, now) || freeChecksLeft(me, now) > 0;
+
+/** Known before /me says so, which matters if the connection drops just now. */
+export const spendFreeCheck = () =>
+  queryClient.setQueryData<Me>(
+    keys.me,
+    (me) => me && { ...me, quota: { ...me.quota, freeLeft: Math.max(0, me.quota.freeLeft - 1) } },
+  );

@@ -1,4 +1,5 @@
-import { failedWith } from './failure';
+import { failedBecause, failedWith } from './failure';
+import { forgetUser, useAccountWasDeleted } from './forgetUser';
 import { send, type Call, type Route } from './http';
 import { borrowedToken, endSession, renewToken, sessionToken } from './session';
 
@@ -9,6 +10,10 @@ export async function request<Answer = void>(route: Route, call: Call<Answer> = 
     return await send(route, call, token);
   } catch (error) {
     if (!failedWith(error, 'unauthorized')) throw error;
+    if (failedBecause(error, 'account_deleted')) {
+      if (await forgetUser(token)) useAccountWasDeleted.setState(true);
+      throw error;
+    }
   }
   const renewed = await renewToken(token);
   try {
@@ -20,7 +25,7 @@ export async function request<Answer = void>(route: Route, call: Call<Answer> = 
 }
 
 /** Like `request`, but it also works once the session has ended. */
-export async function requestSigningIn<Answer>(
+export async function requestEvenIfEnded<Answer>(
   route: Route,
   call: Call<Answer>,
   fresh = false,
@@ -30,6 +35,6 @@ export async function requestSigningIn<Answer>(
     return await (token ? send(route, call, token) : request(route, call));
   } catch (error) {
     if (fresh || !failedWith(error, 'unauthorized')) throw error;
-    return requestSigningIn(route, call, true);
+    return requestEvenIfEnded(route, call, true);
   }
 }

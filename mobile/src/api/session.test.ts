@@ -1,4 +1,5 @@
 import { AxiosError } from 'axios';
+import { z } from 'zod';
 import { request } from '@/api';
 import { http } from '@/api/http';
 import { device } from '@/testing/device';
@@ -25,7 +26,10 @@ beforeEach(() => device.keychain.set('session', JSON.stringify({ userId, token: 
 
 test('calls refused together share one renewal', async () => {
   serve({ '/auth/refresh old': { userId, token: 'new' }, '/me new': {}, '/checks new': {} });
-  await Promise.all([request('GET /me'), request('GET /checks')]);
+  await Promise.all([
+    request('GET /me', { answer: z.object({}) }),
+    request('GET /checks', { answer: z.object({}) }),
+  ]);
   expect(calls.filter((call) => call.startsWith('/auth'))).toEqual(['/auth/refresh old']);
   expect(storedSession()).toEqual({ userId, token: 'new' });
 });

@@ -1,8 +1,9 @@
-import { Session } from '@contract';
+import { Session, type AnonymousRequest } from '@contract';
 import { create } from 'zustand';
 import { sessionStore } from '@/storage/sessionStore';
 import { failedWith, Failure } from './failure';
 import { send } from './http';
+import { usedWeek } from './usedWeek';
 
 interface Credentials extends Session {
   /** The server refused this session for good. Only the shopper decides what replaces it. */
@@ -35,7 +36,10 @@ function inTurn<Result>(change: (current: Credentials | null) => Promise<Result>
   return result;
 }
 
-const signUp = () => send('POST /auth/anonymous', { answer: Session });
+function signUp() {
+  const data: AnonymousRequest = { freeCheckUsedInWeek: usedWeek() };
+  return send('POST /auth/anonymous', { data, answer: Session });
+}
 
 async function usableToken(current: Credentials | null): Promise<string> {
   if (current?.ended) throw new Failure('unauthorized');
@@ -69,7 +73,7 @@ export const endSession = (refused: string) =>
     if (current?.token === refused) await store({ ...current, ended: true });
   });
 
-/** For an ended session, a token that can ask for sign-in mail or redeem it; otherwise null. */
+/** For an ended session, a token that can ask for sign-in mail; otherwise null. */
 export const borrowedToken = ({ fresh }: { fresh: boolean }) =>
   inTurn(async (current) => {
     if (!current?.ended) return null;
@@ -79,5 +83,16 @@ export const borrowedToken = ({ fresh }: { fresh: boolean }) =>
     return token;
   });
 
-/** With null, the next call signs in a new anonymous user. */
-export const replaceSession = (session: Session | null) => inTurn(() => store(session));
+/** The token that asked for sign-in mail. An ended one still counts: a sign-in whose answer was lost ends it. */
+export const askerToken = () =>
+  inTurn(async (current) => (current ? (current.borrowedToken ?? current.token) : usableToken(null)));
+
+export const replaceSession = (session: Session) => inTurn(() => store(session));
+
+/** The next call signs in a new anonymous user. Given a token, any other session stays, and this returns false. */
+export const dropSession = (token?: string) =>
+  inTurn(async (current) => {
+    if (token && current?.token !== token) return false;
+    await store(null);
+    return true;
+  });

@@ -1,8 +1,9 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { AxiosError } from 'axios';
 import { AppState } from 'react-native';
-import { queryClient, useSessionEnded } from '@/api';
+import { queryClient, setUnconfirmedPurchase, useAccountWasDeleted, useSessionEnded } from '@/api';
 import { http } from '@/api/http';
 import { installStandIn } from '@/api/standIn';
 import { clearDraft } from '@/features/check';
@@ -22,7 +23,9 @@ export function withStandIn() {
     device.reset();
     clearDraft();
     queryClient.clear();
-    keyValues.removeItem('offline-copy');
+    for (const key of ['offline-copy', 'sign-in-mail', 'free-check-used-in-week']) keyValues.removeItem(key);
+    setUnconfirmedPurchase(false);
+    useAccountWasDeleted.setState(false);
     useSessionEnded.setState(false);
     onlineManager.setOnline(true);
     AppState.addEventListener.mockClear();
@@ -30,12 +33,22 @@ export function withStandIn() {
     server.calls = [];
     server.state = installStandIn(http);
     const answer = http.defaults.adapter;
-    http.defaults.adapter = (config) => {
+    http.defaults.adapter = async (config) => {
+      if (!device.connected) throw new AxiosError('Network Error', 'ERR_NETWORK');
       server.calls.push({ route: `${config.method.toUpperCase()} ${config.url}`, ...config });
       return answer(config);
     };
   });
   return server;
+}
+
+/** Has the server refuse the next `times` calls to a route with this body. */
+export function refuse(route, status, body, times = Infinity) {
+  const answer = http.defaults.adapter;
+  http.defaults.adapter = async (config) => {
+    if (`${config.method.toUpperCase()} ${config.url}` !== route || times-- <= 0) return answer(config);
+    throw new AxiosError('', '', config, null, { status, data: JSON.stringify({ message: '', ...body }) });
+  };
 }
 
 /** Renders the whole app, routes and all, and lets its first calls finish. */
@@ -65,5 +78,5 @@ export async function bringToFront() {
 
 export function setConnected(isConnected) {
   device.connected = isConnected;
-  act(() => device.networkListeners.forEach((listener) => listener({ isConnected })));
+  act(() => device.networkListeners.forEach((listener) => listener(device.networkState())));
 }

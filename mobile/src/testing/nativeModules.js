@@ -19,7 +19,8 @@ jest.mock('expo-localization', () => {
 jest.mock('expo-network', () => {
   const { device } = require('./device');
   return {
-    getNetworkStateAsync: async () => ({ isConnected: device.connected }),
+    NetworkStateType: { UNKNOWN: 'UNKNOWN' },
+    getNetworkStateAsync: async () => device.networkState(),
     addNetworkStateListener(listener) {
       device.networkListeners.add(listener);
       return { remove: () => device.networkListeners.delete(listener) };
@@ -38,22 +39,64 @@ jest.mock('expo-secure-store', () => {
 
 jest.mock('expo-sharing', () => {
   const { device } = require('./device');
+  const onIos = () => require('react-native').Platform.OS === 'ios';
+  const payloads = (values) =>
+    Object.entries(values).flatMap(([shareType, value]) => (value ? [{ shareType, value }] : []));
   return {
-    getSharedPayloads: () => device.shared,
+    getSharedPayloads() {
+      const { image, text, url } = device.shared ?? {};
+      if (onIos()) return payloads({ image, text, url });
+      // An Android share has one text, which counts as a URL only when it is nothing else and comes alone.
+      const whole = [text, url].filter(Boolean).join(' ');
+      return payloads(!image && /^https?:\S+$/.test(whole) ? { url: whole } : { image, text: whole });
+    },
     clearSharedPayloads() {
-      for (const { value } of device.shared.splice(0)) device.files.delete(value);
+      device.files.delete(device.shared?.image);
+      device.shared = null;
+    },
+  };
+});
+
+jest.mock('expo-clipboard', () => {
+  const { device } = require('./device');
+  return {
+    getStringAsync: async () => device.clipboard.text,
+    async getUrlAsync() {
+      if (require('react-native').Platform.OS !== 'ios') throw new Error('Only on iOS.');
+      return device.clipboard.url;
+    },
+    async setStringAsync(text) {
+      device.clipboard = { text, url: null };
+      return true;
     },
   };
 });
 
 jest.mock('expo-image-picker', () => {
   const { device } = require('./device');
-  const launch = async () => ({ canceled: !device.picked, assets: device.picked && [device.picked] });
+  const resultOf = (asset) => ({ canceled: !asset, assets: asset && [asset] });
+  const permission = (name) => ({
+    status: device.permissions[name],
+    granted: device.permissions[name] === 'granted',
+  });
+  const request = (name) => async () => {
+    if (device.permissions[name] === 'undetermined') {
+      device.prompts.push(name);
+      device.permissions[name] = 'granted';
+    }
+    return permission(name);
+  };
   return {
-    requestMediaLibraryPermissionsAsync: async () => ({ granted: device.permissions.library }),
-    requestCameraPermissionsAsync: async () => ({ granted: device.permissions.camera }),
-    launchImageLibraryAsync: launch,
-    launchCameraAsync: launch,
+    getMediaLibraryPermissionsAsync: async () => permission('library'),
+    requestMediaLibraryPermissionsAsync: request('library'),
+    requestCameraPermissionsAsync: request('camera'),
+    launchImageLibraryAsync: async () => resultOf(device.picked),
+    launchCameraAsync: async () => resultOf(device.picked),
+    async getPendingResultAsync() {
+      const asset = require('react-native').Platform.OS === 'android' ? device.pendingPick : null;
+      device.pendingPick = null;
+      return asset && resultOf(asset);
+    },
   };
 });
 

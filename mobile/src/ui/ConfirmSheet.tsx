@@ -23,6 +23,8 @@ export function ConfirmSheet({ open, title, message, confirmLabel, onConfirm, on
   const failureText = useFailureText();
   const action = useMutation({ mutationFn: () => onConfirm(), onSuccess: () => onClose() });
   const dismiss = () => {
+    // Once it is under way it cannot be called back, so nothing may look as if it did.
+    if (action.isPending) return;
     action.reset();
     onClose();
   };
@@ -33,7 +35,7 @@ export function ConfirmSheet({ open, title, message, confirmLabel, onConfirm, on
       {action.error && <Notice tone="red" message={failureText(action.error)} />}
       <View className="gap-2">
         <Button kind="danger" label={confirmLabel} busy={action.isPending} onPress={action.mutate} />
-        <Button kind="plain" label={t('cancel')} onPress={dismiss} />
+        {!action.isPending && <Button kind="plain" label={t('cancel')} onPress={dismiss} />}
       </View>
     </Sheet>
   );

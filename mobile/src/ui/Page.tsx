@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonText } from '@/i18n';
@@ -44,15 +44,18 @@ interface PageProps extends PropsWithChildren {
   /** Stays in place above the content, usually a `TopBar`. */
   top?: ReactNode;
   underDock?: boolean;
+  ref?: Ref<ScrollView>;
+  onContentSizeChange?: () => void;
 }
 
-export function Page({ top, underDock, children }: PageProps) {
+export function Page({ top, underDock, children, ...scroller }: PageProps) {
   const dock = useDockClearance();
   const homeBar = useSafeAreaInsets().bottom + tokens.space[4];
   return (
     <View role="main" className="flex-1 bg-page">
       {top}
       <ScrollView
+        {...scroller}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1, paddingBottom: underDock ? dock : homeBar }}
       >

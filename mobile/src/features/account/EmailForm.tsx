@@ -1,25 +1,21 @@
 import { MagicLinkRequest } from '@contract';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import { useController, useForm } from 'react-hook-form';
-import { useMe } from '@/api';
-import { sendSignInMail } from '@/auth';
-import { useFailureText, useLanguage } from '@/i18n';
+import { failedBecause, useMe } from '@/api';
+import { useFailureText } from '@/i18n';
 import { Button, Card, Field, Notice, Text } from '@/ui';
 import { useText } from './strings';
+import { useSignInMail, type OnMailed } from './useSignInMail';
 
 const resolver = zodResolver(MagicLinkRequest.pick({ email: true }));
 
-export function EmailForm({ onSent }: { onSent: (address: string) => void }) {
+export function EmailForm({ onSent }: { onSent: OnMailed }) {
   const t = useText();
   const failureText = useFailureText();
-  const language = useLanguage();
   const form = useForm({ resolver, defaultValues: { email: useMe().data?.user.email ?? '' } });
   const { field, fieldState } = useController({ control: form.control, name: 'email' });
-  const mail = useMutation({
-    mutationFn: (address: string) => sendSignInMail(address, language),
-    onSuccess: (_, address) => onSent(address),
-  });
+  const mail = useSignInMail(onSent);
+  const refused = failedBecause(mail.error, 'address_refused');
   const submit = () => !mail.isPending && void form.handleSubmit(({ email }) => mail.mutate(email))();
 
   return (
@@ -33,9 +29,9 @@ export function EmailForm({ onSent }: { onSent: (address: string) => void }) {
         inputMode="email"
         autoComplete="email"
         enterKeyHint="send"
-        error={fieldState.error && t('emailInvalid')}
+        error={fieldState.error ? t('emailInvalid') : refused ? failureText(mail.error) : null}
       />
-      {mail.error && <Notice tone="red" message={failureText(mail.error)} />}
+      {mail.error && !refused && <Notice tone="red" message={failureText(mail.error)} />}
       <Button label={t('sendMail')} busy={mail.isPending} onPress={submit} />
       <Text variant="caption" color="muted">
         {t('mergeNote')}

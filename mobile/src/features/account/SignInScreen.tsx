@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { failedWith, useSessionEnded } from '@/api';
-import { forgetUser, signIn, useMailedAddress } from '@/auth';
+import { useSessionEnded } from '@/api';
+import { signIn, startAfresh, useMailedAddress } from '@/auth';
 import { useCommonText, useFailureText } from '@/i18n';
 import { Button, ConfirmSheet, goBack, Notice, Page, showToast, Skeleton, TopBar } from '@/ui';
 import { CodeForm } from './CodeForm';
@@ -22,6 +22,11 @@ export function SignInScreen() {
   const ended = useSessionEnded();
   const [address, setAddress] = useMailedAddress();
   const [startingOver, setStartingOver] = useState(false);
+  const [unconfirmed, setUnconfirmed] = useState(false);
+  const askForCode = (mailedTo: string, confirmed: boolean) => {
+    setAddress(mailedTo);
+    setUnconfirmed(!confirmed);
+  };
 
   const finish = () => {
     showToast(t('signedIn'));
@@ -38,12 +43,9 @@ export function SignInScreen() {
 
   return (
     <Page top={<TopBar title={common('signIn')} />}>
-      {ended && <Notice tone="amber" title={t('endedTitle')} message={t('ended')} />}
+      {ended && !address && <Notice tone="amber" title={t('endedTitle')} message={t('ended')} />}
       {error && token && (
-        <Notice
-          tone="red"
-          message={failedWith(error, 'invalid_code') ? t('linkRefused') : failureText(error)}
-        >
+        <Notice tone="red" message={failureText(error)}>
           {error.retryCanHelp && (
             <Button kind="raised" compact label={common('retry')} onPress={() => redeem({ token })} />
           )}
@@ -52,9 +54,15 @@ export function SignInScreen() {
       {isPending ? (
         <Skeleton heights={[220]} />
       ) : address ? (
-        <CodeForm address={address} onSignedIn={finish} onChangeAddress={() => setAddress(null)} />
+        <CodeForm
+          address={address}
+          unconfirmed={unconfirmed}
+          onResent={askForCode}
+          onSignedIn={finish}
+          onChangeAddress={() => setAddress(null)}
+        />
       ) : (
-        <EmailForm onSent={setAddress} />
+        <EmailForm onSent={askForCode} />
       )}
       {ended && <Button kind="plain" label={t('startOver')} onPress={() => setStartingOver(true)} />}
       <ConfirmSheet
@@ -62,7 +70,7 @@ export function SignInScreen() {
         title={t('startOver')}
         message={t('startOverWarning')}
         confirmLabel={t('startOverConfirm')}
-        onConfirm={() => forgetUser().then(goBack)}
+        onConfirm={() => startAfresh().then(goBack)}
         onClose={() => setStartingOver(false)}
       />
     </Page>

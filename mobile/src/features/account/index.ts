@@ -1,3 +1,4 @@
+export { AccountDeletedNotice } from './AccountDeletedNotice';
 export { AccountGroup } from './AccountGroup';
 export { SignInScreen } from './SignInScreen';
 export { useSignInWhenEnded } from './useSignInWhenEnded';

@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
-import { Linking } from 'react-native';
 import { useMe } from '@/api';
+import { openLink } from '@/lib/openLink';
 import { Button } from '@/ui';
 import { billing } from './billing';
 import { useStatusText } from './strings';
@@ -13,7 +13,7 @@ export function useManageLink() {
   if (!url) return null;
   return {
     label: t(status === 'past_due' ? 'fixPayment' : 'manage'),
-    onPress: () => void Linking.openURL(url),
+    onPress: () => openLink(url),
   };
 }
 

@@ -1,11 +1,12 @@
 import { isSubscribed } from '@contract';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef } from 'react';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 import { freeChecksLeft, useMe } from '@/api';
-import { legalUrls } from '@/config';
+import { legalUrl } from '@/config';
 import { resumeWaitingCheck } from '@/features/check';
-import { useCommonText, useDateText } from '@/i18n';
+import { useCommonText, useDateText, useLanguage } from '@/i18n';
+import { openLink } from '@/lib/openLink';
 import { Button, CentredMessage, goBack, Page, showToast, Text, TopBar, Touchable } from '@/ui';
 import { Offer } from './Offer';
 import { useStatusText, useText } from './strings';
@@ -16,6 +17,7 @@ export function PaywallScreen() {
   const t = useText();
   const statusText = useStatusText();
   const common = useCommonText();
+  const language = useLanguage();
   const dateText = useDateText();
   const me = useMe().data;
   const now = new Date();
@@ -57,7 +59,7 @@ export function PaywallScreen() {
             key={page}
             role="link"
             className="min-h-touch justify-center"
-            onPress={() => void Linking.openURL(legalUrls[page])}
+            onPress={() => openLink(legalUrl(page, language))}
           >
             <Text variant="caption" color="muted" className="underline">
               {common(page)}

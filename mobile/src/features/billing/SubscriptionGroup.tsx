@@ -1,9 +1,10 @@
 import { FREE_CHECKS_PER_WEEK, isSubscribed, type Entitlement } from '@contract';
 import { router } from 'expo-router';
 import { View } from 'react-native';
-import { useMe } from '@/api';
+import { useMe, useUnconfirmedPurchase } from '@/api';
 import { useCommonText, useDateText } from '@/i18n';
 import { Notice, Row, RowGroup, showToast } from '@/ui';
+import { ConfirmingNotice } from './ConfirmingNotice';
 import { useManageLink } from './ManageButton';
 import { useStatusText } from './strings';
 
@@ -11,11 +12,14 @@ export function SubscriptionGroup() {
   const t = useStatusText();
   const entitlement = useMe().data?.entitlement;
   const manageLink = useManageLink();
+  const unconfirmed = useUnconfirmedPurchase();
   if (!entitlement) return null;
 
   const { status, store, billedTwice } = entitlement;
   const subscribed = isSubscribed(entitlement, new Date());
   const pastDue = status === 'past_due';
+  if (unconfirmed && !subscribed) return <ConfirmingNotice />;
+
   return (
     <View className="gap-2">
       <RowGroup title={t('subscription')} caption={store ? t(`billedBy.${store}`) : undefined}>

@@ -1,8 +1,8 @@
 import { AcceptedStores, isSubscribed, SUBSCRIPTION_PRODUCT_ID } from '@contract';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
-import { meQuery, queryClient, request } from '@/api';
-import { verify, verifyOutstanding, syncPurchases } from './verification';
+import { meQuery, queryClient, request, setUnconfirmedPurchase, useUnconfirmedPurchase } from '@/api';
+import { verify, verifyOutstanding, syncPurchases, type Claim } from './verification';
 import { planOf, type Plan } from './plan';
 import { nativeStore } from './nativeStore';
 import { testStore } from './testStore';
@@ -26,7 +26,8 @@ export type Outcome =
 export interface Billing {
   getPlan(): Promise<Plan>;
   purchase(): Promise<Outcome>;
-  restore(): Promise<Outcome>;
+  /** Rejects with `subscription_in_account` when it would leave an e-mail account, unless that is confirmed. */
+  restore(confirmation?: Pick<Claim, 'confirmMove'>): Promise<Outcome>;
   /** At the store that bills, which need not be this phone's. Null for a test subscription or none. */
   manageUrl(): string | null;
 }
@@ -42,22 +43,26 @@ async function purchase(storeClient: StoreClient): Promise<Outcome> {
   await verifyOutstanding(storeClient);
   const { user, entitlement } = await queryClient.fetchQuery({ ...meQuery, staleTime: 0 });
   if (isSubscribed(entitlement, new Date())) return 'subscribed';
+  if (useUnconfirmedPurchase.getState()) return 'unconfirmed';
 
   const sale = await storeClient.sell(user.billingId).catch(() => ({ outcome: 'refused' as const }));
   if (sale.outcome !== 'purchased') return sale.outcome;
+  setUnconfirmedPurchase(true);
   try {
-    return (await verify(storeClient, sale)) ? 'subscribed' : 'owned';
+    const subscribed = await verify(storeClient, sale);
+    setUnconfirmedPurchase(false);
+    return subscribed ? 'subscribed' : 'owned';
   } catch {
     syncPurchases();
     return 'unconfirmed';
   }
 }
 
-async function restore(storeClient: StoreClient): Promise<Outcome> {
+async function restore(storeClient: StoreClient, claim: Claim): Promise<Outcome> {
   const purchases = await storeClient.restorable().catch(() => 'store_unreachable' as const);
   if (purchases === 'store_unreachable') return purchases;
   if (!purchases) return 'restore_cancelled';
-  for (const each of purchases) if (await verify(storeClient, each, true)) return 'subscribed';
+  for (const each of purchases) if (await verify(storeClient, each, claim)) return 'subscribed';
   return 'nothing_to_restore';
 }
 
@@ -76,6 +81,6 @@ export const storeClient =
 export const billing: Billing = {
   getPlan: () => planOf(storeClient),
   purchase: () => purchase(storeClient),
-  restore: () => restore(storeClient),
+  restore: (confirmation) => restore(storeClient, { restore: true, ...confirmation }),
   manageUrl,
 };

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { useUnconfirmedPurchase } from '@/api';
 import { storeClient } from './billing';
 import { verifyOutstanding, syncPurchases, SYNC_KEY } from './verification';
 
@@ -7,11 +8,12 @@ const RETRY_MS = 60_000;
 
 /** Passes on purchases made outside the paywall: at launch, back in front, back online, and when the store calls. */
 export function usePurchaseSync() {
+  const unconfirmed = useUnconfirmedPurchase();
   useQuery({
     queryKey: SYNC_KEY,
     queryFn: () => verifyOutstanding(storeClient).then(() => null),
     staleTime: 0,
-    refetchInterval: ({ state }) => (state.error ? RETRY_MS : false),
+    refetchInterval: ({ state }) => (state.error || unconfirmed ? RETRY_MS : false),
     notifyOnChangeProps: [],
   });
   useEffect(() => {

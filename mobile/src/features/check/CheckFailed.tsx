@@ -1,23 +1,27 @@
 import { isSubscribed } from '@contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useMe, type Failure, type FailureCode } from '@/api';
+import { useMe, type Failure } from '@/api';
 import { RetailerChip } from '@/features/verdict';
 import { useCommonText, useFailureText } from '@/i18n';
 import { Button, goBack, Notice, Text, useAnnouncement } from '@/ui';
 import { choosePicture } from './draft';
 import { useText } from './strings';
 
-/** The server never answered, so only it knows whether the check went through. */
-const UNANSWERED: FailureCode[] = ['offline', 'no_connection', 'timeout'];
-
 interface Props {
   failure: Failure;
   source: ReactNode;
+  adding: boolean;
   onRetry: () => void;
 }
 
-export function CheckFailed({ failure, source, onRetry }: Props) {
+function costOf(failure: Failure, adding: boolean, subscribed: boolean) {
+  if (adding) return failure.isUnanswered ? 'neverAddedTwice' : 'checkUnchanged';
+  if (failure.isUnanswered) return 'neverCountedTwice';
+  return subscribed ? 'notCounted' : 'freeNotUsed';
+}
+
+export function CheckFailed({ failure, source, adding, onRetry }: Props) {
   const t = useText();
   const common = useCommonText();
   const reason = useFailureText()(failure);
@@ -25,12 +29,7 @@ export function CheckFailed({ failure, source, onRetry }: Props) {
   useAnnouncement(reason);
 
   const unread = failure.code === 'fetch_failed';
-  const subscribed = me && isSubscribed(me.entitlement, new Date());
-  const cost = UNANSWERED.includes(failure.code)
-    ? 'neverCountedTwice'
-    : subscribed
-      ? 'notCounted'
-      : 'freeNotUsed';
+  const subscribed = me !== undefined && isSubscribed(me.entitlement, new Date());
   const sendScreenshot = () => {
     goBack();
     void choosePicture('library');
@@ -42,12 +41,12 @@ export function CheckFailed({ failure, source, onRetry }: Props) {
         {source}
         <View role="alert" className="gap-2">
           <Text variant="title" level={1}>
-            {t(unread ? 'unreadTitle' : 'failedTitle')}
+            {t(adding ? 'notAddedTitle' : unread ? 'unreadTitle' : 'failedTitle')}
           </Text>
           <Text color="muted">{unread ? `${reason} ${t('tryScreenshot')}` : reason}</Text>
         </View>
         {failure.details.knownRetailer && <RetailerChip name={failure.details.knownRetailer} />}
-        <Notice tone="action" icon="information-circle" message={t(cost)} />
+        <Notice tone="action" icon="information-circle" message={t(costOf(failure, adding, subscribed))} />
       </View>
       <View className="gap-2">
         {unread && <Button icon="image-outline" label={t('pick.library')} onPress={sendScreenshot} />}

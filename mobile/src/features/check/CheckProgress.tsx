@@ -10,7 +10,7 @@ const TICK_SECONDS = 0.25;
 const USUAL_SECONDS = 10;
 const BAR_HEIGHT = 8;
 
-export function CheckProgress({ source }: { source: ReactNode }) {
+export function CheckProgress({ source, adding }: { source: ReactNode; adding: boolean }) {
   const t = useText();
   const common = useCommonText();
   const [seconds, setSeconds] = useState(0);
@@ -18,7 +18,8 @@ export function CheckProgress({ source }: { source: ReactNode }) {
     const timer = setInterval(() => setSeconds((past) => past + TICK_SECONDS), TICK_SECONDS * 1000);
     return () => clearInterval(timer);
   }, []);
-  useAnnouncement(t('reading'));
+  const title = t(adding ? 'readingAddition' : 'reading');
+  useAnnouncement(title);
 
   // The server reports no progress, so the bar follows the usual wait and never fills.
   const progress = 0.95 * (1 - Math.exp((-2.5 * seconds) / USUAL_SECONDS));
@@ -28,7 +29,7 @@ export function CheckProgress({ source }: { source: ReactNode }) {
         {source}
         <View className="gap-2">
           <Text variant="title" level={1} className="text-center">
-            {t('reading')}
+            {title}
           </Text>
           <Text color="muted" aria-live="polite" className="text-center">
             {t(seconds > USUAL_SECONDS ? 'slowerThanUsual' : 'usualWait')}
@@ -37,7 +38,7 @@ export function CheckProgress({ source }: { source: ReactNode }) {
         <View className="px-8" style={{ height: BAR_HEIGHT }}>
           <ProgressBar
             progress={progress}
-            aria-label={t('reading')}
+            aria-label={title}
             style={{ height: BAR_HEIGHT, borderRadius: tokens.radius.full }}
           />
         </View>

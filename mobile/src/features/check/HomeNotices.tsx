@@ -1,11 +1,10 @@
 import { router, useIsFocused } from 'expo-router';
-import { rereadHistory, useMe, useSessionEnded } from '@/api';
+import { rereadHistory, useHistory, useMe, useSessionEnded, verdictOf } from '@/api';
 import { useCommonText, useFailureText } from '@/i18n';
 import { useOnline } from '@/lib/connection';
 import { Button, Notice } from '@/ui';
 import { useDraft } from './draft';
 import { useText } from './strings';
-import { useArrivedVerdict } from './verdictArrival';
 
 export function ServerNotice() {
   const common = useCommonText();
@@ -26,10 +25,12 @@ export function ServerNotice() {
   );
 }
 
-/** A check can finish in the moment that it is cancelled. It was counted, so it must not go unseen. */
+/** A check can finish as it is cancelled, or lose its answer. It was counted, so it must not go unseen. */
 export function LateVerdictNotice() {
   const t = useText();
-  const check = useArrivedVerdict();
+  const attempt = useDraft((draft) => draft.attempt);
+  const { checks } = useHistory();
+  const check = attempt && verdictOf(attempt, checks);
   if (!useIsFocused() || !check) return null;
 
   const open = () => {

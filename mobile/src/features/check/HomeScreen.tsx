@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useCommonText } from '@/i18n';
 import { useOnline } from '@/lib/connection';
 import { Button, Card, Page, Text } from '@/ui';
@@ -15,35 +15,40 @@ import { Tips } from './Tips';
 /** Back on Home, the paywall was declined, so a later purchase must not start that check. */
 const dropWaitingCheck = () => useDraft.setState({ waiting: null });
 
+/** Below this, Check would start under the dock. */
+const ROOMY_HEIGHT = 700;
+
 export function HomeScreen() {
   const t = useText();
   const common = useCommonText();
   const picture = useDraft((draft) => draft.picture);
   const preparing = useDraft((draft) => draft.preparing);
   const online = useOnline();
+  const compact = useWindowDimensions().height < ROOMY_HEIGHT;
+  const size = compact ? 'section' : 'display';
   useFocusEffect(dropWaitingCheck);
 
   return (
     <Page underDock>
       <View className="gap-2">
-        <Text variant="display" level={1}>
+        <Text variant={size} level={1}>
           {t('headline')}
           {'\n'}
-          <Text variant="display" color="action">
+          <Text variant={size} color="action">
             {t('headlineAccent')}
           </Text>
         </Text>
-        <Text color="muted">{t('explanation')}</Text>
+        {!compact && <Text color="muted">{t('explanation')}</Text>}
       </View>
       <ServerNotice />
       <LateVerdictNotice />
       <Card className="gap-3 p-4">
         {picture ? (
-          <ChosenPicture picture={picture} />
+          <ChosenPicture picture={picture} compact={compact} />
         ) : (
           <LinkInput onSubmit={online ? checkDraft : undefined} />
         )}
-        <PictureButtons />
+        {!(compact && picture) && <PictureButtons />}
         <Button
           label={common('check')}
           icon="search"

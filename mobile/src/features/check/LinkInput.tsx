@@ -1,5 +1,5 @@
 import { displayDomain, findLink, MAX_PASTE_LENGTH, prefersScreenshot } from '@contract';
-import { getStringAsync } from 'expo-clipboard';
+import { getStringAsync, getUrlAsync } from 'expo-clipboard';
 import { useEffect, useRef } from 'react';
 import type { TextInput } from 'react-native';
 import { useFailureText } from '@/i18n';
@@ -8,8 +8,9 @@ import { receiveText, typeText, useDraft } from './draft';
 import { useText } from './strings';
 
 async function paste() {
-  const text = await getStringAsync().catch(() => '');
-  if (text.trim()) receiveText(text);
+  // Some iOS apps copy a link as a URL alone, with no text. Other systems have no such thing, and reject.
+  const text = (await getStringAsync().catch(() => '')).trim() || (await getUrlAsync().catch(() => null));
+  if (text) receiveText(text);
   else useDraft.setState({ linkProblem: 'nothing_to_paste' });
 }
 

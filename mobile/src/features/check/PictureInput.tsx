@@ -1,11 +1,11 @@
-import { Image } from 'expo-image';
-import { router } from 'expo-router';
-import { Linking, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Picture } from '@/features/picture';
 import { useFailureText } from '@/i18n';
-import { tokens } from '@/theme';
-import { Button, Icon, IconButton, Notice, Text, Touchable } from '@/ui';
+import { Button, goBack, Icon, IconButton, Notice, Text, Touchable } from '@/ui';
+import { AccessDenied } from './AccessDenied';
+import { openCrop } from './crop';
 import { choosePicture, setPicture, switchToLink, useDraft } from './draft';
+import { PicturePreview } from './PicturePreview';
 import { useText } from './strings';
 
 const SOURCES = [
@@ -13,28 +13,19 @@ const SOURCES = [
   { source: 'camera', icon: 'camera-outline' },
 ] as const;
 
-export function PicturePreview({ uri, height }: { uri: string; height: number }) {
-  return (
-    <View className="rounded-md bg-inset p-3">
-      <Image
-        source={uri}
-        accessible
-        accessibilityLabel={useText()('yourScreenshot')}
-        contentFit="contain"
-        cachePolicy="none"
-        style={{ height, borderRadius: tokens.radius.xs }}
-      />
-    </View>
-  );
+function takeCrop(picture: Picture) {
+  setPicture(picture);
+  goBack();
 }
 
-export function ChosenPicture({ picture }: { picture: Picture }) {
+export function ChosenPicture({ picture, compact }: { picture: Picture; compact: boolean }) {
   const t = useText();
-  const openCrop = () => router.navigate('/crop');
+  const { parts, tooLong, cropped } = picture;
+  const crop = () => tooLong && openCrop(tooLong, takeCrop);
   return (
     <>
       <View>
-        <PicturePreview uri={picture.uri} height={168} />
+        <PicturePreview parts={parts} height={compact || tooLong ? 104 : 168} />
         <View className="absolute right-2 top-2">
           <IconButton
             label={t('removePicture')}
@@ -44,12 +35,15 @@ export function ChosenPicture({ picture }: { picture: Picture }) {
           />
         </View>
       </View>
-      {picture.cropped && (
-        <Button kind="plain" compact icon="crop" label={t('cropAgain')} onPress={openCrop} />
+      {!tooLong && parts.length > 1 && (
+        <Text variant="caption" color="muted" className="text-center">
+          {t('readInParts', { count: parts.length })}
+        </Text>
       )}
-      {picture.long && !picture.cropped && (
+      {cropped && <Button kind="plain" compact icon="crop" label={t('cropAgain')} onPress={crop} />}
+      {tooLong && !cropped && (
         <Notice tone="amber" title={t('tooLongTitle')} message={t('tooLong')}>
-          <Button kind="raised" compact icon="crop" label={t('crop')} onPress={openCrop} />
+          <Button kind="raised" compact icon="crop" label={t('crop')} onPress={crop} />
         </Notice>
       )}
     </>
@@ -82,15 +76,9 @@ export function PictureButtons() {
       </View>
       {pictureProblem && <Notice tone="red" message={failureText(pictureProblem)} />}
       {denied && (
-        <Notice tone="amber" icon="lock-closed" message={t(`denied.${denied}`)}>
-          <Button
-            kind="raised"
-            compact
-            label={t('openSettings')}
-            onPress={() => void Linking.openSettings()}
-          />
+        <AccessDenied source={denied}>
           <Button kind="raised" compact label={t('useLink')} onPress={switchToLink} />
-        </Notice>
+        </AccessDenied>
       )}
     </>
   );

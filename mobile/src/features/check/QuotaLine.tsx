@@ -1,6 +1,6 @@
 import { isSubscribed } from '@contract';
 import { View } from 'react-native';
-import { freeChecksLeft, useMe } from '@/api';
+import { freeChecksLeft, useMe, useUnconfirmedPurchase } from '@/api';
 import { useCommonText, useDateText } from '@/i18n';
 import { Skeleton, Text } from '@/ui';
 import { useText } from './strings';
@@ -10,6 +10,7 @@ export function QuotaLine() {
   const common = useCommonText();
   const dateText = useDateText();
   const { data: me, isLoading } = useMe();
+  const unconfirmed = useUnconfirmedPurchase();
   if (!me) return isLoading ? <Skeleton heights={[20]} /> : null;
 
   const now = new Date();
@@ -20,9 +21,11 @@ export function QuotaLine() {
       <Text variant="label" color="muted" className="text-center">
         {subscribed ? common('subscribed') : t('freeLeft', { count })}
       </Text>
-      {!subscribed && count === 0 && (
+      {!subscribed && (unconfirmed || count === 0) && (
         <Text variant="caption" color="muted" className="text-center">
-          {t('nextFree', { date: dateText(me.quota.resetsAt, 'moment') })}
+          {unconfirmed
+            ? common('confirmingPurchase')
+            : t('nextFree', { date: dateText(me.quota.resetsAt, 'moment') })}
         </Text>
       )}
     </View>

@@ -1,8 +1,15 @@
 import { findLink, MAX_PASTE_LENGTH } from '@contract';
 import { create } from 'zustand';
 import { Failure, type Attempt, type CheckInput } from '@/api';
-import { pickPicture, preparePicture, type Picture, type PictureSource } from '@/features/picture';
-import { localFile } from '@/storage/localFile';
+import {
+  discardPicture,
+  interruptedPick,
+  pickPicture,
+  preparePicked,
+  preparePicture,
+  type Picture,
+  type PictureSource,
+} from '@/features/picture';
 
 interface Draft {
   text: string;
@@ -39,8 +46,7 @@ export const typeText = (text: string) => useDraft.setState({ text, ...untrouble
 export function setPicture(picture: Picture | null) {
   const old = useDraft.getState().picture;
   useDraft.setState({ picture, ...untroubled });
-  if (old) localFile.discard(old.uri);
-  if (old?.long && old.long !== picture?.long) localFile.discard(old.long.uri);
+  if (old) discardPicture(old, picture);
 }
 
 export function switchToLink() {
@@ -65,10 +71,10 @@ export function receiveText(whole: string) {
   );
 }
 
-export async function receivePicture(uri: string, mimeType?: string) {
+async function receivePicture(preparing: Promise<Picture>) {
   useDraft.setState({ preparing: true });
   try {
-    setPicture(await preparePicture(uri, mimeType));
+    setPicture(await preparing);
   } catch (error) {
     useDraft.setState({ ...untroubled, pictureProblem: error as Failure });
   } finally {
@@ -76,14 +82,20 @@ export async function receivePicture(uri: string, mimeType?: string) {
   }
 }
 
+export const receiveSharedPicture = (uri: string, mimeType?: string) =>
+  receivePicture(preparePicture(uri, mimeType));
+
 export async function choosePicture(source: PictureSource) {
   try {
     const picked = await pickPicture(source);
     if (picked === 'denied') useDraft.setState({ ...untroubled, denied: source });
-    if (typeof picked === 'string') return;
-    await receivePicture(picked.uri, picked.mimeType);
-    localFile.discard(picked.uri);
+    else if (picked !== 'dismissed') await receivePicture(preparePicked(picked));
   } catch {
     useDraft.setState({ ...untroubled, pictureProblem: new Failure('invalid_image') });
   }
+}
+
+export async function resumeInterruptedPick() {
+  const picked = await interruptedPick().catch(() => undefined);
+  if (picked) await receivePicture(preparePicked(picked));
 }

@@ -1,8 +1,10 @@
+import { findLink, MAX_PASTE_LENGTH } from '@contract';
+import * as Linking from 'expo-linking';
 import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
 import { useEffect } from 'react';
-import { AppState, Linking } from 'react-native';
+import { AppState } from 'react-native';
 import { goHome } from '@/ui';
-import { receivePicture, receiveText, useDraft } from './draft';
+import { receiveSharedPicture, receiveText, useDraft } from './draft';
 
 // Not expo-sharing's own hook, which would request the shared link from the shopper's phone.
 async function takeShare() {
@@ -10,12 +12,14 @@ async function takeShare() {
   const payloads = getSharedPayloads();
   if (payloads.length === 0) return;
 
-  // Apps often send a link together with its thumbnail or title; the link says the most.
-  const link = payloads.find(({ shareType }) => shareType === 'url');
+  // Apps often send a link together with its thumbnail or title; the link says the most, even inside a sentence.
+  const valuesOf = (type: string) =>
+    payloads.filter(({ shareType }) => shareType === type).map(({ value }) => value);
+  const text = valuesOf('url')[0] ?? valuesOf('text').join('\n').slice(0, MAX_PASTE_LENGTH);
   const image = payloads.find(({ shareType }) => shareType === 'image');
   // The picture is copied before the share is cleared, which may end our access to it.
-  if (image && !link) await receivePicture(image.value, image.mimeType);
-  else receiveText(link?.value ?? payloads.map(({ value }) => value).join('\n'));
+  if (image && !findLink(text).ok) await receiveSharedPicture(image.value, image.mimeType);
+  else receiveText(text);
   clearSharedPayloads();
   goHome();
 }

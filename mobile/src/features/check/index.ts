@@ -1,7 +1,10 @@
+export { AccessDenied } from './AccessDenied';
+export { AddingScreen } from './AddingScreen';
+export { addScreenshot } from './addition';
 export { CheckingScreen } from './CheckingScreen';
 export { CropScreen } from './CropScreen';
-export { clearDraft } from './draft';
+export { clearDraft, resumeInterruptedPick } from './draft';
 export { HomeScreen } from './HomeScreen';
 export { useIncomingShare } from './incomingShare';
 export { resumeWaitingCheck } from './start';
-export { useScreenshotSweep } from './verdictArrival';
+export { usePictureSweep } from './usePictureSweep';

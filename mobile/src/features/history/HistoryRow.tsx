@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { Pressable, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useDeleteCheck, type Check } from '@/api';
@@ -8,22 +8,21 @@ import { useCommonText, useDateText, useFailureText } from '@/i18n';
 import { tokens } from '@/theme';
 import { Badge, Disc, Icon, showToast, Text } from '@/ui';
 
-/** Far enough that scrolling with a slanted thumb deletes nothing. */
-const DELETE_DISTANCE = 96;
-
 export function HistoryRow({ check }: { check: Check }) {
   const common = useCommonText();
   const failureText = useFailureText();
   const verdict = useVerdictText()(check.verdict);
-  const date = useDateText()(check.createdAt);
+  const date = useDateText()(check.createdAt, 'dayAndTime');
   const deleteCheck = useDeleteCheck();
   const swipeable = useRef<SwipeableMethods>(null);
+  const [open, setOpen] = useState(false);
   // With a mouse, the end of a swipe is also a press.
   const swiping = useRef(false);
 
   const { tone, icon } = verdictLooks[check.verdict];
   const source = check.domain ?? common('screenshot');
-  const { item } = check.summaryParams;
+  // Something of the listing's own, which tells one screenshot from the next.
+  const words = check.summaryParams.item ?? check.flags.map(({ evidenceText }) => `“${evidenceText}”`)[0];
 
   const remove = () =>
     deleteCheck.mutateAsync(check).then(
@@ -37,24 +36,32 @@ export function HistoryRow({ check }: { check: Check }) {
   return (
     <Swipeable
       ref={swipeable}
-      rightThreshold={DELETE_DISTANCE}
       overshootRight={false}
       containerStyle={{ borderRadius: tokens.radius.lg }}
       onSwipeableOpenStartDrag={() => (swiping.current = true)}
-      onSwipeableClose={() => (swiping.current = false)}
-      onSwipeableWillOpen={() => void remove()}
+      onSwipeableWillOpen={() => setOpen(true)}
+      onSwipeableClose={() => {
+        swiping.current = false;
+        setOpen(false);
+      }}
       renderRightActions={() => (
-        <View aria-hidden className="flex-1 flex-row items-center justify-end gap-2 bg-red px-5">
+        <Pressable
+          role="button"
+          aria-hidden={!open}
+          disabled={!open || deleteCheck.isPending}
+          onPress={() => void remove()}
+          className="min-w-[96px] items-center justify-center gap-1 bg-red px-3 active:opacity-80"
+        >
           <Icon name="trash" color="on-solid" />
           <Text variant="label" color="on-solid">
             {common('delete')}
           </Text>
-        </View>
+        </Pressable>
       )}
     >
       <Pressable
         role="button"
-        aria-label={[source, item, verdict, date].filter(Boolean).join(', ')}
+        aria-label={[source, words, verdict, date].filter(Boolean).join(', ')}
         accessibilityActions={[{ name: 'delete', label: common('delete') }]}
         onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && void remove()}
         onPress={() => !swiping.current && router.navigate(`/result/${check.id}`)}
@@ -66,9 +73,9 @@ export function HistoryRow({ check }: { check: Check }) {
             <Text variant="strong" numberOfLines={1} ellipsizeMode="head">
               {source}
             </Text>
-            {item && (
+            {words && (
               <Text variant="small" color="muted" numberOfLines={1}>
-                {item}
+                {words}
               </Text>
             )}
           </View>

@@ -22,12 +22,37 @@ test("acceptance 11: a screen reader's Delete action leaves two of three checks 
   expect(rows()).toHaveLength(2);
 });
 
-test('History stored in format 1 opens offline', async () => {
+test('History stored in format 1 opens whole and offline, with its screenshot, and again once converted', async () => {
   keyValues.setItem('offline-copy', JSON.stringify(formatOne));
+  device.files.set('file:///documents/screenshots/9c1e', {});
   device.connected = false;
+  for (let start = 0; start < 2; start++) {
+    queryClient.clear();
+    const app = await launch('/history');
+    await tap(/^lamps\.example, .*Check first, 5 Jan 2026/);
+    for (const words of ['“Ends in 00:04:10”', 'Pressure tactic'])
+      expect(screen.getByText(words)).toBeTruthy();
+    expect(screen.queryByText('Not shown')).toBeNull();
+    await tap('Back');
+    await tap(/^Screenshot, /);
+    expect(screen.getByRole('button', { name: '“Only 1 left” See the whole screenshot' })).toBeTruthy();
+    app.unmount();
+    expect(JSON.parse(keyValues.getItem('offline-copy'))).toMatchObject({ format: 2, me: formatOne.me });
+  }
+});
+
+test('History is read again when it is opened, and tells two screenshots of one day apart', async () => {
   await launch('/history');
-  await tap(/^lamps\.example, Check first/);
-  expect(screen.getByText('“Ends in 00:04:10”')).toBeTruthy();
+  await tap('Check', 'tab');
+  server.state.checks = ['10:05', '10:40'].map((time) => ({
+    ...cannedCheck('not_enough_data', null),
+    createdAt: `2026-01-05T${time}:00.000Z`,
+  }));
+  await tap('History', 'tab');
+  const labels = screen
+    .getAllByRole('button', { name: /^Screenshot/ })
+    .map((row) => row.props.accessibilityLabel);
+  expect(new Set(labels).size).toBe(2);
 });
 
 test.each([

@@ -1,2 +1,3 @@
-export { pickPicture, type PictureSource } from './pick';
-export { CROP_RATIO, cropPicture, preparePicture, type FullPicture, type Picture } from './prepare';
+export { SCREEN_RATIO, sendableHeight } from './parts';
+export { interruptedPick, pickPicture, preparePicked, type PictureSource } from './pick';
+export { cropPicture, discardPicture, preparePicture, type FullPicture, type Picture } from './prepare';

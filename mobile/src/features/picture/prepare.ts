@@ -1,29 +1,21 @@
 import { MAX_IMAGE_BYTES, MAX_IMAGE_SIDE } from '@contract';
-import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
-import { Failure } from '@/api';
+import { ImageManipulator, SaveFormat, type ImageRef, type SaveOptions } from 'expo-image-manipulator';
+import { Failure, type PictureFile } from '@/api';
 import { localFile } from '@/storage/localFile';
+import { cutIntoParts, sendableHeight, type Band, type Size } from './parts';
 
-interface Size {
-  width: number;
-  height: number;
-}
 export interface FullPicture extends Size {
   uri: string;
 }
 
 /** A picture as it will be sent. It is redrawn from its pixels, so no location or other metadata is in it. */
 export interface Picture {
-  uri: string;
-  mimeType: string;
-  /** The full-size copy of a scrolling capture, kept so that a part can be cut from it. */
-  long: FullPicture | null;
+  /** Top first. Only a scrolling capture has more than one. */
+  parts: PictureFile[];
+  /** The full-size copy of a capture too long to send whole, kept so that another stretch can be cut from it. */
+  tooLong: FullPicture | null;
   cropped: boolean;
 }
-
-/** Taller than any phone's screen. Shrunk to fit, such a capture's text gets too small to read. */
-const LONG_RATIO = 2.6;
-/** The shape of the part that is cut out: about one phone screen. */
-export const CROP_RATIO = 2.1;
 
 const PNG = { format: SaveFormat.PNG };
 const JPEGS = [0.9, 0.75, 0.6, 0.4].map((compress) => ({ format: SaveFormat.JPEG, compress }));
@@ -31,39 +23,47 @@ const JPEGS = [0.9, 0.75, 0.6, 0.4].map((compress) => ({ format: SaveFormat.JPEG
 export async function preparePicture(uri: string, mimeType?: string): Promise<Picture> {
   try {
     const original = await ImageManipulator.manipulate(uri).renderAsync();
-    const { width, height } = original;
     // PNG keeps small text sharp and transparency, which JPEG would turn black.
     const formats = /jpe?g|hei[cf]/.test(mimeType ?? '') ? JPEGS : [PNG, ...JPEGS];
-    const isLong = height > MAX_IMAGE_SIDE && height / width > LONG_RATIO;
-    const long = isLong ? await original.saveAsync(formats[0]) : null;
-    return { ...(await shrink(original, formats)), long, cropped: false };
+    const tooLong =
+      original.height > sendableHeight(original.width) ? await original.saveAsync(formats[0]) : null;
+    return { parts: await saveParts(original, cutIntoParts(original), formats), tooLong, cropped: false };
   } catch (error) {
     throw error instanceof Failure ? error : new Failure('invalid_image');
   }
 }
 
-/** `position` runs from 0, the top of the capture, to 1, its end. */
-export async function cropPicture(long: FullPicture, position: number): Promise<Picture> {
-  const height = Math.round(long.width * CROP_RATIO);
-  const originY = Math.round((long.height - height) * Math.min(1, Math.max(0, position)));
-  const part = await ImageManipulator.manipulate(long.uri)
-    .crop({ originX: 0, originY, width: long.width, height })
-    .renderAsync();
-  return { ...(await shrink(part, [PNG, ...JPEGS])), long, cropped: true };
+/** Keeps as much as can be sent, from the row `top` down. */
+export async function cropPicture(tooLong: FullPicture, top: number): Promise<Picture> {
+  const original = await ImageManipulator.manipulate(tooLong.uri).renderAsync();
+  const parts = await saveParts(original, cutIntoParts(original, top), [PNG, ...JPEGS]);
+  return { parts, tooLong, cropped: true };
 }
 
-async function shrink(image: ImageRef, formats: { format: SaveFormat; compress?: number }[]) {
-  const scale = MAX_IMAGE_SIDE / Math.max(image.width, image.height);
-  const scaled = (length: number) => Math.max(1, Math.round(length * scale));
-  const fitted =
-    scale >= 1
-      ? image
-      : await ImageManipulator.manipulate(image)
-          .resize({ width: scaled(image.width), height: scaled(image.height) })
-          .renderAsync();
+/** Deletes the picture's files, except those that its `successor` still needs. */
+export function discardPicture({ parts, tooLong }: Picture, successor?: Picture | null) {
+  for (const { uri } of parts) localFile.discard(uri);
+  if (tooLong && tooLong !== successor?.tooLong) localFile.discard(tooLong.uri);
+}
 
+async function saveParts(image: ImageRef, bands: Band[], formats: SaveOptions[]) {
+  const parts: PictureFile[] = [];
+  // One at a time, since each is a whole bitmap in memory.
+  for (const band of bands) parts.push(await saveSmall(await fitBand(image, band), formats));
+  return parts;
+}
+
+async function fitBand(image: ImageRef, { top, height }: Band): Promise<ImageRef> {
+  const { width } = image;
+  const scale = MAX_IMAGE_SIDE / Math.max(width, height);
+  const scaled = (length: number) => Math.max(1, Math.round(length * scale));
+  const band = ImageManipulator.manipulate(image).crop({ originX: 0, originY: top, width, height });
+  return (scale < 1 ? band.resize({ width: scaled(width), height: scaled(height) }) : band).renderAsync();
+}
+
+async function saveSmall(image: ImageRef, formats: SaveOptions[]): Promise<PictureFile> {
   for (const options of formats) {
-    const { uri } = await fitted.saveAsync(options);
+    const { uri } = await image.saveAsync(options);
     if ((await localFile.byteSize(uri)) < MAX_IMAGE_BYTES)
       return { uri, mimeType: `image/${options.format}` };
     localFile.discard(uri);

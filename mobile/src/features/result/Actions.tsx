@@ -28,7 +28,8 @@ function useSharedSummary(check: Check): string {
     .join('\n\n');
 }
 
-export function Actions({ check }: { check: Check }) {
+/** With `secondary`, the page's main button is elsewhere. */
+export function Actions({ check, secondary }: { check: Check; secondary: boolean }) {
   const t = useText();
   const common = useCommonText();
   const summary = useSharedSummary(check);
@@ -48,7 +49,12 @@ export function Actions({ check }: { check: Check }) {
 
   return (
     <View className="gap-2">
-      <Button icon="add" label={common('newCheck')} onPress={goHome} />
+      <Button
+        kind={secondary ? 'raised' : 'primary'}
+        icon="add"
+        label={common('newCheck')}
+        onPress={goHome}
+      />
       <Button kind="raised" icon="share-outline" label={t('share')} onPress={share} />
       <Button
         kind="plainDanger"

@@ -1,10 +1,11 @@
 import type { EvidenceBox, Flag } from '@contract';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
+import type { Pictures } from '@/api';
 import { Icon, Text, Touchable } from '@/ui';
 import { MIN_HEIGHT } from './framing';
 import { MarkedPicture } from './MarkedPicture';
+import { openPictures, placeOf } from './marks';
 import { useText } from './strings';
 
 /** Fills its parent's width, and holds its place so that the page does not jump under a thumb as it loads. */
@@ -21,23 +22,23 @@ export function FittedPicture({ uri, mark }: { uri: string; mark: EvidenceBox | 
   );
 }
 
-export function Evidence({ flag, screenshot }: { flag: Flag; screenshot: string | null }) {
+export function Evidence({ flag, pictures }: { flag: Flag; pictures: Pictures }) {
   const t = useText();
+  const place = placeOf(flag, pictures);
   const quote = (
-    <Text selectable={!screenshot} className="flex-1">
+    <Text selectable={!place} className="flex-1">
       <Text className="bg-marker-tint">“{flag.evidenceText}”</Text>
     </Text>
   );
-  if (!screenshot || !flag.evidenceBox)
-    return <View className="flex-row rounded-md bg-inset p-3">{quote}</View>;
+  if (!place) return <View className="flex-row rounded-md bg-inset p-3">{quote}</View>;
 
   return (
     <Touchable
       aria-label={`“${flag.evidenceText}” ${t('wholeScreenshot')}`}
-      onPress={() => router.navigate(`/screenshot/${flag.checkId}`)}
+      onPress={() => openPictures(flag.checkId, place.mark)}
       className="overflow-hidden rounded-md bg-inset"
     >
-      <FittedPicture uri={screenshot} mark={flag.evidenceBox} />
+      <FittedPicture uri={place.uri} mark={place.mark.box} />
       <View className="flex-row items-center gap-3 p-3">
         {quote}
         <Icon name="expand-outline" color="action-ink" />

@@ -1,11 +1,12 @@
 import { View } from 'react-native';
+import type { Pictures } from '@/api';
 import { categoryIcons, severityTones, useVerdictText } from '@/features/verdict';
 import { tones } from '@/theme';
 import { Card, Disc, Icon, Text } from '@/ui';
 import { Evidence } from './Evidence';
 import type { FlagGroup } from './groupFlags';
 
-export function FlagCard({ flags, screenshot }: { flags: FlagGroup; screenshot: string | null }) {
+export function FlagCard({ flags, pictures }: { flags: FlagGroup; pictures: Pictures }) {
   const t = useVerdictText();
   const [{ category, kind, severity }] = flags;
   const subject = kind ?? category;
@@ -31,7 +32,7 @@ export function FlagCard({ flags, screenshot }: { flags: FlagGroup; screenshot: 
         </View>
       </View>
       {flags.map((flag) => (
-        <Evidence key={flag.id} flag={flag} screenshot={screenshot} />
+        <Evidence key={flag.id} flag={flag} pictures={pictures} />
       ))}
       <View className="gap-2">
         <Text variant="small" color="muted">

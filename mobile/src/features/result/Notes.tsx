@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import type { Check } from '@/api';
 import { useDateText } from '@/i18n';
 import { Row, RowGroup } from '@/ui';
+import { openPictures } from './marks';
 import { useText } from './strings';
 
 export function Notes({ check, hasScreenshot }: { check: Check; hasScreenshot: boolean }) {
@@ -20,11 +20,7 @@ export function Notes({ check, hasScreenshot }: { check: Check; hasScreenshot: b
         />
       )}
       {hasScreenshot && (
-        <Row
-          icon="image-outline"
-          label={t('wholeScreenshot')}
-          onPress={() => router.navigate(`/screenshot/${check.id}`)}
-        />
+        <Row icon="image-outline" label={t('wholeScreenshot')} onPress={() => openPictures(check.id)} />
       )}
       <Row icon="time-outline" label={t(`counted.${check.countedAgainst}`)} detail={date} />
     </RowGroup>

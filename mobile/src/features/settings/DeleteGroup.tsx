@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useDeleteHistory } from '@/api';
+import { useDeleteHistory, useMe, useUnconfirmedPurchase } from '@/api';
 import { deleteAccount } from '@/auth';
 import { ManageButton } from '@/features/billing';
 import { clearDraft } from '@/features/check';
@@ -10,6 +10,8 @@ import { useText } from './strings';
 export function DeleteGroup() {
   const t = useText();
   const deleteHistory = useDeleteHistory();
+  const status = useMe().data?.entitlement.status;
+  const billed = useUnconfirmedPurchase() || status === 'active' || status === 'past_due';
   const [asking, setAsking] = useState<'history' | 'account' | null>(null);
   const close = () => setAsking(null);
 
@@ -55,8 +57,12 @@ export function DeleteGroup() {
         onConfirm={removeAccount}
         onClose={close}
       >
-        <Notice tone="amber" message={t('subscriptionGoesOn')} />
-        <ManageButton kind="secondary" />
+        {billed && (
+          <>
+            <Notice tone="amber" message={t('subscriptionGoesOn')} />
+            <ManageButton kind="secondary" />
+          </>
+        )}
       </ConfirmSheet>
     </View>
   );

@@ -1,10 +1,10 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
-import { Linking } from 'react-native';
-import { legalUrls } from '@/config';
+import { legalUrl } from '@/config';
 import { AccountGroup } from '@/features/account';
 import { SubscriptionGroup } from '@/features/billing';
-import { useCommonText } from '@/i18n';
+import { useCommonText, useLanguage } from '@/i18n';
+import { openLink } from '@/lib/openLink';
 import { Page, Row, RowGroup, Text } from '@/ui';
 import { DeleteGroup } from './DeleteGroup';
 import { LanguageGroup } from './LanguageGroup';
@@ -13,6 +13,7 @@ import { useText } from './strings';
 export function SettingsScreen() {
   const t = useText();
   const common = useCommonText();
+  const language = useLanguage();
   return (
     <Page underDock>
       <Text variant="display" level={1}>
@@ -27,13 +28,13 @@ export function SettingsScreen() {
           icon="lock-closed-outline"
           label={common('privacy')}
           external
-          onPress={() => void Linking.openURL(legalUrls.privacy)}
+          onPress={() => openLink(legalUrl('privacy', language))}
         />
         <Row
           icon="document-text-outline"
           label={common('terms')}
           external
-          onPress={() => void Linking.openURL(legalUrls.terms)}
+          onPress={() => openLink(legalUrl('terms', language))}
         />
       </RowGroup>
       <DeleteGroup />

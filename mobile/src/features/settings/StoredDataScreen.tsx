@@ -1,12 +1,13 @@
-import { Linking } from 'react-native';
-import { legalUrls } from '@/config';
-import { useCommonText } from '@/i18n';
+import { legalUrl } from '@/config';
+import { useCommonText, useLanguage } from '@/i18n';
+import { openLink } from '@/lib/openLink';
 import { Button, Page, Row, RowGroup, TopBar } from '@/ui';
 import { useText } from './strings';
 
 export function StoredDataScreen() {
   const t = useText();
   const common = useCommonText();
+  const language = useLanguage();
   return (
     <Page top={<TopBar title={t('stored')} />}>
       <RowGroup title={t('onServer')}>
@@ -16,12 +17,13 @@ export function StoredDataScreen() {
       </RowGroup>
       <RowGroup title={t('onDevice')}>
         <Row icon="image-outline" label={t('screenshots')} detail={t('screenshotsDetail')} />
+        <Row icon="calendar-outline" label={t('usedWeek')} detail={t('usedWeekDetail')} />
       </RowGroup>
       <Button
         kind="plain"
         icon="open-outline"
         label={common('privacy')}
-        onPress={() => void Linking.openURL(legalUrls.privacy)}
+        onPress={() => openLink(legalUrl('privacy', language))}
       />
     </Page>
   );

@@ -1,4 +1,6 @@
 import { defineStrings } from '@/i18n';
-import strings from './check.json';
+import checking from './checking.json';
+import home from './home.json';
+import pictures from './pictures.json';
 
-export const useText = defineStrings('check', strings);
+export const useText = defineStrings('check', { ...home, ...pictures, ...checking });

@@ -1,4 +1,5 @@
 import { defineStrings } from '@/i18n';
-import strings from './result.json';
+import result from './result.json';
+import seen from './seen.json';
 
-export const useText = defineStrings('result', strings);
+export const useText = defineStrings('result', { ...result, ...seen });
