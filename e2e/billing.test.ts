@@ -1,7 +1,6 @@
-import { join } from 'node:path';
-import axe from 'axe-core';
 import { expect, test } from 'vitest';
 import { newAddress } from '../server/src/testing/mailbox.ts';
+import { expectAccessible } from './testing/accessibility.ts';
 import { useApp } from './testing/app.ts';
 import { ANY_VERDICT } from './testing/phone.ts';
 
@@ -82,12 +81,15 @@ test('a cancelled, declined or pending payment, or an empty Restore, changes not
   expect([await statusOf(phone), phone.sentChecks]).toEqual(['none', []]);
 });
 
-test('a payment that could not reach the server is delivered at the next start', async () => {
+test('a payment that could not reach the server stays "confirming" over a restart, until it does', async () => {
   const phone = await atPaywall();
   await phone.context.route('**/billing/verify', (route) => route.abort());
   await pay(phone);
   await expect(phone.text(/don't need to pay again/)).toBeShown();
   expect(await statusOf(phone)).toBe('none');
+  await phone.launch();
+  await phone.openTab('Settings');
+  await expectAccessible('settings-confirming', phone.text(/don't need to pay again/));
   await phone.context.unroute('**/billing/verify');
   await phone.launch();
   await expect(phone.text('Subscribed')).toBeShown();
@@ -95,19 +97,14 @@ test('a payment that could not reach the server is delivered at the next start',
 
 test('a second browser profile signs in and finds the subscription and history bought on the first', async () => {
   const address = newAddress();
-  const signIn = async (phone) => {
-    await phone.askForCode(address);
-    await phone.typeCode(app.mailbox.lastTo(address).code);
-    await expect(phone.text(address)).toBeShown();
-  };
   const first = await atPaywall();
   await pay(first);
   await first.tap('New check');
-  await signIn(first);
+  await first.signIn(app.mailbox, address);
   const end = await first.text(/^Ends on /).innerText();
 
   const second = await app.openPhone();
-  await signIn(second);
+  await second.signIn(app.mailbox, address);
   await expect(second.text(end)).toBeShown();
   await second.openTab('History');
   await expect.poll(() => second.historyRows().count()).toBe(2);
@@ -126,10 +123,50 @@ test('Restore brings the subscription back after the account was deleted', async
   expect([await statusOf(phone), phone.sentChecks]).toEqual(['active', []]);
 });
 
-const brokenRules = (page) =>
-  page.evaluate(`${axe.source};
-    axe.run({ runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'] })
-      .then(({ violations }) => violations.map(({ id, nodes }) => id + ': ' + nodes[0].html))`);
+/** Signed out on the phone that bought the subscription, and told by Restore that an account holds it. */
+async function restoreAfterSignOut() {
+  const address = newAddress();
+  const phone = await app.openPhone();
+  await phone.signIn(app.mailbox, address);
+  await phone.tap('Subscribe or restore');
+  await pay(phone);
+  await expect(phone.text(/^Ends on /)).toBeShown();
+  const otherPhone = await app.signIn(await app.signUp(), address);
+  await phone.confirmInSettings('Sign out');
+  await phone.tap('Subscribe or restore');
+  await phone.tap('Restore');
+  await expectAccessible('paywall-in-account', phone.text(/belongs to an e-mail account/));
+  return { phone, address, statusElsewhere: async () => (await otherPhone.me()).entitlement.status };
+}
+
+test('Restore after Sign out offers to sign in, and the account keeps its subscription', async () => {
+  const { phone, address, statusElsewhere } = await restoreAfterSignOut();
+  await phone.tap('Sign in');
+  await phone.sendAddress(address);
+  await phone.typeCode(app.mailbox.lastTo(address).code);
+  await expect(phone.text(/^Ends on /)).toBeShown();
+  expect(await statusElsewhere()).toBe('active');
+});
+
+test('a subscription leaves an e-mail account only after a confirmation', async () => {
+  const { phone, statusElsewhere } = await restoreAfterSignOut();
+  await phone.tap('Move it to this device instead');
+  await expect(phone.text(/drops to the free plan/)).toBeShown();
+  expect(await statusElsewhere()).toBe('active');
+  await phone.confirm('Move subscription');
+  await expect(phone.text(/^Ends on /)).toBeShown();
+  expect([await statusOf(phone), await statusElsewhere()]).toEqual(['active', 'none']);
+});
+
+test("a subscriber's new phone signs in from the paywall, and the waiting check runs", async () => {
+  const address = newAddress();
+  await (await app.signIn(await app.signUp(), address)).subscribe();
+  const phone = await atPaywall();
+  await phone.tap('Sign in');
+  await phone.sendAddress(address);
+  await phone.typeCode(app.mailbox.lastTo(address).code);
+  await expect(phone.heading("Don't buy here")).toBeShown();
+});
 
 test.each([
   { width: 390, height: 844, colorScheme: 'light' },
@@ -139,12 +176,7 @@ test.each([
 ])('the paywall and its sheet are accessible at $width wide in $colorScheme', async (device) => {
   const { width, height, colorScheme } = device;
   const phone = await atPaywall({ viewport: { width, height }, colorScheme });
-  const inspect = async (name, landmark) => {
-    await expect(landmark).toBeShown();
-    await expect.poll(() => brokenRules(phone.page), { message: name }).toEqual([]);
-    const folder = process.env.SCREENSHOTS_DIR;
-    if (folder) await phone.page.screenshot({ path: join(folder, `${width}-${colorScheme}-${name}.png`) });
-  };
+  const inspect = (name, landmark) => expectAccessible(`${width}-${colorScheme}-${name}`, landmark);
   await inspect('paywall', phone.button('Subscribe'));
   await phone.tap('Subscribe');
   await inspect('paywall-sheet', phone.button('Confirm test payment'));

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { checks } from '../server/src/db/schema.ts';
+import { SCREENSHOT } from '../server/src/testing/shop.ts';
 import { useApp } from './testing/app.ts';
 import { ANY_VERDICT } from './testing/phone.ts';
 
@@ -24,7 +25,14 @@ test('acceptance 2: a pasted shop link gets a verdict, and the quota shows 0', a
   await expect.poll(() => phone.field('Link to the listing').inputValue()).toBe(app.shop.link('/fine'));
   await phone.tap('Check');
   await expect(phone.heading('Looks fine to buy')).toBeShown();
-  await expect(phone.text("What we didn't see")).toBeShown();
+  for (const words of [
+    'Enamel Stovetop Kettle, 2 litres',
+    '£39.00',
+    "We don't know this shop",
+    "What we didn't see",
+  ]) {
+    await expect(phone.text(words)).toBeShown();
+  }
   await expect(phone.text(/not a guarantee/)).toBeShown();
   await phone.tap('New check');
   await expect(phone.text('0 free checks left this week')).toBeShown();
@@ -102,21 +110,9 @@ test('Home warns of hosts that wall off servers, and of two links, before anythi
   expect(phone.sentChecks).toEqual([]);
 });
 
-/** Lets the next check reach the server, but not its answer the app. */
-async function loseAnswer(phone, then) {
-  await phone.page.route(
-    (url) => url.pathname === '/checks' && !url.search,
-    async (route) => {
-      await route.fetch();
-      await then(route);
-    },
-    { times: 1 },
-  );
-}
-
 test('a verdict whose answer was lost is found in History and shown', async () => {
   const phone = await app.openPhone();
-  await loseAnswer(phone, (route) => route.abort());
+  await phone.loseAnswer('/checks');
   await phone.checkLink(app.shop.link('/fine'));
   await expect(phone.heading(ANY_VERDICT)).toBeShown();
   expect(phone.sentChecks).toHaveLength(1);
@@ -125,7 +121,7 @@ test('a verdict whose answer was lost is found in History and shown', async () =
 test('Retry repeats the key, so a lost answer is counted once', async () => {
   const phone = await app.openPhone();
   await phone.page.route(/\/checks\?/, (route) => route.abort());
-  await loseAnswer(phone, (route) => route.abort());
+  await phone.loseAnswer('/checks');
   await phone.checkLink(app.shop.link('/fine'));
   await phone.tap('Retry');
   await expect(phone.heading(ANY_VERDICT)).toBeShown();
@@ -140,9 +136,36 @@ test('Retry repeats the key, so a lost answer is counted once', async () => {
 
 test('a verdict that beat Cancel is offered on Home', async () => {
   const phone = await app.openPhone();
-  await loseAnswer(phone, () => phone.tap('Cancel'));
+  await phone.loseAnswer('/checks', () => phone.tap('Cancel'));
   await phone.checkLink(app.shop.link('/fine'));
   await expect(phone.text('0 free checks left this week')).toBeShown();
   await phone.tap('See the result');
   await expect(phone.heading(ANY_VERDICT)).toBeShown();
+});
+
+test('Check again, after a lost answer has used the quota, gives that verdict and not the paywall', async () => {
+  const phone = await app.openPhone();
+  await phone.page.route(/\/checks\?/, (route) => route.abort());
+  await phone.loseAnswer('/checks');
+  await phone.checkLink(app.shop.link('/fine'));
+  await phone.tap('Back');
+  await expect(phone.text('0 free checks left this week')).toBeShown();
+  await phone.tap('Check');
+  await expect(phone.heading('Looks fine to buy')).toBeShown();
+});
+
+test('at 320 by 568, Check is clear of the dock, with a link or a screenshot', async () => {
+  const phone = await app.openPhone({ viewport: { width: 320, height: 568 } });
+  async function expectClear() {
+    const [check, dock] = await Promise.all(
+      [phone.button('Check'), phone.page.getByRole('tablist')].map((part) => part.boundingBox()),
+    );
+    expect(check.y + check.height).toBeLessThan(dock.y);
+  }
+  await phone.checkLink('notaurl');
+  await expect(phone.text('Enter a valid link')).toBeShown();
+  await expectClear();
+  await phone.choosePicture(SCREENSHOT);
+  await expect(phone.button('Remove picture')).toBeShown();
+  await expectClear();
 });

@@ -4,45 +4,21 @@ import { MAX_IMAGE_BYTES } from '#contract';
 import { SCREENSHOT } from '../server/src/testing/shop.ts';
 import { useApp } from './testing/app.ts';
 import { ANY_VERDICT } from './testing/phone.ts';
-import { highlightIn, likeness, longCapture, plainPicture } from './testing/pictures.ts';
+import { expectHighlightOn, highlightIn, plainPicture } from './testing/pictures.ts';
+import { longListing } from './testing/screens.ts';
 
 const app = useApp();
-
-/** The outline and its padding, on each side of the words. */
-const OUTLINE = 5;
-
-async function expectHighlightOn(canvas, box) {
-  await canvas.scrollIntoViewIfNeeded();
-  await expect.poll(async () => highlightIn(await canvas.screenshot())).not.toBeNull();
-  const drawn = await canvas.screenshot();
-  const { left, top, width, height } = await highlightIn(drawn);
-  const inside = {
-    left: left + OUTLINE,
-    top: top + OUTLINE,
-    width: width - 2 * OUTLINE,
-    height: height - 2 * OUTLINE,
-  };
-
-  const source = await sharp(SCREENSHOT).metadata();
-  const words = {
-    left: Math.round(box.x * source.width),
-    top: Math.round(box.y * source.height),
-    width: Math.round(box.w * source.width),
-    height: Math.round(box.h * source.height),
-  };
-  expect(await likeness([drawn, inside], [SCREENSHOT, words])).toBeGreaterThan(0.8);
-}
 
 test('acceptance 6: a countdown and "only 2 left" get a pressure flag with its crop highlighted', async () => {
   const phone = await app.openPhone();
   await phone.checkPicture(SCREENSHOT);
-  await expect(phone.heading('Pressure tactic')).toBeShown();
+  await expect(phone.text('Pressure tactic')).toBeShown();
 
   const [check] = await (await phone.shopper()).history();
   const flag = check.flags.find(({ category }) => category === 'pressure_tactic');
   expect(flag.evidenceText).toMatch(/00:12:37|Only 2 left/);
   const crop = phone.page.getByRole('button', { name: flag.evidenceText });
-  await expectHighlightOn(crop.locator('canvas'), flag.evidenceBox);
+  await expectHighlightOn(crop.locator('canvas'), SCREENSHOT, flag.evidenceBox);
 
   await crop.click();
   const whole = phone.page.getByRole('img', { name: /evidence highlighted/ }).locator('canvas');
@@ -53,14 +29,14 @@ test('acceptance 6: a countdown and "only 2 left" get a pressure flag with its c
   await phone.page.clock.setSystemTime(Date.now() + 200 * 24 * 3_600_000);
   await phone.page.goto('/history');
   await phone.historyRows().click();
-  await expectHighlightOn(crop.locator('canvas'), flag.evidenceBox);
+  await expectHighlightOn(crop.locator('canvas'), SCREENSHOT, flag.evidenceBox);
 });
 
 test('acceptance 7: a blank screenshot is "Not enough data", with no flags', async () => {
   const phone = await app.openPhone();
   await phone.checkPicture(await plainPicture(1170, 2532).png().toBuffer());
   await expect(phone.heading('Not enough data')).toBeShown();
-  await expect(phone.heading('What we saw')).toBeGone();
+  await expect(phone.heading(/warning sign/)).toBeGone();
   expect(await (await phone.shopper()).history()).toMatchObject([{ verdict: 'not_enough_data', flags: [] }]);
 });
 
@@ -83,20 +59,47 @@ test('a big photo leaves upright, at 1600 px, under 1.5 MB and without its locat
   expect(sent.length).toBeLessThan(MAX_IMAGE_BYTES);
 });
 
-test('a scrolling capture is pointed out before a check is spent, and can be cropped', async () => {
+test('a five-screen capture is one check, and a demand on its last screen is found and shown there', async () => {
+  const phone = await app.openPhone({ viewport: { width: 390, height: 640 } });
+  await phone.checkPicture(await app.capture(longListing(5)));
+  await expect(phone.heading("Don't buy here")).toBeShown();
+
+  const [{ flags, pictureCount }, ...others] = await (await phone.shopper()).history();
+  const demands = flags.filter(({ evidenceText }) => /Western Union/.test(evidenceText));
+  expect([others, pictureCount, demands.map(({ picture }) => picture)]).toEqual([[], 5, [4]]);
+  const parts = await phone.storedPictures();
+  const crop = phone.page.getByRole('button', { name: demands[0].evidenceText }).first();
+  await expectHighlightOn(crop.locator('canvas'), parts[4], demands[0].evidenceBox);
+
+  // The demand is below the first screenful of its picture, so it is seen only if the page opens at it.
+  await crop.click();
+  await expect(phone.text('5 of 5')).toBeShown();
+  await expect.poll(async () => highlightIn(await phone.page.screenshot())).not.toBeNull();
+});
+
+test('a capture too long to send whole is pointed out, and a crop keeps five screens of it', async () => {
   const phone = await app.openPhone();
-  await phone.choosePicture(await longCapture());
-  await expect(phone.text('Too long to read well')).toBeShown();
+  await phone.choosePicture(await app.capture(longListing(7)));
+  await expect(phone.text('Too long to read whole')).toBeShown();
   await phone.tap('Crop');
-  const capture = phone.page.getByRole('img', { name: 'Your screenshot' });
+  const capture = phone.page.getByRole('img', { name: 'Your screenshot' }).and(phone.page.locator('img'));
   await capture.evaluate((image) => image.decode());
   await phone.page.mouse.move(195, 400);
   await phone.page.mouse.wheel(0, 10_000);
-  await expect.poll(async () => (await capture.boundingBox()).y).toBeLessThan(-1000);
+  await expect.poll(async () => (await capture.boundingBox()).y).toBeLessThan(-450);
   await phone.tap('Use this part');
   await expect(phone.button('Choose another part')).toBeShown();
   await phone.tap('Check');
-  await expect(phone.heading('Pressure tactic')).toBeShown();
+  await expect(phone.heading("Don't buy here")).toBeShown();
+  expect(await phone.storedPictures()).toHaveLength(5);
+});
+
+test('a tap on what was read opens the screenshot at that spot', async () => {
+  const phone = await app.openPhone();
+  await phone.checkPicture(SCREENSHOT);
+  await phone.page.getByRole('button', { name: /^Price \$54\.00/ }).click();
+  await expect(phone.page.getByRole('img', { name: /evidence highlighted/ })).toBeShown();
+  expect(phone.page.url()).toContain('at=price');
 });
 
 test('a file that is no picture is refused on the spot', async () => {

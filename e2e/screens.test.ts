@@ -4,7 +4,8 @@ import { SCREENSHOT } from '../server/src/testing/shop.ts';
 import { expectAccessible } from './testing/accessibility.ts';
 import { useApp } from './testing/app.ts';
 import { ANY_VERDICT } from './testing/phone.ts';
-import { longCapture, plainPicture } from './testing/pictures.ts';
+import { plainPicture } from './testing/pictures.ts';
+import { longListing } from './testing/screens.ts';
 
 const app = useApp();
 
@@ -46,11 +47,14 @@ test.each([
       await phone.tap('New check');
     }
 
-    await phone.choosePicture(await longCapture());
+    await phone.choosePicture(await app.capture(longListing(7)));
     await inspect('home-long', phone.button('Crop'));
     await phone.tap('Crop');
     await inspect('crop', phone.button('Use this part'));
     await phone.tap('Back');
+    await phone.tap('Remove picture');
+    await phone.choosePicture(await app.capture(longListing(5)));
+    await inspect('home-parts', phone.text(/in 5 parts/));
     await phone.tap('Remove picture');
     await phone.checkPicture(SCREENSHOT);
     await inspect('result-screenshot', page.locator('canvas'));
@@ -61,6 +65,8 @@ test.each([
 
     await phone.openTab('History');
     await inspect('history', phone.historyRows());
+    await phone.swipeLeft(phone.historyRows().first(), 120);
+    await inspect('history-swiped', phone.button('Delete'));
     await phone.context.setOffline(true);
     await phone.openTab('Check');
     await inspect('offline', phone.text("You're offline"));

@@ -33,6 +33,7 @@ export function useApp(env = {}) {
       baseURL: world.url,
       viewport: { width: 390, height: 844 },
       locale: 'en-US',
+      timezoneId: 'UTC',
       permissions: ['clipboard-read', 'clipboard-write'],
       ...options,
     });
@@ -41,6 +42,13 @@ export function useApp(env = {}) {
     phones.push(phone);
     if (launch) await phone.launch();
     return phone;
+  };
+
+  /** A phone's full-length screenshot of the HTML. */
+  world.capture = async (html) => {
+    const page = await browser.newPage({ viewport: { width: 390, height: 844 }, deviceScaleFactor: 3 });
+    await page.setContent(`<body style="margin:0;font:17px/1.4 sans-serif">${html}`);
+    return page.screenshot({ fullPage: true }).finally(() => page.close());
   };
   return world;
 }

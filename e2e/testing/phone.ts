@@ -41,9 +41,9 @@ export class Phone {
     await this.tap('Check');
   }
 
-  async choosePicture(buffer, mimeType = 'image/png') {
+  async choosePicture(buffer, mimeType = 'image/png', button = 'Choose screenshot') {
     const chooser = this.page.waitForEvent('filechooser');
-    await this.tap('Choose screenshot');
+    await this.tap(button);
     await (await chooser).setFiles({ name: 'picture', mimeType, buffer });
   }
 
@@ -53,13 +53,20 @@ export class Phone {
     await this.tap('Check');
   }
 
-  async swipeAway(row) {
+  addScreenshot = (buffer) => this.choosePicture(buffer, 'image/png', 'Add a screenshot');
+
+  async swipeLeft(row, distance) {
     await row.hover();
     const { x, y, width, height } = await row.boundingBox();
     await this.page.mouse.move(x + width - 20, y + height / 2);
     await this.page.mouse.down();
-    await this.page.mouse.move(x + 40, y + height / 2, { steps: 12 });
+    await this.page.mouse.move(x + width - 20 - distance, y + height / 2, { steps: 12 });
     await this.page.mouse.up();
+  }
+
+  async swipeAway(row) {
+    await this.swipeLeft(row, 200);
+    await this.tap('Delete');
   }
 
   /** From any tab, as far as the form that asks for the code. */
@@ -80,13 +87,39 @@ export class Phone {
     await this.tap('Sign in');
   }
 
+  /** From any tab, with the code from the mailbox. */
+  async signIn(mailbox, address) {
+    await this.askForCode(address);
+    await this.typeCode(mailbox.lastTo(address).code);
+    await expect(this.text(address)).toBeShown();
+  }
+
+  /** Lets the next call to that path reach the server, but not its answer the app. */
+  async loseAnswer(path, then = (route) => route.abort()) {
+    await this.page.route(
+      (url) => url.pathname.endsWith(path) && !url.search,
+      async (route) => {
+        await route.fetch();
+        await then(route);
+      },
+      { times: 1 },
+    );
+  }
+
+  /** Runs one of Settings' actions that ask first, such as Sign out. */
+  async confirmInSettings(action) {
+    await this.openTab('Settings');
+    await this.tap(action);
+    await this.confirm(action);
+  }
+
   /** The app's own session, for looking at the server's side or preparing it. */
   async shopper() {
     const session = await this.page.evaluate((key) => localStorage.getItem(key), SESSION_KEY);
     return new Shopper(this.serverUrl, JSON.parse(session));
   }
 
-  /** The pictures in the app's storage, byte for byte as they were sent. */
+  /** The pictures in the app's storage, byte for byte as they were sent, and in that order within a check. */
   async storedPictures() {
     const pictures = await this.page.evaluate(async () => {
       const result = (request) =>

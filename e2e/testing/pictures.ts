@@ -1,13 +1,9 @@
 import sharp from 'sharp';
+import { expect } from 'vitest';
 import tokens from '../../mobile/src/theme/tokens.json';
-import { SCREENSHOT } from '../../server/src/testing/shop.ts';
 
 export const plainPicture = (width, height, background = 'white') =>
   sharp({ create: { width, height, channels: 3, background } });
-
-/** A scrolling capture with the example listing at its very end. */
-export const longCapture = () =>
-  sharp(SCREENSHOT).extend({ top: 5000, background: '#3355aa' }).png().toBuffer();
 
 const MARKER = Buffer.from(tokens.colors.marker[0].slice(1), 'hex');
 
@@ -26,7 +22,7 @@ export async function highlightIn(png) {
 }
 
 /** How alike two areas look, from -1 to 1, whatever their size and brightness. */
-export async function likeness(...areas) {
+async function likeness(...areas) {
   const [a, b] = await Promise.all(
     areas.map(async ([png, area]) => {
       const levels = await sharp(png)
@@ -41,4 +37,30 @@ export async function likeness(...areas) {
   );
   const dot = (u, v) => u.reduce((sum, value, index) => sum + value * v[index], 0);
   return dot(a, b) / Math.sqrt(dot(a, a) * dot(b, b));
+}
+
+/** The outline and its padding, on each side of the words. */
+const OUTLINE = 5;
+
+/** The canvas must highlight what lies in that box of the picture. */
+export async function expectHighlightOn(canvas, picture, box) {
+  await canvas.scrollIntoViewIfNeeded();
+  await expect.poll(async () => highlightIn(await canvas.screenshot())).not.toBeNull();
+  const drawn = await canvas.screenshot();
+  const { left, top, width, height } = await highlightIn(drawn);
+  const inside = {
+    left: left + OUTLINE,
+    top: top + OUTLINE,
+    width: width - 2 * OUTLINE,
+    height: height - 2 * OUTLINE,
+  };
+
+  const source = await sharp(picture).metadata();
+  const words = {
+    left: Math.round(box.x * source.width),
+    top: Math.round(box.y * source.height),
+    width: Math.round(box.w * source.width),
+    height: Math.round(box.h * source.height),
+  };
+  expect(await likeness([drawn, inside], [picture, words])).toBeGreaterThan(0.8);
 }
