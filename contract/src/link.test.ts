@@ -27,6 +27,17 @@ test.each([
   ['https://a.co/d/abc1234\nH&M', 'https://a.co/d/abc1234'],
   ['https://amzn.eu/d/abc1234\n-70%', 'https://amzn.eu/d/abc1234'],
   ['https://amzn.eu/d/abc1234\n12/01/2027', 'https://amzn.eu/d/abc1234'],
+  ['https://user:secret@shop.example/a', 'https://shop.example/a'],
+  ['https://www.amazon.com@shop.example/a', 'https://shop.example/a'],
+  [
+    'intent://item/7#Intent;scheme=shopapp;S.browser_fallback_url=https%3A%2F%2Fshop.example%2Fa%3Fb%3D1%26c%3D2;end',
+    'https://shop.example/a?b=1&c=2',
+  ],
+  [
+    'See intent://shop.example/a#Intent;scheme=https;S.browser_fallback_url=https://play.google.com/store/apps;end',
+    'https://shop.example/a',
+  ],
+  ['Get the app https://shop.example/a', 'https://shop.example/a'],
   ['https://shop.example/https://shop.example/', 'https://shop.example/'],
   ['https://shop.example/a and again http://www.shop.example/a/', 'https://shop.example/a'],
   ['google.com/url?q=https://shop.example/a', 'https://google.com/url?q=https://shop.example/a'],
@@ -51,6 +62,7 @@ test.each([
   'javascript:alert(1)',
   'javascript:window.top',
   'file:///tmp/a.html',
+  'intent://item/7#Intent;scheme=shopapp;S.browser_fallback_url=javascript:alert(1);end',
 ])('%j holds no link', (text) => {
   expect(findLink(text)).toEqual({ ok: false, reason: 'no_link' });
 });
@@ -63,6 +75,52 @@ test.each([
   'kettles.com or toasters.com',
 ])('%j holds several links', (text) => {
   expect(findLink(text)).toEqual({ ok: false, reason: 'several_links' });
+});
+
+const ITEM = 'https://www.shop.example/products/linen-shirt-blue';
+
+test.each([
+  'S/M',
+  '50%',
+  '-70%',
+  'H&M',
+  '12/01/2027',
+  '2027-01-12',
+  'Black/White',
+  'UK9/EU43',
+  'new/unused',
+  'ready-to-wear',
+  'anna_sells',
+  '100%cotton',
+  'Size=M',
+])('the next line %j is no part of a link', (line) => {
+  expect(findLink(`${ITEM}\n${line}`)).toEqual({ ok: true, url: ITEM });
+});
+
+test.each([
+  `${ITEM}?variant=4411&utm_source=newsletter&utm_campaign=spring-2027&ref=a%20b`,
+  'https://www.shop.example/Linen-Shirt-Regular-Fit-Blue-Medium/dp/B0ABCD1234',
+  'https://www.shop.example/clothing/shirts/linen-shirt-regular-fit-blue-7.html',
+])('%s is rejoined when mail wraps it', (link) => {
+  for (const width of [40, 50, 60]) {
+    expect(findLink(`${link.slice(0, width)}\r\n${link.slice(width)}`)).toEqual({ ok: true, url: link });
+  }
+});
+
+test.each([
+  `Case for Kindle.Fire/Echo ${ITEM}`,
+  `Drill incl.case/charger ${ITEM}`,
+  `${ITEM}\n\n-- \nAnna Berg\nhttps://berg.example/team/anna`,
+  `Is it real? ${ITEM}\r\nKind regards,\r\nAnna\r\nhttps://berg.example/team`,
+  `${ITEM}\nAnna Berg | https://berg.example | linkedin.com/in/annaberg`,
+  `${ITEM}\n\nGet Outlook for iOS<https://aka.ms/o0ukef>`,
+  `${ITEM}\nSent from Fastpost: https://fastpost.example/mobile`,
+  `${ITEM} This post is shared via TikTok Lite. Enjoy more posts: https://www.tiktok.com/tiktoklite`,
+  `Download the Swapit app: https://swapit.example/get\nLinen shirt ${ITEM}`,
+  `${ITEM} Lade die App herunter: https://swapit.example/app`,
+  `${ITEM} https://play.google.com/store/apps/details?id=example.swapit`,
+])('the listing’s link is taken from %j', (text) => {
+  expect(findLink(text)).toEqual({ ok: true, url: ITEM });
 });
 
 test('a link survives any sentence around it', () => {

@@ -1,4 +1,5 @@
 import { parse } from 'tldts';
+import { rejoinWrappedLinks, withoutAdditions } from './pasted-text.ts';
 
 export type FoundLink = { ok: true; url: string } | { ok: false; reason: 'no_link' | 'several_links' };
 
@@ -10,8 +11,6 @@ const SCHEME = /^https?:\/\//i;
 /** A scheme after `=` or `/` belongs to the link around it, as in a redirector or an archive. */
 const BEFORE_SCHEME = /(?<![=/?])(?=https?:\/\/)/i;
 const BARE_LINK = /^([\p{L}\p{M}\p{N}.-]+)(:\d{1,5})?([/?#].*)?$/u;
-/** What fits in this was not wrapped, so "H&M" or a date under a short link is no part of it. */
-const NARROWEST_LINE = 40;
 const TRAILING_PUNCTUATION = ".,;:!?…'‘’*`|";
 const OPENER_OF: Record<string, string> = { ')': '(', ']': '[', '}': '{' };
 
@@ -29,17 +28,45 @@ const SCREENSHOT_DOMAINS = [
 /** These only pass the shopper on to another site. */
 const OUTBOUND_HOST = /^lm?\./;
 
-/** Finds the one web link in whatever was typed, pasted or shared. */
+/** App stores, and the pages that apps and mailers advertise themselves with. */
+const NO_LISTING =
+  /^(?:(?:play\.google|(?:apps|itunes)\.apple|linkedin)\.com|aka\.ms|mail\.onelink\.me|wa\.me|tiktok\.com\/tiktoklite)(?![\w.-])/;
+/** With no scheme, "Kindle.Fire/Echo" and "incl.case/charger" are addresses only by accident. */
+const USUAL_HOST = /^www\.|\p{L}[\p{L}\d-]{2}\.(?:com|net|org|shop|store|(?:com?\.)?[a-z]{2})$/u;
+const INTENT = /^intent:([^#]*)#Intent;(.*)/;
+
+interface Link {
+  url: URL;
+  /** Written as nothing but a link would be. A share sentence often names the shop ("Amazon.de: …") too. */
+  explicit: boolean;
+}
+
+/** Finds the one web link in whatever was typed, pasted or shared. It never holds `user:password@`. */
 export function findLink(text: string): FoundLink {
-  const links = candidatesIn(text).flatMap((candidate) => toLink(candidate) ?? []);
-  // A share sentence often names the shop ("Amazon.de: …") beside its real link.
-  const explicit = links.filter((link) => link.explicit);
-  const [first, ...others] = explicit.length > 0 ? explicit : links;
+  const links = linksIn(text);
+  const bestFirst = [
+    linksIn(withoutAdditions(text)).filter(couldBeListing),
+    links.filter(couldBeListing),
+    links.filter(({ url, explicit }) => explicit && !NO_LISTING.test(pageOf(url))),
+    links.filter(({ explicit }) => explicit),
+    links,
+  ];
+  const [first, ...others] = bestFirst.find((choice) => choice.length > 0) ?? [];
   if (!first) return { ok: false, reason: 'no_link' };
   if (others.some((other) => pageOf(other.url) !== pageOf(first.url))) {
     return { ok: false, reason: 'several_links' };
   }
   return { ok: true, url: first.url.href };
+}
+
+/** The web address behind an Android `intent:` link. Its stated fallback is often only an app store. */
+export function webFallback(address: string): string | null {
+  const [, target = '', extras] = INTENT.exec(address) ?? [];
+  if (!extras) return null;
+  const fields = new URLSearchParams(extras.replaceAll('&', '%26').replaceAll(';', '&'));
+  const addresses = [fields.get('S.browser_fallback_url') ?? '', `${fields.get('scheme')}:${target}`, target];
+  const urls = addresses.flatMap((one) => (SCHEME.test(one) && parseUrl(one)) || []);
+  return urls.find((url) => !NO_LISTING.test(pageOf(url)))?.href ?? null;
 }
 
 export const displayDomain = (url: string): string =>
@@ -54,32 +81,19 @@ export function prefersScreenshot(url: string): boolean {
   );
 }
 
+const linksIn = (text: string): Link[] => candidatesIn(text).flatMap((candidate) => toLink(candidate) ?? []);
+
+const couldBeListing = ({ url, explicit }: Link): boolean =>
+  explicit && (url.pathname.length > 1 || url.search !== '') && !NO_LISTING.test(pageOf(url));
+
 function candidatesIn(text: string): string[] {
-  return rejoinWrappedLink(text.replace(INVISIBLE, ''))
+  return rejoinWrappedLinks(text.replace(INVISIBLE, ''), (word) => toLink(word) !== null)
+    .replace(/\bintent:\S+/g, (intent) => webFallback(intent) ?? '')
     .replace(/(https?) ?: ?\/\/? ?/gi, '$1://')
     .replaceAll('](', ' ')
     .split(SEPARATORS)
     .flatMap((word) => withoutLeadIn(withoutRepeat(word)).split(BEFORE_SCHEME))
     .map(trimPunctuation);
-}
-
-/** Mail and terminals break long links; a following line of ordinary words is left alone. */
-function rejoinWrappedLink(text: string): string {
-  let link = '';
-  return text
-    .split(/\r\n?|\n/)
-    .map((line) => {
-      const piece = line.trim();
-      const continues =
-        SCHEME.test(link) &&
-        (link.length + piece.length > NARROWEST_LINE || piece.includes('=')) &&
-        /^[\w%&=?/#+.~-]+$/.test(piece) &&
-        /[/=&%_]|\w-\w+-\w|\.html?$/.test(piece) &&
-        !toLink(piece);
-      link = continues ? link + piece : piece.slice(piece.lastIndexOf(' ') + 1);
-      return continues ? piece : ` ${piece}`;
-    })
-    .join('');
 }
 
 /** Paste tapped twice. */
@@ -110,7 +124,7 @@ function trimPunctuation(word: string): string {
   return candidate.slice(0, end);
 }
 
-function toLink(candidate: string): { url: URL; explicit: boolean } | null {
+function toLink(candidate: string): Link | null {
   if (SCHEME.test(candidate)) {
     const url = parseUrl(candidate);
     const named = url && (/[^.]\.[^.]|^\[/.test(url.hostname) || url.hostname === 'localhost');
@@ -121,7 +135,7 @@ function toLink(candidate: string): { url: URL; explicit: boolean } | null {
   if (!host || /^(javascript|mailto|data|tel|file):/i.test(candidate)) return null;
   const { isIcann, domain } = parse(host);
   const url = isIcann && domain ? parseUrl(`https://${candidate.slice(candidate.indexOf(host))}`) : null;
-  return url && { url, explicit: (path?.length ?? 0) > 1 };
+  return url && { url, explicit: (path?.length ?? 0) > 1 && USUAL_HOST.test(host) };
 }
 
 function parseUrl(address: string): URL | null {
@@ -129,6 +143,7 @@ function parseUrl(address: string): URL | null {
     const url = new URL(address);
     // Expo's URL leaves the host's case as it was typed.
     url.hostname = url.hostname.toLowerCase();
+    url.username = url.password = '';
     return url;
   } catch {
     return null;

@@ -1,5 +1,6 @@
 import { Problem, type ProblemReason } from '#contract';
 import { retailerAt } from '../../lexicon/retailers.ts';
+import type { Answer } from './request.ts';
 
 const MESSAGES = {
   unreachable: 'We could not reach this page. Check the link, or send a screenshot of the listing.',
@@ -22,11 +23,22 @@ export function fetchFailure(reason: FailureReason, url: string | null, message 
   return new Problem('fetch_failed', message, { reason, ...(knownRetailer && { knownRetailer }) });
 }
 
-export function reasonForStatus(status: number): FailureReason {
+const BOT_WALL =
+  /captcha|\brobot\b|automated (?:access|requests)|(?:checking|verifying) your browser|just a moment|access denied|ddos|cf[-_]chl|jschl|incapsula/i;
+const MAINTENANCE = /maintenance|wartung|mantenimiento|manuten[zç]|onderhoud/i;
+
+export function reasonForStatus({ status, headers, bytes }: Answer): FailureReason {
   if (status === 404 || status === 410) return 'gone';
-  if (status === 408 || status === 504) return 'slow';
-  // Bot walls answer 503 as often as 403, and some use codes of their own past 599.
-  return (status >= 400 && status < 500) || status === 503 || status > 599 ? 'blocked' : 'unreachable';
+  // 522 and 524 are Cloudflare's time-outs.
+  if ([408, 504, 522, 524].includes(status)) return 'slow';
+  // Shopify answers so for a shop that is frozen or locked.
+  if (status === 402 || status === 423) return 'closed';
+  if (status === 503) {
+    const body = bytes.toString();
+    return headers['cf-mitigated'] || (BOT_WALL.test(body) && !MAINTENANCE.test(body)) ? 'blocked' : 'closed';
+  }
+  // Some bot walls use codes of their own past 599.
+  return (status >= 400 && status < 500) || status > 599 ? 'blocked' : 'site_error';
 }
 
 /** A linked picture that cannot be read is the link's failure: the shopper sent no image to correct. */

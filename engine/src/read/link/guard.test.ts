@@ -1,11 +1,9 @@
 import { Agent } from 'node:http';
 import { Socket } from 'node:net';
 import { afterEach, expect, test, vi } from 'vitest';
-import { loopbackLookup, redirectTo, serveLoopback } from '../../testing/loopback.ts';
+import { answerWith, failureOf, loopbackLookup, redirectTo, serveLoopback } from '../../testing/loopback.ts';
 import { guardedAgents } from './guard.ts';
 import { fetchLink } from './index.ts';
-
-const failureOf = (fetching) => fetching.then(expect.unreachable, (problem) => problem.body);
 
 afterEach(() => vi.restoreAllMocks());
 
@@ -24,6 +22,9 @@ test.each([
   const target = watched.url('/', host);
   const site = await serveLoopback({
     '/redirect': redirectTo(Buffer.from(target).toString('latin1'), 307),
+    '/header': answerWith('', { refresh: `0;url=${Buffer.from(target).toString('latin1')}` }),
+    '/intent': redirectTo(`intent://a#Intent;S.browser_fallback_url=${encodeURIComponent(target)};end`),
+    '/frame': `<h1>Kettle</h1><iframe id=description src="${target}"></iframe>`,
     '/refresh': `<meta http-equiv="refresh" content="0;url=${target}">`,
   });
   const wrapped = site.url(`/l.php?u=${encodeURIComponent(target)}`, 'l.facebook.com');
@@ -32,10 +33,13 @@ test.each([
     target.replace('http', 'https'),
     site.url('/redirect'),
     site.url('/refresh'),
+    site.url('/header'),
+    site.url('/intent'),
     wrapped,
   ]) {
     expect(await failureOf(fetchLink(link, site.access))).toMatchObject({ reason: 'unreachable' });
   }
+  expect(await fetchLink(site.url('/frame'), site.access)).not.toHaveProperty('frames');
   expect(watched.connections()).toBe(0);
 });
 
@@ -64,6 +68,21 @@ test('other schemes are neither fetched nor followed', async () => {
   expect(await failureOf(fetchLink(target, access))).toMatchObject({ code: 'invalid_link' });
   expect(await failureOf(fetchLink(site.url(), access))).toMatchObject({ code: 'fetch_failed' });
   expect(watched.connections()).toBe(0);
+});
+
+test('each address of a distant host gets 2 s to connect', async () => {
+  const site = await serveLoopback({ '/': '<h1>Kettle</h1>' });
+  const connect = vi.spyOn(Socket.prototype, 'connect');
+  await fetchLink(site.url('/', 'shop.example'), site.access);
+  expect(connect.mock.lastCall.flat()[0]).toMatchObject({ autoSelectFamilyAttemptTimeout: 2000 });
+});
+
+test('the reason for no answer is reported to the operator', async () => {
+  const site = await serveLoopback({ '/': (request) => request.socket.destroy() });
+  const onNetworkError = vi.fn();
+  await failureOf(fetchLink(site.url(), { onNetworkError }));
+  await failureOf(fetchLink(site.url(), { ...site.access, onNetworkError }));
+  expect(onNetworkError.mock.calls).toEqual([['ADDRESS_NOT_ALLOWED'], ['ECONNRESET']]);
 });
 
 /** Asks the agent about successive answers for one name. Its socket is a stand-in, so nothing connects. */

@@ -1,9 +1,13 @@
 import { isIP } from 'node:net';
 import { RequestFilteringHttpAgent, RequestFilteringHttpsAgent } from 'request-filtering-agent';
+import { webFallback } from '#contract';
+
+/** Node moves on to a host's next address after 250 ms, which is too soon for another continent. */
+const MAX_CONNECT_MS_PER_ADDRESS = 2000;
 
 /** The address as it may be requested: http or https only, and never with credentials. */
 export function webAddress(address: string, base?: URL): URL | null {
-  const url = URL.parse(address, base?.href);
+  const url = URL.parse(webFallback(address) ?? address, base?.href);
   if (url?.protocol !== 'http:' && url?.protocol !== 'https:') return null;
   url.username = url.password = '';
   return url;
@@ -19,6 +23,7 @@ export function guardedAgents(url: URL, allowHosts: string[]) {
     .filter((entry) => entry.endsWith(portSuffix))
     .map((entry) => entry.slice(0, -portSuffix.length).toLowerCase());
   const options = {
+    autoSelectFamilyAttemptTimeout: MAX_CONNECT_MS_PER_ADDRESS,
     allowPrivateIPAddress: allowed.includes(url.hostname),
     allowIPAddressList: allowed.map((host) => host.replace(/^\[|\]$/g, '')).filter((host) => isIP(host)),
   };

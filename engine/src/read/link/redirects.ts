@@ -1,10 +1,7 @@
-import { Parser } from 'htmlparser2';
-import type { Source } from '../../listing.ts';
-import { decodePage } from '../page/decode.ts';
 import { webAddress } from './guard.ts';
 
 /**
- * Host and path of each redirector, with the parameters that hold its target. Only known ones count:
+ * Host and path of each redirector or share page, with the parameters that hold its target. Only known ones count:
  * any shop could put a retailer's address in a parameter.
  */
 const REDIRECTORS: [RegExp, string[]][] = [
@@ -16,6 +13,16 @@ const REDIRECTORS: [RegExp, string[]][] = [
   [/^out\.reddit\.com\//, ['url']],
   [/^duckduckgo\.com\/l\/$/, ['uddg']],
   [/^\w+\.safelinks\.protection\.outlook\.com\/$/, ['url']],
+  [/^(?:www|m)\.facebook\.com\/sharer(?:\/sharer)?\.php$/, ['u']],
+  [/^(?:star|sale|m|www)\.aliexpress\.(?:com|us|ru)\/.*share[\w-]*\.html?$/i, ['redirectUrl']],
+  [/^s\.click\.aliexpress\.com\/deep_link\.htm$/, ['dl_target_url']],
+  [/^shopee\.(?:com?\.)?[a-z]{2}\/universal-link\b/, ['redir']],
+  [/^rover\.ebay\.com\/rover\//, ['mpre']],
+  // Services that open a shop's app where it is installed, and its web page elsewhere.
+  [/^[\w-]+\.onelink\.me\//, ['af_web_dp']],
+  [/^[\w-]+\.app\.link\//, ['$desktop_url', '$fallback_url']],
+  [/^(?:app\.adjust\.com|[\w-]+\.(?:adj\.st|go\.link))\//, ['adj_fallback', 'adjust_fallback', 'fallback']],
+  [/^[\w-]+\.page\.link\//, ['ofl', 'link']],
 ];
 
 /** A longer wait is a session timeout or a periodic reload, and the shopper sees the page itself. */
@@ -27,30 +34,15 @@ export function redirectorTarget(url: URL): URL | null {
   return names.map((name) => webAddress(url.searchParams.get(name) ?? '')).find(Boolean) ?? null;
 }
 
-/** Where the page's meta refresh sends the shopper at once, if it does. */
-export function refreshTarget(page: Extract<Source, { kind: 'page' }>, url: URL): URL | null {
-  const [, seconds, ...spellings] = REFRESH.exec(refreshOf(decodePage(page))) ?? [];
+/** Where a `Refresh` header or its <meta> sends the shopper at once, if it does. */
+export function refreshTarget(refresh: string | undefined, url: URL): URL | null {
+  const [, seconds, ...spellings] = REFRESH.exec(refresh ?? '') ?? [];
   const address = spellings.find(Boolean);
   const target = address && Number(seconds) <= MAX_REFRESH_SECONDS ? webAddress(address, url) : null;
   const withoutFragment = ({ href }: URL) => href.split('#', 1)[0];
   return target && withoutFragment(target) !== withoutFragment(url) ? target : null;
 }
 
-function refreshOf(html: string): string {
-  if (!/http-equiv\s*=\s*["']?refresh/i.test(html)) return '';
-  let content = '';
-  let inertDepth = 0;
-  const isInert = (tag: string) => tag === 'noscript' || tag === 'template';
-  new Parser({
-    onopentag(tag, attribs) {
-      if (isInert(tag)) inertDepth++;
-      else if (tag === 'meta' && inertDepth === 0 && attribs['http-equiv']?.toLowerCase() === 'refresh') {
-        content ||= attribs.content ?? '';
-      }
-    },
-    onclosetag(tag) {
-      if (isInert(tag)) inertDepth--;
-    },
-  }).end(html);
-  return content;
-}
+/** Node reads a header's bytes as Latin-1, and browsers read an address in one as UTF-8. */
+export const headerText = (value: string | string[] = ''): string =>
+  Buffer.from(String(value), 'latin1').toString();

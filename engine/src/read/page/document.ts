@@ -2,7 +2,7 @@ import { type Document, DomHandler } from 'domhandler';
 import { Parser } from 'htmlparser2';
 
 const MAX_ELEMENTS = 200_000;
-const MAX_DEPTH = 20_000;
+const MAX_DEPTH = 5000;
 
 /** Parses a page and its frames, which share one limit. */
 export class DocumentParser {
