@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { fetchLink } from './read/link/index.ts';
 import { openTestChecker } from './testing/checker.ts';
-import { answerWith, redirectTo, serveLoopback } from './testing/loopback.ts';
+import { answerRaw, answerWith, redirectTo, serveLoopback } from './testing/loopback.ts';
 
 const { assess, assessPage } = await openTestChecker();
 const example = (name) => readFileSync(new URL(`../../examples/${name}.html`, import.meta.url), 'utf8');
@@ -90,6 +90,35 @@ test('an aria-hidden price is read, without its copy for screen readers', async 
   expect((await checkServed(product(price))).flags.map(({ evidenceText }) => evidenceText)).toEqual([
     '$200.00 $30.00',
   ]);
+});
+
+const DEMAND = '<p>We only accept gift cards as payment.</p>';
+const ROWS = Array.from({ length: 1500 }, (_, n) => `<tr><td>OB-${n}<td>Oak<td>${n} mm</tr>`).join('');
+
+test.each([
+  ['a closed accordion', `<details><summary>Payment</summary>${DEMAND}</details>`],
+  ['a hidden tab', `<div role="tabpanel" hidden>${DEMAND}</div>`],
+  ['a shadow root', `<shop-note><template shadowrootmode="open">${DEMAND}</template></shop-note>`],
+  ['a streamed segment', `<template id="B:0"></template><div hidden id="S:0">${DEMAND}</div>`],
+  ['a frame’s srcdoc', `<iframe srcdoc="${DEMAND}"></iframe>`],
+  ['a description frame', '<iframe id="description" src="/text"></iframe>'],
+  [
+    'the text after a table of 1,500 rows',
+    `<table>${ROWS}</table>${DEMAND}${'<p>Oiled oak.</p>'.repeat(200)}`,
+  ],
+])('a demand in %s is dont_buy', async (_, more) => {
+  const { verdict } = await checkServed(product('$140.00', more), { routes: { '/text': DEMAND } });
+  expect(verdict).toBe('dont_buy');
+});
+
+test('a demand that came before the connection dropped stands', async () => {
+  const dropped = answerRaw(`HTTP/1.1 200 OK\r\nContent-Length: 9000\r\n\r\n${product('$140.00', DEMAND)}`);
+  expect((await checkServed(dropped)).verdict).toBe('dont_buy');
+});
+
+test('text that a style sheet hides is no evidence', async () => {
+  const hidden = `<style>@layer base{[data-old]{display:none!important}}</style><div data-old>${DEMAND}</div>`;
+  expect(await checkServed(product('$140.00', hidden))).toMatchObject({ verdict: 'fine', flags: [] });
 });
 
 test('a shell’s preview text can raise a flag, but is never fine', async () => {

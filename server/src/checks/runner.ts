@@ -100,8 +100,9 @@ export class CheckRunner {
 
   async #gather(input: CheckInput, signal: AbortSignal): Promise<Source> {
     if (input.sourceType === 'screenshot') return { kind: 'image', bytes: input.bytes, url: null };
-    const { settings, lookup } = this.#services;
-    return fetchLink(input.url, { allowHosts: settings.ALLOW_FETCH_HOSTS, lookup, signal });
+    const { settings, lookup, log } = this.#services;
+    const onNetworkError = (code: string) => log.info({ code }, 'link got no answer');
+    return fetchLink(input.url, { allowHosts: settings.ALLOW_FETCH_HOSTS, lookup, signal, onNetworkError });
   }
 
   /** Resolves when a check stops running. It may be on another server, so this polls, once for all who wait. */

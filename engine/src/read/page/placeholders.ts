@@ -4,7 +4,7 @@ import { type Layout, type Part, textRuns } from './layout.ts';
 /** With the currency sign that waits for it. */
 const EXPRESSION = /\p{Sc}? ?(?:\{\{\{?([^{}]{1,200})\}\}\}?|\$\{([^{}]{1,200})\})/gu;
 const TWO_WORDS = /[\p{L}\d][,.!]? [\p{L}\d]/u;
-const SENTENCE = /\p{L}+ \p{L}+ \p{L}+/u;
+const SENTENCE = /\p{L} \p{L}+ \p{L}/u;
 const BARE_NAME =
   /\{\{ ?(?:product|item|(?:product|item|shop|store|brand|company|customer)[_ ]?name|name|brand) ?\}\}/i;
 const MAX_PRICE_LENGTH = 15;

@@ -27,10 +27,11 @@ export function segmentPlacer(document: Document, html: string): (children: Chil
   return (children) => {
     const placed: ChildNode[] = [];
     const pending = children.toReversed();
+    let marksEnds = true;
     for (let node = pending.pop(); node; node = pending.pop()) {
       const segment = takeSegment(node);
       if (!segment) placed.push(node);
-      if (segment?.hasFallback) dropFallback(pending);
+      if (segment?.hasFallback && marksEnds) marksEnds = dropFallback(pending);
       for (const child of segment?.content.reverse() ?? []) {
         child.parent = node.parent;
         pending.push(child);
@@ -52,12 +53,13 @@ function streamedElements(document: Document): Map<string, Element> {
   return found;
 }
 
-/** What shows while a segment loads ends at the comment `/$`. With no such comment, nothing is dropped. */
-function dropFallback(reversed: ChildNode[]): void {
+/** What shows while a segment loads ends at the comment `/$`. Returns whether there was one. */
+function dropFallback(reversed: ChildNode[]): boolean {
   let depth = 1;
   const end = reversed.findLastIndex((node) => {
     if (isComment(node) && /^\/?\$/.test(node.data)) depth += node.data.startsWith('/') ? -1 : 1;
     return depth === 0;
   });
   if (end >= 0) reversed.length = end;
+  return end >= 0;
 }

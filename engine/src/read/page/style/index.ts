@@ -10,7 +10,7 @@ export type Style = Record<string, string>;
 type Candidate = Matcher & Rule & { order: number };
 type RuleIndex = Map<string, Candidate[]>;
 
-/** Each for the style attributes and the style sheets. Real pages use a few hundredths of it. */
+/** Each for the style attributes and the style sheets. */
 const MAX_STYLING_MS = 1500;
 const NO_RULES: RuleIndex = new Map();
 
