@@ -29,7 +29,7 @@ function splitAll(words: string[]): string[] | null {
 /** Every way to read a label as one name with known words before and after it, the shortest name first. */
 export function readingsOfLabel(label: string, shortest?: number): Omit<NameReading, 'start' | 'end'>[] {
   const text = wordsOfLabels(fold(label)).join('-');
-  const cuts = Array.from({ length: text.length + 1 }, (_, at) => at);
+  const cuts = [...Array(text.length + 1).keys()].filter((at) => !/^\d\d$/.test(text.slice(at - 1, at + 1)));
   const isGlued = (at: number) => at > 0 && at < text.length && !/-/.test(text.slice(at - 1, at + 1));
   const heads = cuts.flatMap((at) => {
     const words = text[at] === '-' ? null : splitAll(text.slice(0, at).split('-'));

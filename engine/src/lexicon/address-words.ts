@@ -48,6 +48,8 @@ function split(glued: string, most: number, mayBeShort: boolean): string[] | nul
   if (most === 0) return null;
   for (let length = Math.min(glued.length, MAX_WORD_LENGTH); length >= 1; length--) {
     const word = glued.slice(0, length);
+    // A number is never parted, or a host of digits would have millions of readings.
+    if (/^\d\d$/.test(glued.slice(length - 1, length + 1))) continue;
     const kind = kindInAddress(word);
     // Two-letter words would spell almost anything, so there may be only one.
     const isShort = length <= 2 && kind !== 'number';
