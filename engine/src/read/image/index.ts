@@ -17,7 +17,7 @@ export interface ImageReader {
 
 export async function openImageReader(
   settings: ModelSettings,
-  { threads }: { threads: number },
+  { threads, maxColumns = MAX_COLUMNS }: { threads: number; maxColumns?: number },
 ): Promise<ImageReader> {
   const ocr = await openOcr(ocrFiles(settings), threads);
 
@@ -26,7 +26,7 @@ export async function openImageReader(
       const [parts, url] = source.kind === 'image' ? [[source.bytes], source.url] : [source.parts, null];
       signal?.throwIfAborted();
       let blocks: Block[] = [];
-      let [unread, columnsLeft, nextPicture] = [0, MAX_COLUMNS, firstPicture];
+      let [unread, columnsLeft, nextPicture, isCutShort] = [0, maxColumns, firstPicture, false];
       for (const sheet of stitch(await decodeParts(parts))) {
         const seen = await ocr(sheet.picture, { maxColumns: columnsLeft, signal });
         const laidOut = layOut(seen, sheet.picture);
@@ -35,10 +35,11 @@ export async function openImageReader(
         nextPicture += sheet.parts.length;
         unread = Math.max(unread, seen.unread);
         columnsLeft -= seen.columns;
-        if (columnsLeft < 0) break;
+        isCutShort = seen.isCutShort;
+        if (isCutShort) break;
       }
       if (url) blocks.unshift({ text: url, role: 'address' });
-      return { source: 'image', url, blocks, extent: columnsLeft < 0 ? 'broken' : 'partial', unread };
+      return { source: 'image', url, blocks, extent: isCutShort ? 'broken' : 'partial', unread };
     },
   };
 }

@@ -21,7 +21,7 @@ export function medianColour(colours: Colour[]): Colour {
   return [channel(0), channel(1), channel(2)];
 }
 
-export const median = (values: number[]): number => values.toSorted((a, b) => a - b)[values.length >> 1] ?? 0;
+export const median = (values: number[]): number => new Float64Array(values).sort()[values.length >> 1] ?? 0;
 
 export const clamp = (value: number, low: number, high: number): number =>
   Math.min(high, Math.max(low, value));

@@ -8,14 +8,16 @@ import type { Picture } from '../picture.ts';
 import { readBoxedDigits } from './boxed-digits.ts';
 import { mapText } from './detector.ts';
 import { findQuarterTurns, turnedBy } from './orientation.ts';
-import { readAlphabet, type Recognise, recogniser } from './recogniser.ts';
+import { narrowingFirst, readAlphabet, type Recognise, recogniser } from './recogniser.ts';
 import { findRegions } from './regions.ts';
 import { stripWidth } from './strip.ts';
 import { unreadShare } from './unread.ts';
 import { readWords, type SeenWord } from './words.ts';
 
-/** Reading stops after this many strip columns, some 13,000 characters, which bounds the time on a wall of text. */
-export const MAX_COLUMNS = 240_000;
+/** Reading stops after this many strip columns, some 10,000 characters, which bounds the time on a wall of text. */
+export const MAX_COLUMNS = 150_000;
+/** About two screens full of text. Past it, long lines are narrowed to save time. */
+const MANY_COLUMNS = 40_000;
 /** What one more run of the model costs, in columns. */
 const COLUMNS_PER_RUN = 48;
 
@@ -29,8 +31,10 @@ export interface SeenText {
   skew: number;
   /** The share of the lines' length that gave no sure words: blurred, in a script the model lacks, or past the budget. */
   unread: number;
-  /** The strip columns that were spent; more than were allowed if reading stopped early. */
+  /** The strip columns that were spent. */
   columns: number;
+  /** The allowed columns ran out before the last line. */
+  isCutShort: boolean;
 }
 
 export type Ocr = (
@@ -62,18 +66,24 @@ export async function openOcr(files: OcrFiles, threads: number): Promise<Ocr> {
     const pieces: SeenWord[][] = [];
     const upright = regions.map((found) => turnedBy(found, quarters));
     let columns = 0;
+    const counted: Recognise = (strip) => {
+      columns += strip.width + COLUMNS_PER_RUN;
+      return recognise(strip);
+    };
+    const isLong = upright.reduce((sum, region) => sum + stripWidth(region), 0) > MANY_COLUMNS;
     for (const region of upright) {
       signal?.throwIfAborted();
-      columns += stripWidth(region) + COLUMNS_PER_RUN;
       if (columns > maxColumns) break;
-      pieces.push(await readWords(picture, region, recognise));
+      pieces.push(await readWords(picture, region, isLong ? narrowingFirst(counted) : counted));
     }
+    const isCutShort = pieces.length < upright.length;
     const unread = unreadShare(upright, pieces);
     return {
       pieces: await withBoxedDigits(picture, upright, pieces, recognise),
       skew: skew + (quarters * Math.PI) / 2,
       unread,
       columns,
+      isCutShort,
     };
   };
 }

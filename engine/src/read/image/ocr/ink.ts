@@ -21,7 +21,11 @@ export class Ink {
       for (let y = 0; y < height; y++) {
         for (let x = start; x < Math.min(width, start + GROUND_STEP); x++) {
           const at = y * width + x;
-          this.contrast[at] = colourDistance([data[3 * at]!, data[3 * at + 1]!, data[3 * at + 2]!], ground);
+          this.contrast[at] = Math.max(
+            Math.abs(data[3 * at]! - ground[0]),
+            Math.abs(data[3 * at + 1]! - ground[1]),
+            Math.abs(data[3 * at + 2]! - ground[2]),
+          );
         }
       }
     }

@@ -4,8 +4,11 @@ import type { InferenceSession } from 'onnxruntime-node';
 import { Tensor } from '../../../model/runtime.ts';
 import type { Picture } from '../picture.ts';
 import { decoderFor, FRAME_WIDTH, type Glyph } from './ctc.ts';
+import { narrowed } from './strip.ts';
 
 const MIN_INPUT_WIDTH = 64;
+/** Long lines read as well at this share of their width, and a letter that is lost leaves a doubt behind. */
+const NARROW = { share: 0.65, minWidth: 480, sure: 0.85 };
 
 export type Recognise = (strip: Picture) => Promise<Glyph[]>;
 
@@ -22,6 +25,18 @@ export function recogniser(session: InferenceSession, alphabet: string[]): Recog
     return decode(output.data as Float32Array);
   };
 }
+
+/** Takes a third less time over prose: a long line is read narrowed, and again in full only if in doubt. */
+export const narrowingFirst =
+  (recognise: Recognise): Recognise =>
+  async (strip) => {
+    if (strip.width < NARROW.minWidth) return recognise(strip);
+    const glyphs = await recognise(narrowed(strip, NARROW.share));
+    const isSure = glyphs.every(
+      ({ text, confidence }) => confidence > NARROW.sure || !/[\p{L}\d\p{Sc}]/u.test(text),
+    );
+    return isSure ? glyphs.map((glyph) => ({ ...glyph, x: glyph.x / NARROW.share })) : recognise(strip);
+  };
 
 /** Blue, green and red planes from -1 to 1, padded with zeros as in training. */
 function stripTensor({ data, width, height }: Picture) {

@@ -45,6 +45,7 @@ function findCores(map: Uint8Array, width: number): Core[] {
     queue[end++] = at;
   };
   for (let seed = 0; seed < map.length; seed++) {
+    if (map[seed]! <= CORE_LEVEL) continue;
     const start = end;
     let levels = 0;
     visit(seed);

@@ -24,9 +24,14 @@ export function cutStrip(picture: Picture, region: Region): Strip {
       const along = ((column + 0.5) / width - 0.5) * region.width;
       const x = clamp(region.x + along * cos - across * sin, 0, picture.width - 1);
       const y = clamp(region.y + along * sin + across * cos, 0, picture.height - 1);
-      const [partX, partY] = [x % 1, y % 1];
-      const corner = 3 * (Math.floor(y) * picture.width + Math.floor(x));
-      const [right, down] = [partX ? 3 : 0, partY ? 3 * picture.width : 0];
+      // Plain variables, since this runs for every pixel of every line.
+      const left = Math.floor(x);
+      const top = Math.floor(y);
+      const partX = x - left;
+      const partY = y - top;
+      const corner = 3 * (top * picture.width + left);
+      const right = partX ? 3 : 0;
+      const down = partY ? 3 * picture.width : 0;
       for (let at = corner; at < corner + 3; at++) {
         const upper = source[at]! * (1 - partX) + source[at + right]! * partX;
         const lower = source[at + down]! * (1 - partX) + source[at + down + right]! * partX;
@@ -35,6 +40,22 @@ export function cutStrip(picture: Picture, region: Region): Strip {
     }
   }
   return { data, width, height: STRIP_HEIGHT, region };
+}
+
+/** The same letters, set narrower. */
+export function narrowed({ data, width, height }: Picture, share: number): Picture {
+  const columns = Math.floor(width * share);
+  const narrow = new Uint8Array(3 * columns * height);
+  for (let y = 0, next = 0; y < height; y++) {
+    for (let column = 0; column < columns; column++) {
+      const x = Math.min(width - 2, (column + 0.5) / share - 0.5);
+      const from = 3 * (y * width + Math.floor(x));
+      const part = x - Math.floor(x);
+      for (let at = from; at < from + 3; at++)
+        narrow[next++] = data[at]! * (1 - part) + data[at + 3]! * part + 0.5;
+    }
+  }
+  return { data: narrow, width: columns, height };
 }
 
 /** Where a part of a strip lies in the picture. */
