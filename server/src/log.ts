@@ -35,3 +35,15 @@ export const createLogger = (level: string, destination?: DestinationStream): Lo
     },
     destination,
   );
+
+/** A warning that may come in floods: it is written at most once in the interval, with how often it came. */
+export function rareWarning(log: Logger, message: string, intervalMs: number): () => void {
+  let quietUntil = 0;
+  let count = 0;
+  return () => {
+    count++;
+    if (performance.now() < quietUntil) return;
+    log.warn({ count }, message);
+    [quietUntil, count] = [performance.now() + intervalMs, 0];
+  };
+}

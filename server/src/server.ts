@@ -4,12 +4,13 @@ import { prepareModels, SetupError } from '#engine';
 import { openMailer } from './accounts/mailer.ts';
 import { startRereading } from './billing/rereads.ts';
 import { openStores } from './billing/stores.ts';
+import { endLeases } from './checks/leases.ts';
 import { type Db, openDatabase } from './db/database.ts';
-import { startSweeping } from './db/sweep.ts';
 import { buildApp } from './http/app.ts';
 import { createLogger } from './log.ts';
 import type { Services } from './services.ts';
 import type { Settings } from './settings.ts';
+import { startSweeping } from './sweep.ts';
 import { WorkerPool } from './workers/pool.ts';
 
 export interface ServerOptions {
@@ -45,6 +46,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
     stops.push(() => workers.close());
     const { db, close } = await openDatabase(settings, log);
     stops.push(close);
+    if (!settings.DATABASE_URL) await endLeases(db);
     await workers.started();
 
     const services: Services = {

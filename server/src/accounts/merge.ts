@@ -2,13 +2,13 @@ import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Db } from '../db/database.ts';
 import { billingAliases, checks, quotaWeeks, subscriptions, type User, users } from '../db/schema.ts';
 
-/** Moves an anonymous user's history and subscriptions into an account, and deletes that user. Both are locked. */
+/** Moves an anonymous user's checks, running ones too, and subscriptions into an account. Both users are locked. */
 export async function mergeInto(tx: Db, accountId: string, anonymous: User): Promise<void> {
   const keysInUse = tx
     .select({ key: checks.idempotencyKey })
     .from(checks)
     .where(eq(checks.userId, accountId));
-  const history = and(eq(checks.userId, anonymous.id), eq(checks.status, 'done'));
+  const history = eq(checks.userId, anonymous.id);
   await tx
     .update(checks)
     .set({ idempotencyKey: null })

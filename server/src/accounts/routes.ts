@@ -1,8 +1,10 @@
+import type { FastifyRequest } from 'fastify';
 import { AnonymousRequest, MagicLinkRequest, Me, quotaWeek, Session, SignInProof } from '#contract';
 import { bearerToken, callerOf } from '../http/authentication.ts';
 import { type Api, answers, NO_CONTENT, OPEN_TO_ALL } from '../http/api.ts';
 import { limits } from '../limits/limits.ts';
 import { spendAllowance } from '../limits/rate-limit.ts';
+import { rareWarning } from '../log.ts';
 import { useFreeCheck } from '../quota/free-week.ts';
 import type { Services } from '../services.ts';
 import { describeUser } from './me.ts';
@@ -11,8 +13,18 @@ import { completeSignIn } from './sign-in.ts';
 import { requestSignIn } from './sign-in-request.ts';
 import { createUser, deleteUser } from './users.ts';
 
+const PROXY_WARNING_INTERVAL_MS = 10 * 60_000;
+
+const isFromUnlistedProxy = ({ headers, ip, socket }: FastifyRequest) =>
+  ip === socket.remoteAddress && (headers['x-forwarded-for']?.toString() ?? ip).trim() !== ip;
+
 export function accountRoutes(api: Api, services: Services): void {
   const { db, settings, now } = services;
+  const warnOfProxy = rareWarning(
+    services.log,
+    'a sign-up came through a proxy that TRUST_PROXY does not list, so all its users share one limit',
+    PROXY_WARNING_INTERVAL_MS,
+  );
 
   api.post(
     '/auth/anonymous',
@@ -25,6 +37,7 @@ export function accountRoutes(api: Api, services: Services): void {
       },
     },
     async (request) => {
+      if (isFromUnlistedProxy(request)) warnOfProxy();
       await spendAllowance(db, limits.signUps(settings, request.ip), now());
       const usedOn = request.body?.freeCheckUsedInWeek;
       return db.transaction(async (tx) => {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { Me } from '#contract';
-import { sweep } from '../db/sweep.ts';
+import { sweep } from '../sweep.ts';
 import { DATABASES, dumpTables } from '../testing/databases.ts';
 import { newAddress } from '../testing/mailbox.ts';
 import { seedHistory } from '../testing/seed.ts';

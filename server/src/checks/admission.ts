@@ -1,6 +1,6 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import { Problem } from '#contract';
-import { lockUser } from '../accounts/users.ts';
+import { lockUserOrAccount } from '../accounts/users.ts';
 import { givesAccess, subscriptionsOf } from '../billing/entitlement.ts';
 import type { Db } from '../db/database.ts';
 import { only } from '../db/only.ts';
@@ -10,11 +10,13 @@ import { requireAllowance } from '../limits/rate-limit.ts';
 import { requireFairUseRoom } from '../quota/fair-use.ts';
 import { freeChecksLeft, quotaExhausted } from '../quota/free-week.ts';
 import type { Services } from '../services.ts';
+import { digestOf } from './input.ts';
 import { freshLease, isPending, isRunning, releaseAbandoned } from './leases.ts';
+import { keyReused, type Order } from './order.ts';
 
 const MAX_RUNNING_PER_USER = 2;
 
-export type Applicant = Pick<CheckRow, 'userId' | 'sourceType' | 'idempotencyKey' | 'inputHash'>;
+type Applicant = Pick<CheckRow, 'userId' | 'sourceType' | 'idempotencyKey' | 'inputHash'>;
 
 export type Admission =
   | { step: 'run'; check: CheckRow }
@@ -23,15 +25,35 @@ export type Admission =
   /** The answer depends on how a running check ends: ask again then. */
   | { step: 'wait'; check: CheckRow };
 
+/** Refuses, before their upload takes any room, a user whose check could not start. */
+export async function screenUser(
+  services: Services,
+  userId: string,
+  idempotencyKey: string | null,
+): Promise<void> {
+  const { db, settings, now } = services;
+  // A retry needs no quota. Asked only after a refusal, since its first try may finish in between.
+  try {
+    await findAllowance(db, services, userId, [], now());
+    await requireAllowance(db, limits.failedChecks(settings, userId), now());
+  } catch (error) {
+    const earlier = await checkWithKey(db, userId, idempotencyKey);
+    if (!earlier || hasFailed(earlier)) throw error;
+  }
+}
+
 /** Decides whether a check may start, and if so reserves its share of the quota. Nothing is counted yet. */
-export function admitCheck(services: Services, applicant: Applicant): Promise<Admission> {
-  const { userId } = applicant;
+export function admitCheck(
+  services: Services,
+  { user, sender, input, idempotencyKey }: Order,
+): Promise<Admission> {
+  const inputHash = digestOf(input);
   return services.db.transaction(async (tx) => {
-    await lockUser(tx, userId);
+    const { id: userId } = await lockUserOrAccount(tx, user);
+    const applicant = { userId, sourceType: input.sourceType, idempotencyKey, inputHash };
     await releaseAbandoned(tx, userId);
     const repeated = await sameRequest(tx, applicant);
     if (repeated) return { step: repeated.status === 'done' ? 'replay' : 'wait', check: repeated };
-    services.workers.requireRoom();
 
     const now = services.now();
     const running = await tx
@@ -42,6 +64,7 @@ export function admitCheck(services: Services, applicant: Applicant): Promise<Ad
     if (reserved[0] && reserved.length >= left) return { step: 'wait', check: reserved[0] };
 
     await requireAllowance(tx, limits.failedChecks(services.settings, userId), now);
+    services.workers.requireRoom(sender.tier);
     if (running.length >= MAX_RUNNING_PER_USER) {
       throw new Problem('busy', 'You already have two checks running. Try again when one has finished.', {
         retryAfterSeconds: 3,
@@ -64,18 +87,23 @@ export function admitCheck(services: Services, applicant: Applicant): Promise<Ad
   });
 }
 
-/** The finished or running check with this key. One that failed makes way for the retry. */
-async function sameRequest(tx: Db, { userId, idempotencyKey, inputHash }: Applicant) {
+const hasFailed = ({ status }: CheckRow) => status === 'failed' || status === 'canceled';
+
+async function checkWithKey(db: Db, userId: string, idempotencyKey: string | null) {
   if (idempotencyKey === null) return undefined;
-  const [earlier] = await tx
+  const [check] = await db
     .select()
     .from(checks)
     .where(and(eq(checks.userId, userId), eq(checks.idempotencyKey, idempotencyKey)));
+  return check;
+}
+
+/** The finished or running check with this key. One that failed makes way for the retry. */
+async function sameRequest(tx: Db, { userId, idempotencyKey, inputHash }: Applicant) {
+  const earlier = await checkWithKey(tx, userId, idempotencyKey);
   if (!earlier) return undefined;
-  if (earlier.inputHash !== inputHash) {
-    throw new Problem('key_reused', 'This Idempotency-Key was already used for another link or image.');
-  }
-  if (earlier.status === 'done' || earlier.status === 'pending') return earlier;
+  if (earlier.inputHash !== inputHash) throw keyReused();
+  if (!hasFailed(earlier)) return earlier;
   await tx.delete(checks).where(eq(checks.id, earlier.id));
   return undefined;
 }

@@ -8,7 +8,7 @@ const ANSWER_MARGIN_MS = 1000;
 export class Cancelled extends Error {}
 
 /** Aborts when the client goes away or the request's time is up, with the reason to throw. */
-export function requestSignal(reply: FastifyReply): AbortSignal {
+export function watchRequest(reply: FastifyReply): AbortController {
   const controller = new AbortController();
   const timer = setTimeout(
     () => controller.abort(new Problem('timeout', 'The check took too long and was not counted. Try again.')),
@@ -21,5 +21,5 @@ export function requestSignal(reply: FastifyReply): AbortSignal {
   };
   if (reply.raw.destroyed) onClose();
   else reply.raw.once('close', onClose);
-  return controller.signal;
+  return controller;
 }

@@ -1,9 +1,9 @@
-import { and, desc, eq, inArray, ne, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, ne, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { Check, type CheckPage, Problem } from '#contract';
 import type { Db } from '../db/database.ts';
 import { only } from '../db/only.ts';
-import { type CheckRow, checks, flags } from '../db/schema.ts';
+import { type CheckRow, checks, flags, openListings } from '../db/schema.ts';
 
 const noSuchCheck = () => new Problem('not_found', 'There is no such check.');
 
@@ -14,7 +14,7 @@ function oneOfHistory(userId: string, id: string) {
   return and(historyOf(userId), eq(checks.id, id));
 }
 
-async function presentChecks(db: Db, rows: CheckRow[]): Promise<Check[]> {
+async function presentChecks(db: Db, rows: CheckRow[], now: Date): Promise<Check[]> {
   const flagsOf = new Map(rows.map(({ id }) => [id, [] as unknown[]]));
   const found = await db
     .select()
@@ -22,18 +22,23 @@ async function presentChecks(db: Db, rows: CheckRow[]): Promise<Check[]> {
     .where(inArray(flags.checkId, [...flagsOf.keys()]))
     .orderBy(flags.position);
   for (const flag of found) flagsOf.get(flag.checkId)?.push(flag);
+  const open = await db
+    .select({ id: openListings.checkId, until: openListings.openUntil })
+    .from(openListings)
+    .where(and(inArray(openListings.checkId, [...flagsOf.keys()]), gt(openListings.openUntil, now)));
   return rows.map((row) =>
     Check.parse({
       ...row,
       imageLocalUri: null,
-      openUntil: null,
+      openUntil: open.find(({ id }) => id === row.id)?.until.toISOString() ?? null,
       createdAt: row.createdAt.toISOString(),
       flags: flagsOf.get(row.id),
     }),
   );
 }
 
-export const presentCheck = (db: Db, row: CheckRow): Promise<Check> => presentChecks(db, [row]).then(only);
+export const presentCheck = (db: Db, row: CheckRow, now: Date): Promise<Check> =>
+  presentChecks(db, [row], now).then(only);
 
 const Position = z.tuple([z.iso.datetime().regex(/^[^0]/), z.uuid()]);
 
@@ -52,6 +57,7 @@ export async function listChecks(
   db: Db,
   userId: string,
   { cursor, limit }: { cursor?: string; limit: number },
+  now: Date,
 ): Promise<CheckPage> {
   const rows = await db
     .select()
@@ -61,15 +67,16 @@ export async function listChecks(
     .limit(limit + 1);
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   return {
-    checks: await presentChecks(db, rows.slice(0, limit)),
+    checks: await presentChecks(db, rows.slice(0, limit), now),
     nextCursor: last ? writeCursor(last) : null,
   };
 }
 
-export async function findCheck(db: Db, userId: string, id: string): Promise<Check> {
-  const [row] = await db.select().from(checks).where(oneOfHistory(userId, id));
+/** Inside a transaction, the check cannot be deleted until that ends. */
+export async function findCheck(db: Db, userId: string, id: string): Promise<CheckRow> {
+  const [row] = await db.select().from(checks).where(oneOfHistory(userId, id)).for('key share');
   if (!row) throw noSuchCheck();
-  return presentCheck(db, row);
+  return row;
 }
 
 export async function deleteCheck(db: Db, userId: string, id: string): Promise<void> {

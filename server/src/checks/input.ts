@@ -1,40 +1,60 @@
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { findLink, MAX_IMAGE_BYTES, MAX_PASTE_LENGTH, Problem } from '#contract';
+import { findLink, MAX_IMAGE_BYTES, MAX_PASTE_LENGTH, MAX_PICTURE_PARTS, Problem } from '#contract';
+import { digest } from '../digest.ts';
 
-export type CheckInput = { sourceType: 'link'; url: string } | { sourceType: 'screenshot'; bytes: Buffer };
+export interface Pictures {
+  sourceType: 'screenshot';
+  parts: Buffer[];
+}
+export type CheckInput = { sourceType: 'link'; url: string } | Pictures;
 
 export const LinkBody = z.object({ url: z.string().describe('A link, or pasted text that holds one') });
 
 /** Room for the form's own headers and boundaries. */
 const FORM_OVERHEAD_BYTES = 64 * 1024;
+const MAX_UPLOAD_BYTES = MAX_PICTURE_PARTS * MAX_IMAGE_BYTES + FORM_OVERHEAD_BYTES;
 
-export const UPLOAD_LIMITS = { fileSize: MAX_IMAGE_BYTES, files: 2, fields: 10, fieldSize: 1024 };
+export const UPLOAD_LIMITS = {
+  fileSize: MAX_IMAGE_BYTES,
+  files: MAX_PICTURE_PARTS,
+  fields: 10,
+  fieldSize: 1024,
+};
 
-const imageTooLarge = () => new Problem('too_large', 'The image is over 1.5 MB. Send a smaller one.');
+const imageTooLarge = () => new Problem('too_large', 'An image is over 1.5 MB. Send a smaller one.');
 const noImage = () =>
-  new Problem('invalid_image', 'Send one JPEG, PNG, HEIC or WebP file in the form field “image”.');
+  new Problem(
+    'invalid_image',
+    `Send 1 to ${MAX_PICTURE_PARTS} JPEG, PNG, HEIC or WebP files in the form field “image”.`,
+  );
 
-export async function readCheckInput(request: FastifyRequest): Promise<CheckInput> {
-  return request.isMultipart()
-    ? { sourceType: 'screenshot', bytes: await readUpload(request) }
-    : { sourceType: 'link', url: readLink(request.body) };
-}
+export const digestOf = (input: CheckInput): string =>
+  input.sourceType === 'link' ? digest(input.url) : input.parts.map(digest).join();
 
-function readLink(body: unknown): string {
+export const pictureCountOf = (input: CheckInput): number =>
+  input.sourceType === 'link' ? 0 : input.parts.length;
+
+export function readLink(body: unknown): CheckInput {
   const text = LinkBody.safeParse(body).data?.url ?? '';
   if (text.length > MAX_PASTE_LENGTH) {
     throw new Problem('invalid_link', 'That text is too long. Paste just the link.', { reason: 'no_link' });
   }
   const link = findLink(text);
-  if (link.ok) return link.url;
+  if (link.ok) return { sourceType: 'link', url: link.url };
   const message = link.reason === 'several_links' ? 'Send one link at a time' : 'Enter a valid link';
   throw new Problem('invalid_link', message, { reason: link.reason });
 }
 
-async function readUpload(request: FastifyRequest): Promise<Buffer> {
-  if (Number(request.headers['content-length']) > MAX_IMAGE_BYTES + FORM_OVERHEAD_BYTES)
-    throw imageTooLarge();
+/** How many images of the largest size the upload could hold, going by its headers. */
+export function uploadSize(request: FastifyRequest): number {
+  if (!request.isMultipart()) throw noImage();
+  const bytes = Number(request.headers['content-length'] ?? MAX_UPLOAD_BYTES);
+  if (bytes > MAX_UPLOAD_BYTES) throw imageTooLarge();
+  return Math.max(1, Math.ceil((bytes - FORM_OVERHEAD_BYTES) / MAX_IMAGE_BYTES));
+}
+
+export async function readPictures(request: FastifyRequest): Promise<Pictures> {
   const files: { field: string; bytes: Buffer }[] = [];
   try {
     for await (const file of request.files())
@@ -44,8 +64,8 @@ async function readUpload(request: FastifyRequest): Promise<Buffer> {
       ? imageTooLarge()
       : noImage();
   }
-  const [file, ...others] = files;
-  if (file?.field !== 'image' || others.length > 0) throw noImage();
-  if (file.bytes.length === 0) throw new Problem('invalid_image', 'The image file is empty.');
-  return file.bytes;
+  if (files.length === 0 || files.some(({ field }) => field !== 'image')) throw noImage();
+  const parts = files.map(({ bytes }) => bytes);
+  if (parts.some(({ length }) => length === 0)) throw new Problem('invalid_image', 'An image file is empty.');
+  return { sourceType: 'screenshot', parts };
 }

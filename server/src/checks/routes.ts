@@ -1,15 +1,15 @@
 import multipart from '@fastify/multipart';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { Check, CheckPage, CheckPageQuery } from '#contract';
-import { untilAborted } from '../abort.ts';
+import { Check, CheckPage, CheckPageQuery, MAX_PICTURE_PARTS } from '#contract';
 import { type Api, answers, NO_CONTENT } from '../http/api.ts';
 import { callerOf } from '../http/authentication.ts';
 import type { Services } from '../services.ts';
-import { requestSignal } from './deadline.ts';
-import { deleteCheck, deleteHistory, findCheck, listChecks } from './history.ts';
-import { LinkBody, readCheckInput, UPLOAD_LIMITS } from './input.ts';
-import { OpenRequests } from './open-requests.ts';
+import { Additions } from './additions.ts';
+import { screenUser } from './admission.ts';
+import { deleteCheck, deleteHistory, findCheck, listChecks, presentCheck } from './history.ts';
+import { LinkBody, readLink, UPLOAD_LIMITS } from './input.ts';
+import { idempotencyKeyOf, Intake } from './intake.ts';
 import { CheckRunner } from './runner.ts';
 
 const CheckHeaders = z.looseObject({
@@ -20,24 +20,28 @@ const CheckHeaders = z.looseObject({
 });
 const CheckId = z.object({ id: z.string() });
 
-/** The body is read by hand, since an upload is a stream; this only describes it. */
-const describeBody: typeof jsonSchemaTransform = (route) => {
-  const { schema, url } = jsonSchemaTransform(route);
-  const describe = (body: z.ZodType) => ({
-    schema: z.toJSONSchema(body, { io: 'input', target: 'openapi-3.0' }),
-  });
-  const content = {
-    'application/json': describe(LinkBody),
-    'multipart/form-data': describe(z.object({ image: z.file() })),
-  };
-  return { url, schema: { ...schema, body: { content } } };
+const PICTURES = {
+  'multipart/form-data': z.object({ image: z.array(z.file()).min(1).max(MAX_PICTURE_PARTS) }),
 };
 
+/** The body is read by hand, since an upload is a stream; this only describes it. */
+const describeBodies =
+  (bodies: Record<string, z.ZodType>): typeof jsonSchemaTransform =>
+  (route) => {
+    const { schema, url } = jsonSchemaTransform(route);
+    const content = Object.entries(bodies).map(([type, body]) => [
+      type,
+      { schema: z.toJSONSchema(body, { io: 'input', target: 'openapi-3.0' }) },
+    ]);
+    return { url, schema: { ...schema, body: { content: Object.fromEntries(content) } } };
+  };
+
 export async function checkRoutes(api: Api, services: Services): Promise<void> {
-  const { db } = services;
+  const { db, now } = services;
+  const intake = new Intake(services);
   const runner = new CheckRunner(services);
-  const openRequests = new OpenRequests();
-  api.addHook('onClose', () => runner.close());
+  const additions = new Additions(services);
+  api.addHook('onClose', async () => void (await Promise.all([runner.close(), additions.close()])));
   await api.register(multipart, { limits: UPLOAD_LIMITS });
 
   api.post(
@@ -45,18 +49,35 @@ export async function checkRoutes(api: Api, services: Services): Promise<void> {
     {
       schema: { summary: 'Check a link or a screenshot', headers: CheckHeaders, response: answers(Check) },
       config: {
-        swaggerTransform: describeBody,
+        swaggerTransform: describeBodies({ 'application/json': LinkBody, ...PICTURES }),
         badBody: { code: 'invalid_link', message: 'Send JSON with a “url”, or a form with an “image” file.' },
       },
     },
-    (request, reply) => {
-      const userId = callerOf(request).user.id;
-      const idempotencyKey = request.headers['idempotency-key'] ?? null;
-      const signal = requestSignal(reply);
-      return openRequests.hold(userId, async () => {
-        const input = await untilAborted(readCheckInput(request), signal);
-        return runner.check({ userId, input, idempotencyKey }, signal);
-      });
+    async (request, reply) => {
+      const link = request.isMultipart() ? undefined : readLink(request.body);
+      await screenUser(services, callerOf(request).user.id, idempotencyKeyOf(request));
+      const check = runner.check.bind(runner);
+      return link ? intake.link(reply, link, check) : intake.pictures(reply, check);
+    },
+  );
+
+  api.post(
+    '/checks/:id/pictures',
+    {
+      schema: {
+        summary: 'Read more pictures of the same listing into a check',
+        params: CheckId,
+        headers: CheckHeaders,
+        response: answers(Check),
+      },
+      config: {
+        swaggerTransform: describeBodies(PICTURES),
+        badBody: { code: 'invalid_image', message: 'Send a form with an “image” file.' },
+      },
+    },
+    async (request, reply) => {
+      await additions.screen(callerOf(request).user.id, request.params.id, idempotencyKeyOf(request));
+      return intake.pictures(reply, (order) => additions.add(request.params.id, order));
     },
   );
 
@@ -65,13 +86,14 @@ export async function checkRoutes(api: Api, services: Services): Promise<void> {
     {
       schema: { summary: 'History, newest first', querystring: CheckPageQuery, response: answers(CheckPage) },
     },
-    (request) => listChecks(db, callerOf(request).user.id, request.query),
+    (request) => listChecks(db, callerOf(request).user.id, request.query, now()),
   );
 
   api.get(
     '/checks/:id',
     { schema: { summary: 'One check', params: CheckId, response: answers(Check) } },
-    (request) => findCheck(db, callerOf(request).user.id, request.params.id),
+    async (request) =>
+      presentCheck(db, await findCheck(db, callerOf(request).user.id, request.params.id), now()),
   );
 
   api.delete(

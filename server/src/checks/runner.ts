@@ -1,26 +1,19 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { and, eq } from 'drizzle-orm';
 import { type Check, displayDomain } from '#contract';
-import { asLinkFailure, fetchLink, type Source } from '#engine';
+import { asLinkFailure, fetchLink } from '#engine';
 import { untilAborted } from '../abort.ts';
-import { type CheckRow, checks } from '../db/schema.ts';
-import { digest } from '../digest.ts';
+import { checks } from '../db/schema.ts';
 import { repeat } from '../repeat.ts';
 import type { Services } from '../services.ts';
 import { admitCheck } from './admission.ts';
 import { Cancelled } from './deadline.ts';
 import { presentCheck } from './history.ts';
-import type { CheckInput } from './input.ts';
 import { isRunning, LEASE_RENEWAL_MS, renewLeases } from './leases.ts';
-import { completeCheck, releaseCheck } from './settlement.ts';
+import type { Order } from './order.ts';
+import { completeCheck, type Finding, releaseCheck } from './settlement.ts';
 
 const WATCH_INTERVAL_MS = 150;
-
-export interface CheckOrder {
-  userId: string;
-  input: CheckInput;
-  idempotencyKey: string | null;
-}
 
 /** Takes checks from admission to their stored verdict. */
 export class CheckRunner {
@@ -36,24 +29,18 @@ export class CheckRunner {
     );
   }
 
-  async check({ userId, input, idempotencyKey }: CheckOrder, signal: AbortSignal): Promise<Check> {
-    const { sourceType } = input;
-    const inputHash = digest(sourceType === 'link' ? input.url : input.bytes);
+  async check(order: Order): Promise<Check> {
+    const { db, now } = this.#services;
     for (;;) {
-      signal.throwIfAborted();
-      const { step, check } = await admitCheck(this.#services, {
-        userId,
-        sourceType,
-        idempotencyKey,
-        inputHash,
-      });
-      if (step === 'replay') return presentCheck(this.#services.db, check);
+      order.signal.throwIfAborted();
+      const { step, check } = await admitCheck(this.#services, order);
+      if (step === 'replay') return presentCheck(db, check, now());
       if (step === 'run') {
-        const run = this.#run(check, input, signal).finally(() => this.#running.delete(check.id));
+        const run = this.#run(order, check.id).finally(() => this.#running.delete(check.id));
         this.#running.set(check.id, run);
         return run;
       }
-      await untilAborted(this.#ending(check.id), signal);
+      await untilAborted(this.#ending(check.id), order.signal);
     }
   }
 
@@ -63,46 +50,49 @@ export class CheckRunner {
     await this.#stopRenewing();
   }
 
-  async #run(pending: CheckRow, input: CheckInput, signal: AbortSignal): Promise<Check> {
-    const { db, workers, log } = this.#services;
+  async #run(order: Order, checkId: string): Promise<Check> {
+    const { log } = this.#services;
+    const { sourceType } = order.input;
     try {
       const started = performance.now();
-      const source = await untilAborted(this.#gather(input, signal), signal);
-      const gathered = performance.now();
-      const assessment = await workers.assess(source, signal).catch((error: unknown) => {
-        throw input.sourceType === 'link'
-          ? asLinkFailure(error, source.kind === 'pictures' ? null : source.url)
-          : error;
-      });
-      const timings = {
-        fetchMs: Math.round(gathered - started),
-        assessMs: Math.round(performance.now() - gathered),
-      };
-
-      // The domain is the one that served the page, which after a short link is the shop's.
-      const place =
-        input.sourceType === 'link'
-          ? {
-              url: input.url,
-              domain: displayDomain((source.kind === 'pictures' ? null : source.url) ?? input.url),
-              pictureCount: 0,
-            }
-          : { url: null, domain: null, pictureCount: 1 };
-      const check = await completeCheck(db, pending, { ...assessment, ...place }, signal);
-      log.info({ sourceType: check.sourceType, verdict: check.verdict, ...timings }, 'check done');
+      const { fetchMs, ...finding } = await this.#examine(order);
+      const assessMs = Math.round(performance.now() - started) - fetchMs;
+      const check = await completeCheck(this.#services, order, checkId, finding);
+      log.info({ sourceType, verdict: check.verdict, fetchMs, assessMs }, 'check done');
       return check;
     } catch (error) {
-      if (error instanceof Cancelled) log.info({ sourceType: input.sourceType }, 'check cancelled');
-      await releaseCheck(this.#services, pending, error);
+      if (error instanceof Cancelled) log.info({ sourceType }, 'check cancelled');
+      await releaseCheck(this.#services, order, checkId, error);
       throw error;
     }
   }
 
-  async #gather(input: CheckInput, signal: AbortSignal): Promise<Source> {
-    if (input.sourceType === 'screenshot') return { kind: 'image', bytes: input.bytes, url: null };
-    const { settings, lookup, log } = this.#services;
+  async #examine({ input, sender, signal }: Order): Promise<Finding & { fetchMs: number }> {
+    const { settings, lookup, workers, log } = this.#services;
+    if (input.sourceType === 'screenshot') {
+      const checked = await workers.check(
+        { source: { kind: 'pictures', parts: input.parts } },
+        sender,
+        signal,
+      );
+      return { ...checked, url: null, domain: null, fetchMs: 0 };
+    }
+    const started = performance.now();
     const onNetworkError = (code: string) => log.info({ code }, 'link got no answer');
-    return fetchLink(input.url, { allowHosts: settings.ALLOW_FETCH_HOSTS, lookup, signal, onNetworkError });
+    const fetching = fetchLink(input.url, {
+      allowHosts: settings.ALLOW_FETCH_HOSTS,
+      lookup,
+      signal,
+      onNetworkError,
+    });
+    const source = await untilAborted(fetching, signal);
+    const fetchMs = Math.round(performance.now() - started);
+    // After a short link, this is the shop's address.
+    const servedFrom = ('url' in source && source.url) || input.url;
+    const checked = await workers.check({ source }, sender, signal).catch((error: unknown) => {
+      throw asLinkFailure(error, servedFrom);
+    });
+    return { ...checked, url: input.url, domain: displayDomain(servedFrom), fetchMs };
   }
 
   /** Resolves when a check stops running. It may be on another server, so this polls, once for all who wait. */

@@ -1,6 +1,5 @@
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 import type { Logger } from '../log.ts';
-import type { Settings } from '../settings.ts';
 
 /**
  * The database, or a transaction on it. Inside a transaction use only the transaction:
@@ -14,7 +13,10 @@ export interface OpenDatabase {
 }
 
 /** Opens the database and brings its tables up to date. */
-export async function openDatabase(settings: Settings, log: Logger): Promise<OpenDatabase> {
+export async function openDatabase(
+  settings: { DATABASE_URL?: string; DATA_DIR: string },
+  log: Logger,
+): Promise<OpenDatabase> {
   return settings.DATABASE_URL
     ? (await import('./postgres.ts')).openPostgres(settings.DATABASE_URL, log)
     : (await import('./embedded.ts')).openEmbedded(settings.DATA_DIR, log);

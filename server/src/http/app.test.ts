@@ -45,7 +45,7 @@ describe('a server with the web build, behind a trusted proxy', () => {
     expect(openapi).toMatch(/^3\./);
     const { requestBody, responses, parameters } = paths['/checks'].post;
     expect(requestBody.content['application/json'].schema.required).toEqual(['url']);
-    expect(requestBody.content['multipart/form-data'].schema.properties.image.format).toBe('binary');
+    expect(requestBody.content['multipart/form-data'].schema.properties.image.items.format).toBe('binary');
     expect(parameters).toMatchObject([{ in: 'header', name: 'idempotency-key', required: false }]);
     expect(responses[200].content['application/json'].schema.properties.verdict.enum).toContain('dont_buy');
     expect(responses['4XX'].content['application/json'].schema.required).toEqual(['code', 'message']);
@@ -116,6 +116,7 @@ describe('a server with the web build, behind a trusted proxy', () => {
     const answers = await times(10, (n) => signUpFrom(world.url, address(n)));
     expect(tally(answers)).toEqual({ 200: 8, '429 rate_limited': 2 });
     expect(outcome(await signUpFrom(world.url, '203.0.113.9'))).toBe('200');
+    expect(JSON.stringify(world.logs)).not.toContain('TRUST_PROXY');
   });
 
   test('writes mail to a folder, and logs nothing about people or listings', async () => {
@@ -184,5 +185,6 @@ describe('a server as an operator first starts it', () => {
     world.clock.advance({ minutes: 61 });
     const answers = await times(5, (n) => signUpFrom(world.url, `203.0.113.${n}`));
     expect(tally(answers)).toEqual({ 200: 3, '429 rate_limited': 2 });
+    expect(world.logs.filter(({ msg }) => msg.includes('TRUST_PROXY'))).toMatchObject([{ level: 'warn' }]);
   });
 });

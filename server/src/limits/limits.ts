@@ -16,11 +16,11 @@ function networkOf(address: string): string {
     .join('.');
 }
 
-const hourlyForUser = (name: string, userId: string, most: number, message: string): RateLimit => ({
+const hourlyForUser = (name: string, userId: string, max: number, message: string): RateLimit => ({
   name,
   subject: userId,
   userId,
-  most,
+  max,
   hours: 1,
   message,
 });
@@ -29,7 +29,7 @@ export const limits = {
   signUps: (settings: Settings, clientAddress: string): RateLimit => ({
     name: 'sign-ups',
     subject: networkOf(clientAddress),
-    most: settings.SIGNUPS_PER_HOUR,
+    max: settings.SIGNUPS_PER_HOUR,
     hours: 1,
     message: 'Too many new users from this network. Try again later.',
   }),
@@ -51,7 +51,7 @@ export const limits = {
   mailFromClient: (settings: Settings, clientAddress: string): RateLimit => ({
     name: 'mail from client',
     subject: networkOf(clientAddress),
-    most: Math.max(20, settings.SIGNUPS_PER_HOUR),
+    max: Math.max(20, settings.SIGNUPS_PER_HOUR),
     hours: 1,
     message: TOO_MUCH_MAIL,
   }),
@@ -59,7 +59,7 @@ export const limits = {
   mailToAddress: (email: string): RateLimit => ({
     name: 'mail to address',
     subject: email,
-    most: 5,
+    max: 5,
     hours: 1,
     message: TOO_MUCH_MAIL,
   }),
@@ -67,7 +67,7 @@ export const limits = {
   wrongCodes: (email: string): RateLimit => ({
     name: 'wrong codes',
     subject: email,
-    most: 15,
+    max: 15,
     hours: 24,
     message: 'Too many wrong codes for this address. Open the link in the e-mail on this device instead.',
   }),
@@ -78,7 +78,7 @@ export const limits = {
   transfers: (subscriptionId: string): RateLimit => ({
     name: 'transfers',
     subject: subscriptionId,
-    most: 3,
+    max: 3,
     hours: 24,
     message: 'This subscription was moved too often today. Sign in by e-mail to use it on several devices.',
   }),

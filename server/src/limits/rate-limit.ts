@@ -13,7 +13,7 @@ export interface RateLimit {
   subject: string;
   /** Set when the count should be deleted with a user. */
   userId?: string;
-  most: number;
+  max: number;
   hours: number;
   message: string;
 }
@@ -25,16 +25,16 @@ const refusal = ({ message }: RateLimit, resetsAt: Date, now: Date) =>
     retryAfterSeconds: Math.ceil((resetsAt.getTime() - now.getTime()) / 1000),
   });
 
-/** Counts one event, whether or not it is within the limit. */
-export async function countEvent(db: Db, limit: RateLimit, now: Date) {
+/** Counts an event, whether or not it is within the limit. */
+export async function countEvent(db: Db, limit: RateLimit, now: Date, weight = 1) {
   const lapsed = sql`${rateLimits.resetsAt} <= ${now.toISOString()}`;
   return db
     .insert(rateLimits)
-    .values({ key: keyOf(limit), userId: limit.userId, count: 1, resetsAt: addHours(now, limit.hours) })
+    .values({ key: keyOf(limit), userId: limit.userId, count: weight, resetsAt: addHours(now, limit.hours) })
     .onConflictDoUpdate({
       target: rateLimits.key,
       set: {
-        count: sql`case when ${lapsed} then 1 else ${rateLimits.count} + 1 end`,
+        count: sql`case when ${lapsed} then 0 else ${rateLimits.count} end + excluded.count`,
         resetsAt: sql`case when ${lapsed} then excluded.resets_at else ${rateLimits.resetsAt} end`,
       },
     })
@@ -45,7 +45,7 @@ export async function countEvent(db: Db, limit: RateLimit, now: Date) {
 /** Counts one event, and refuses it if it is past the limit. */
 export async function spendAllowance(db: Db, limit: RateLimit, now: Date): Promise<void> {
   const { count, resetsAt } = await countEvent(db, limit, now);
-  if (count > limit.most) throw refusal(limit, resetsAt, now);
+  if (count > limit.max) throw refusal(limit, resetsAt, now);
 }
 
 /** Refuses once the limit is reached, without counting; for limits on failures. */
@@ -54,7 +54,7 @@ export async function requireAllowance(db: Db, limit: RateLimit, now: Date): Pro
     .select()
     .from(rateLimits)
     .where(and(eq(rateLimits.key, keyOf(limit)), gt(rateLimits.resetsAt, now)));
-  if (window && window.count >= limit.most) throw refusal(limit, window.resetsAt, now);
+  if (window && window.count >= limit.max) throw refusal(limit, window.resetsAt, now);
 }
 
 /** Takes back an event that was counted before it was known to happen. */

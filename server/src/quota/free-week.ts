@@ -16,16 +16,14 @@ export async function freeChecksLeft(db: Db, userId: string, now: Date): Promise
   return FREE_CHECKS_PER_WEEK - (week?.freeUsed ?? 0);
 }
 
-/** Refuses if a merge has used the week's check since this one began. */
+/** A merge may have used the week's check since this one began. It was rightly begun, so it still ends. */
 export async function useFreeCheck(tx: Db, userId: string, startedAt: Date): Promise<void> {
-  const counted = await tx
+  await tx
     .insert(quotaWeeks)
     .values({ userId, weekStart: quotaWeek(startedAt).weekStart, freeUsed: 1 })
     .onConflictDoUpdate({
       target: [quotaWeeks.userId, quotaWeeks.weekStart],
       set: { freeUsed: sql`${quotaWeeks.freeUsed} + 1` },
       setWhere: lt(quotaWeeks.freeUsed, FREE_CHECKS_PER_WEEK),
-    })
-    .returning();
-  if (counted.length === 0) throw quotaExhausted(startedAt);
+    });
 }

@@ -25,8 +25,13 @@ export const BAD_CHECKS = [
   ['an empty image', form(['image', Buffer.alloc(0)]), '400 invalid_image'],
   ['a field in place of the file', form(['image', 'photo.png']), '400 invalid_image'],
   ['the wrong field', form(['photo', SCREENSHOT]), '400 invalid_image'],
-  ['two images', form(['image', SCREENSHOT], ['image', SCREENSHOT]), '400 invalid_image'],
-  ['many files', form(...Array(5).fill(['image', Buffer.alloc(100_000)])), '400 invalid_image'],
+  [
+    'a good part and a bad one',
+    form(['image', SCREENSHOT], ['image', Buffer.from('x')]),
+    '400 invalid_image',
+  ],
+  ['six parts', form(...Array(6).fill(['image', SCREENSHOT])), '400 invalid_image'],
+  ['many files', form(...Array(20).fill(['image', Buffer.alloc(100_000)])), '400 invalid_image'],
   ['a form with no boundary', raw('multipart/form-data', 'x'), '400 invalid_image'],
   [
     'a form that breaks off',

@@ -38,13 +38,18 @@ export class Shopper {
     };
   }
 
-  /** Checks a link, or an image's bytes. */
-  check(input, { key, signal } = {}) {
+  /** Checks a link, an image's bytes, or a list of them. */
+  check(input, { key, signal, path = '/checks' } = {}) {
     const options = { signal, headers: key && { 'idempotency-key': key } };
-    if (typeof input === 'string') return this.call('POST', '/checks', { ...options, json: { url: input } });
+    if (typeof input === 'string') return this.call('POST', path, { ...options, json: { url: input } });
     const form = new FormData();
-    form.set('image', new Blob([input], { type: 'image/png' }), 'listing.png');
-    return this.call('POST', '/checks', { ...options, body: form });
+    for (const part of [input].flat())
+      form.append('image', new Blob([part], { type: 'image/png' }), 'listing.png');
+    return this.call('POST', path, { ...options, body: form });
+  }
+
+  addTo({ id }, pictures, options) {
+    return this.check(pictures, { ...options, path: `/checks/${id}/pictures` });
   }
 
   sendReceipt(receipt, { store = 'test', ...terms } = {}) {

@@ -1,7 +1,7 @@
 import { Problem } from '#contract';
-import { type Checker, openChecker, type Source } from '#engine';
+import { type Checker, openChecker } from '#engine';
 import { outlineError } from '../log.ts';
-import type { FromWorker, JobOutcome, ToWorker } from './messages.ts';
+import type { FromWorker, JobOutcome, Task, ToWorker } from './messages.ts';
 
 let checker: Checker;
 let job = new AbortController();
@@ -9,9 +9,9 @@ let job = new AbortController();
 // With a callback, a channel that has just closed is not an uncaught error.
 const tell = (message: FromWorker) => process.send?.(message, undefined, undefined, () => {});
 
-async function assess(source: Source, signal: AbortSignal): Promise<JobOutcome> {
+async function check({ source, earlier }: Task, signal: AbortSignal): Promise<JobOutcome> {
   try {
-    return { type: 'assessed', assessment: await checker.assess(source, signal) };
+    return { type: 'checked', checked: await checker.check(source, { earlier, signal }) };
   } catch (error) {
     if (signal.aborted) return { type: 'aborted' };
     if (error instanceof Problem) return { type: 'refused', problem: error.body };
@@ -28,9 +28,9 @@ process.on('message', async (message: ToWorker) => {
       } catch (error) {
         return tell({ type: 'unusable', message: error instanceof Error ? error.message : String(error) });
       }
-    case 'assess':
+    case 'check':
       job = new AbortController();
-      return tell(await assess(message.source, job.signal));
+      return tell(await check(message.task, job.signal));
     case 'abort':
       return job.abort();
   }

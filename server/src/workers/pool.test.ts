@@ -22,6 +22,9 @@ describe('one worker with a short queue', () => {
     );
     const answers = await burst;
     expect(tally(answers)).toEqual({ 200: 4, '503 busy': 96 });
+    expect(world.logs).toContainEqual(
+      expect.objectContaining({ level: 'warn', msg: 'checks are being refused for load' }),
+    );
     for (const [index, { status, headers }] of answers.entries()) {
       expect([headers.has('retry-after'), await shoppers[index].freeLeft()]).toEqual(
         status === 200 ? [false, 0] : [true, 1],

@@ -1,24 +1,27 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { type Assessment, Problem } from '#contract';
-import { SetupError, type Source } from '#engine';
+import { Problem } from '#contract';
+import { type Checked, SetupError } from '#engine';
+import { FairQueue } from '../load/fair-queue.ts';
+import { Overloaded, type Sender, type Tier } from '../load/sender.ts';
 import type { Logger } from '../log.ts';
 import type { Settings } from '../settings.ts';
+import type { Task } from './messages.ts';
 import { ModelWorker } from './worker.ts';
 
-/** After a slow fetch and this wait, there is still time to assess before the request's deadline. */
-const MAX_WAIT_MS = 15_000;
-const RESTART_PAUSE_MS = 2000;
+/** Long enough to outlast two long captures, and still leaves time to work before the request's deadline. */
+const MAX_WAIT_MS = 20_000;
+const FIRST_RESTART_PAUSE_MS = 1000;
+const MAX_RESTART_PAUSE_MS = 60_000;
 
-export const tooBusy = () =>
-  new Problem('busy', 'The server is busy, and this check was not counted. Try again in a moment.', {
-    retryAfterSeconds: 5,
-  });
+export const interrupted = () =>
+  new Problem('busy', 'The check was interrupted and not counted. Try again.', { retryAfterSeconds: 5 });
 
 interface Job {
-  source: Source;
+  task: Task;
+  sender: Sender;
   signal: AbortSignal;
   waitTimer: NodeJS.Timeout;
-  resolve: (assessment: Assessment) => void;
+  resolve: (checked: Checked) => void;
   reject: (reason: unknown) => void;
 }
 
@@ -27,7 +30,7 @@ export class WorkerPool {
   readonly #settings: Settings;
   readonly #log: Logger;
   readonly #workers = new Map<ModelWorker, 'loading' | 'idle' | 'busy'>();
-  readonly #queue = new Set<Job>();
+  readonly #queue = new FairQueue<Job>();
   readonly #firstLoads: Promise<void>[];
   #closed = false;
 
@@ -48,27 +51,23 @@ export class WorkerPool {
   }
 
   /** Refuses when a job could not even be queued, which spares fetching its page. */
-  requireRoom(): void {
+  requireRoom(tier: Tier): void {
     const { WORKERS, QUEUE_PER_WORKER } = this.#settings;
-    if (this.#queue.size >= WORKERS * QUEUE_PER_WORKER && !this.#idleWorker()) throw tooBusy();
+    if (this.#queue.length(tier) >= WORKERS * QUEUE_PER_WORKER && !this.#idleWorker()) throw new Overloaded();
   }
 
   /** Rejects as soon as the signal aborts; the worker is freed, or replaced, a moment later. */
-  assess(source: Source, signal: AbortSignal): Promise<Assessment> {
+  check(task: Task, sender: Sender, signal: AbortSignal): Promise<Checked> {
     return new Promise((resolve, reject) => {
       signal.throwIfAborted();
-      this.requireRoom();
+      this.requireRoom(sender.tier);
       const giveUp = (reason: unknown) => {
-        this.#dequeue(job);
+        clearTimeout(waitTimer);
+        this.#queue.remove(job);
         reject(reason);
       };
-      const job = {
-        source,
-        signal,
-        resolve,
-        reject,
-        waitTimer: setTimeout(() => giveUp(tooBusy()), MAX_WAIT_MS),
-      };
+      const waitTimer = setTimeout(() => giveUp(new Overloaded()), MAX_WAIT_MS);
+      const job = { task, sender, signal, waitTimer, resolve, reject };
       signal.addEventListener('abort', () => giveUp(signal.reason), { once: true });
       this.#queue.add(job);
       this.#dispatch();
@@ -86,28 +85,25 @@ export class WorkerPool {
     return [...this.#workers].find(([worker, state]) => state === 'idle' && worker.isAlive)?.[0];
   }
 
-  #dequeue(job: Job): void {
-    clearTimeout(job.waitTimer);
-    this.#queue.delete(job);
-  }
-
   #dispatch(): void {
-    for (const job of this.#queue) {
-      const worker = this.#idleWorker();
-      if (!worker) return;
-      this.#dequeue(job);
+    for (let worker; (worker = this.#idleWorker());) {
+      const job = this.#queue.take();
+      if (!job) return;
+      clearTimeout(job.waitTimer);
       void this.#work(worker, job);
     }
   }
 
   async #work(worker: ModelWorker, job: Job): Promise<void> {
     this.#workers.set(worker, 'busy');
-    this.#log.debug({ workerPid: worker.pid }, 'worker took a job');
-    const outcome = await worker.run(job.source, job.signal);
+    this.#log.debug({ workerPid: worker.pid, tier: job.sender.tier }, 'worker took a job');
+    const started = performance.now();
+    const outcome = await worker.run(job.task, job.signal);
+    this.#queue.recordWork(job, performance.now() - started);
     if (!outcome) {
-      job.reject(tooBusy());
-    } else if (outcome.type === 'assessed') {
-      job.resolve(outcome.assessment);
+      job.reject(interrupted());
+    } else if (outcome.type === 'checked') {
+      job.resolve(outcome.checked);
     } else if (outcome.type === 'refused') {
       const { code, message, ...details } = outcome.problem;
       job.reject(new Problem(code, message, details));
@@ -124,31 +120,35 @@ export class WorkerPool {
     this.#dispatch();
   }
 
-  #spawn(): ModelWorker {
+  #spawn(pauseMs = FIRST_RESTART_PAUSE_MS): ModelWorker {
     const worker = new ModelWorker(this.#settings, this.#settings.WORKER_THREADS);
     this.#workers.set(worker, 'loading');
-    void this.#supervise(worker);
+    void this.#supervise(worker, pauseMs);
     return worker;
   }
 
-  async #supervise(worker: ModelWorker): Promise<void> {
+  /** Replaces the worker when it stops: at once if it had worked, and after a growing pause if it could not load. */
+  async #supervise(worker: ModelWorker, pauseMs: number): Promise<void> {
     const workerPid = worker.pid;
-    const loaded = await worker.ready.then(
-      () => true,
-      () => false,
-    );
-    if (loaded) {
+    const reason = await worker.ready.catch((error: Error) => error.message);
+    if (reason === undefined) {
       this.#log.info({ workerPid }, 'worker ready');
       this.#markIdle(worker);
     } else {
       worker.kill();
     }
-    await worker.exited;
+    const ending = await worker.exited;
     this.#workers.delete(worker);
     if (this.#closed) return;
 
-    this.#log.warn({ workerPid, loaded }, 'worker stopped; starting another');
-    if (!loaded) await sleep(RESTART_PAUSE_MS, undefined, { ref: false });
-    if (!this.#closed) this.#spawn();
+    if (reason === undefined) {
+      this.#log.warn({ workerPid, ending }, 'worker stopped; starting another');
+      this.#spawn();
+      return;
+    }
+    // Unlike a check's error, this one has seen no listing, so its message can be logged.
+    this.#log.error({ workerPid, reason, pauseMs }, 'a worker could not load the models');
+    await sleep(pauseMs, undefined, { ref: false });
+    if (!this.#closed) this.#spawn(Math.min(2 * pauseMs, MAX_RESTART_PAUSE_MS));
   }
 }

@@ -1,16 +1,17 @@
 import { type ChildProcess, fork } from 'node:child_process';
-import type { EngineSettings, Source } from '#engine';
-import type { FromWorker, JobOutcome, ToWorker } from './messages.ts';
+import type { EngineSettings } from '#engine';
+import type { FromWorker, JobOutcome, Task, ToWorker } from './messages.ts';
 
 const ENTRY = new URL('./entry.js', import.meta.url);
 /** The engine looks at the abort between its steps. Past this, loading a new worker is the quicker way. */
 const ABORT_GRACE_MS = 2500;
 
-/** One child process that holds the models and assesses one source at a time. */
+/** One child process that holds the models and checks one source at a time. */
 export class ModelWorker {
   /** Rejects if the models cannot be loaded. */
   readonly ready: Promise<void>;
-  readonly exited: Promise<void>;
+  /** Resolves with how it ended. */
+  readonly exited: Promise<string>;
   readonly #child: ChildProcess;
   #onOutcome: ((outcome: JobOutcome | undefined) => void) | undefined;
 
@@ -22,15 +23,18 @@ export class ModelWorker {
       stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
     });
     this.#child = child;
-    this.exited = new Promise((resolve) => child.once('exit', () => resolve()).on('error', () => resolve()));
+    this.exited = new Promise((resolve) => {
+      child.once('exit', (code, signal) => resolve(signal ?? `exit code ${code}`));
+      child.on('error', (error) => resolve(error.message));
+    });
     this.ready = new Promise((resolve, reject) => {
       child.on('message', (message: FromWorker) => {
         if (message.type === 'ready') resolve();
         else if (message.type === 'unusable') reject(new Error(message.message));
         else this.#onOutcome?.(message);
       });
-      void this.exited.then(() => {
-        reject(new Error(`the worker stopped (${child.signalCode ?? `exit code ${child.exitCode}`})`));
+      void this.exited.then((ending) => {
+        reject(new Error(`the worker stopped (${ending})`));
         this.#onOutcome?.(undefined);
       });
     });
@@ -46,7 +50,7 @@ export class ModelWorker {
   }
 
   /** Resolves when the worker is free again, or with nothing when it has died. */
-  run(source: Source, signal: AbortSignal): Promise<JobOutcome | undefined> {
+  run(task: Task, signal: AbortSignal): Promise<JobOutcome | undefined> {
     return new Promise((resolve) => {
       let grace: NodeJS.Timeout | undefined;
       const abort = () => {
@@ -60,7 +64,7 @@ export class ModelWorker {
         this.#onOutcome = undefined;
         resolve(outcome);
       };
-      this.#send({ type: 'assess', source });
+      this.#send({ type: 'check', task });
     });
   }
 

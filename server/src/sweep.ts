@@ -1,27 +1,29 @@
 import { subHours } from 'date-fns/subHours';
 import { and, eq, exists, isNotNull, lt, ne } from 'drizzle-orm';
 import { quotaWeek } from '#contract';
-import { accountSessionCutoff } from '../accounts/sessions.ts';
-import { fairUseWindowStart } from '../quota/fair-use.ts';
-import { repeat } from '../repeat.ts';
-import type { Services } from '../services.ts';
-import type { Db } from './database.ts';
+import { accountSessionCutoff } from './accounts/sessions.ts';
+import { fairUseWindowStart } from './quota/fair-use.ts';
+import { repeat } from './repeat.ts';
+import type { Services } from './services.ts';
+import type { Db } from './db/database.ts';
 import {
   checks,
   deletedSessions,
+  openListings,
   rateLimits,
   sessions,
   signInRequests,
   subscriptionUses,
   users,
-} from './schema.ts';
+} from './db/schema.ts';
 
-const SWEEP_INTERVAL_MS = 10 * 60_000;
+const SWEEP_INTERVAL_MS = 5 * 60_000;
 const UNFINISHED_CHECK_HOURS = 24;
 
 /** Deletes rows that no rule reads any more. Safe to run on several servers at once. */
 export async function sweep(db: Db, now: Date): Promise<void> {
   await db.delete(rateLimits).where(lt(rateLimits.resetsAt, now));
+  await db.delete(openListings).where(lt(openListings.openUntil, now));
   await db.delete(signInRequests).where(lt(signInRequests.expiresAt, now));
   await db.delete(subscriptionUses).where(lt(subscriptionUses.usedAt, fairUseWindowStart(now)));
   await db
