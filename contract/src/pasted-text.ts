@@ -8,7 +8,7 @@ const SIGNATURE =
   /^[ \t]*(?:-- ?$|_{4,}|(?:(?:best|kind|warm) (?:regards|wishes)|regards|best|cheers|sincerely|(?:mit freundlichen|viele|liebe|beste) grü(?:ß|ss)en?|cordialement|(?:un )?saludos?|(?:cordiali )?saluti|atenciosamente|(?:met vriendelijke )?groet(?:en)?)[,.!]? ?$|(?:sent (?:from|with|via)|gesendet (?:von|mit)|envoyé (?:de|depuis)|enviado (?:desde|de|do)|inviato da|verzonden (?:vanaf|met)) )/imu;
 /** An invitation to install an app, with the link that follows it. */
 const APP_ADVERT =
-  /(?:\b(?:download|install|get|lade|hol|télécharge|descarga|scarica|baixe)[^\n:/]{0,40}\b(?:app|appli|application|aplicación|aplicativo|lite|for (?:ios|android))\b)[^/]{0,80}\/\/?\S+/giu;
+  /(?:\b(?:download|install|get|lade|hol dir|télécharge|descarga|scarica|baixe)[^\n:/]{0,40}\b(?:app|appli|application|aplicación|aplicativo|for (?:ios|android))\b)[^/]{0,80}\/\/?\S+/giu;
 
 /** The text without what a mailer or an app added to it. */
 export const withoutAdditions = (text: string): string =>

@@ -1,5 +1,8 @@
 import 'reflect-metadata';
 import { KeyObject } from 'node:crypto';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import * as x509 from '@peculiar/x509';
 import { expect, test, vi } from 'vitest';
 import { failureOf, serveLoopback } from '../../testing/loopback.ts';
@@ -31,7 +34,10 @@ async function issue(name, { by, issuerUrl, isAuthority = true, daysLeft = 1 } =
 const root = await issue('Test root');
 
 /** A shop whose certificate comes from the last of `issuers`, each of which is published on loopback. */
-async function serveShop(makeIssuers, { sendsChain = false, allowsIssuers = true, ...leaf } = {}) {
+async function serveShop(
+  makeIssuers,
+  { sendsChain = false, allowsIssuers = true, namesRoot = true, ...leaf } = {},
+) {
   const published = {};
   const repository = await serveLoopback(published);
   const issuers = await makeIssuers((index) => repository.url(`/${index}.cer`));
@@ -48,7 +54,7 @@ async function serveShop(makeIssuers, { sendsChain = false, allowsIssuers = true
   const fetching = fetchLink(shop.url('/', 'shop.example'), {
     ...shop.access,
     allowHosts: [...shop.access.allowHosts, ...(allowsIssuers ? repository.access.allowHosts : [])],
-    trustedRoots: [root.pem],
+    trustedRoots: namesRoot ? [root.pem] : undefined,
     onNetworkError,
   });
   return { fetching, shop, repository, onNetworkError };
@@ -69,6 +75,18 @@ test('missing intermediates are fetched', async () => {
   });
   expect(await fetching).toMatchObject({ kind: 'page' });
   expect(repository.requests.map(({ url }) => url)).toEqual(['/1.cer', '/0.cer']);
+});
+
+test('a chain may end at a root that the operator added', async ({ onTestFinished }) => {
+  const folder = mkdtempSync(join(tmpdir(), 'roots-'));
+  onTestFinished(() => {
+    rmSync(folder, { recursive: true });
+    vi.unstubAllEnvs();
+  });
+  writeFileSync(join(folder, 'extra.pem'), root.pem);
+  vi.stubEnv('NODE_EXTRA_CA_CERTS', join(folder, 'extra.pem'));
+  const { fetching } = await serveShop(oneIssuer, { namesRoot: false });
+  expect(await fetching).toMatchObject({ kind: 'page' });
 });
 
 test('an intermediate is not fetched from a private address', async () => {

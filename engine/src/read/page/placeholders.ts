@@ -19,7 +19,7 @@ export function withoutExpressions(text: string): string {
   if (!text.includes('{')) return text;
   const rest = text.replace(EXPRESSION, (whole, inner, other) => (isCode(inner ?? other) ? ' ' : whole));
   // A bare name in a sentence is more often a blank that the writer forgot, as in a review made to order.
-  return SENTENCE.test(rest) && BARE_NAME.test(text) ? text : rest.replace(/ +/g, ' ');
+  return SENTENCE.test(rest) && BARE_NAME.test(text) ? text : rest.replace(/ {2,}/g, ' ');
 }
 
 /** Whether expressions stand in place of the item's title or price, with no real one beside them. */

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { read, textsIn } from './testing/read.ts';
 
@@ -96,4 +97,19 @@ test.each([
       controls: [{ start: 4, end: 7 }],
     },
   ]);
+});
+
+test('no soup of CSS makes a page unreadable', () => {
+  const pieces =
+    `{ } ( ) [ ] : ; , " ' \\ /* */ @ & > + ~ * # . = | ! @media @layer @supports p a.b :not( :is( :has( :nth-child(
+    2n display none !important --x url(`.split(/\s+/);
+  const css = fc.array(fc.constantFrom(...pieces, ' ', '{display:none}'), { maxLength: 25, size: 'max' });
+  fc.assert(
+    fc.property(css, (parts) => {
+      const soup = parts.join('');
+      const html = `<style>${soup}</style><body>Seen<p><a class=b style="${soup.replaceAll('"', '&quot;')}"></a>`;
+      expect(textsIn(html)).toEqual(['Seen']);
+    }),
+    { seed: 5, numRuns: 1000 },
+  );
 });

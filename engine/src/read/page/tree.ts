@@ -58,7 +58,7 @@ const NEVER_SHOWN = setOf(`script style title template noscript svg textarea dat
   canvas noembed noframes rp meta link`);
 const CONTROLS = /[^\P{Cc}\t\n\f\r]/gu;
 
-export const tidy = (text: string): string => text.replace(CONTROLS, '').replace(/\s+/g, ' ');
+export const tidy = (text: string): string => text.replace(CONTROLS, '').replace(/\s{2,}|[^\S ]/g, ' ');
 
 /** `frames` holds the markup of the frames that were fetched, by their `src`. */
 export function parseTree(html: string, frames: Map<string, string>): Tree {
