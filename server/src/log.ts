@@ -25,7 +25,10 @@ export function outlineError(error: unknown): ErrorOutline {
   };
 }
 
-export const createLogger = (level: string, destination?: DestinationStream): Logger =>
+/** Drops lines while the disk is full. Pino's own stream would retry for ever, and hang the server. */
+const standardOutput = () => process.stdout.on('error', () => {});
+
+export const createLogger = (level: string, destination: DestinationStream = standardOutput()): Logger =>
   pino(
     {
       level,

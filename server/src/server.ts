@@ -44,7 +44,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
     // The workers load their models while the database opens.
     const workers = new WorkerPool(settings, log);
     stops.push(() => workers.close());
-    const { db, close } = await openDatabase(settings, log);
+    const { db, clearTraces, close } = await openDatabase(settings, log);
     stops.push(close);
     if (!settings.DATABASE_URL) await endLeases(db);
     await workers.started();
@@ -52,6 +52,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
     const services: Services = {
       settings,
       db,
+      clearTraces,
       log,
       workers,
       mailer,

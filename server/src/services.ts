@@ -10,6 +10,8 @@ import type { WorkerPool } from './workers/pool.ts';
 export interface Services {
   settings: Settings;
   db: Db;
+  /** To be called after a user's data is deleted. */
+  clearTraces: () => void;
   log: Logger;
   workers: WorkerPool;
   /** Absent when the operator has set up no mail. */

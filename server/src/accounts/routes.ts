@@ -20,6 +20,7 @@ const isFromUnlistedProxy = ({ headers, ip, socket }: FastifyRequest) =>
 
 export function accountRoutes(api: Api, services: Services): void {
   const { db, settings, now } = services;
+  const erase = (userId: string) => deleteUser(db, userId, now()).then(services.clearTraces);
   const warnOfProxy = rareWarning(
     services.log,
     'a sign-up came through a proxy that TRUST_PROXY does not list, so all its users share one limit',
@@ -95,7 +96,7 @@ export function accountRoutes(api: Api, services: Services): void {
     async (request, reply) => {
       const { user, sessionId } = callerOf(request);
       // Nobody could reach an anonymous user's data again, so it is not kept.
-      await (user.email ? endSession(db, sessionId) : deleteUser(db, user.id, now()));
+      await (user.email ? endSession(db, sessionId) : erase(user.id));
       return reply.code(204).send();
     },
   );
@@ -110,7 +111,7 @@ export function accountRoutes(api: Api, services: Services): void {
     '/account',
     { schema: { summary: 'Delete the user and all their data', response: NO_CONTENT } },
     async (request, reply) => {
-      await deleteUser(db, callerOf(request).user.id, now());
+      await erase(callerOf(request).user.id);
       return reply.code(204).send();
     },
   );

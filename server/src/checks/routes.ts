@@ -101,6 +101,7 @@ export async function checkRoutes(api: Api, services: Services): Promise<void> {
     { schema: { summary: 'Delete one check', params: CheckId, response: NO_CONTENT } },
     async (request, reply) => {
       await deleteCheck(db, callerOf(request).user.id, request.params.id);
+      services.clearTraces();
       return reply.code(204).send();
     },
   );
@@ -110,6 +111,7 @@ export async function checkRoutes(api: Api, services: Services): Promise<void> {
     { schema: { summary: 'Delete all history', response: NO_CONTENT } },
     async (request, reply) => {
       await deleteHistory(db, callerOf(request).user.id);
+      services.clearTraces();
       return reply.code(204).send();
     },
   );

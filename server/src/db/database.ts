@@ -9,6 +9,8 @@ export type Db = PgDatabase<PgQueryResultHKT>;
 
 export interface OpenDatabase {
   db: Db;
+  /** Has deleted rows cleared from the database's files soon, where the server keeps those. */
+  clearTraces: () => void;
   close: () => Promise<void>;
 }
 

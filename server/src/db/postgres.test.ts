@@ -22,6 +22,16 @@ describe.runIf(POSTGRES_URL)('opening PostgreSQL', () => {
     expect(rows).toHaveLength(journal.entries.length);
   });
 
+  test('the idle limit is set in each transaction, and not for the connection, which a pooler shares', async () => {
+    const { env, remove } = await freshDatabase('postgres');
+    onTestFinished(remove);
+    const { db, close } = await openPostgres(env.DATABASE_URL, log);
+    const limitIn = async (tx) =>
+      Object.values((await tx.execute(sql`show idle_in_transaction_session_timeout`)).rows[0]);
+    expect([await db.transaction(limitIn), await limitIn(db)]).toEqual([['10s'], ['0']]);
+    await close();
+  });
+
   test('a database that cannot be opened is named as the setting at fault', async () => {
     const missing = Object.assign(new URL(POSTGRES_URL), { pathname: 'no_such_database' });
     await expect(openPostgres(missing.href, log)).rejects.toThrow(/^DATABASE_URL: cannot connect/);

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
@@ -8,7 +9,9 @@ import type { Db, OpenDatabase } from './database.ts';
 import { DatabaseUnreachable } from './errors.ts';
 import { drizzleOptions, migrationOptions } from './options.ts';
 
-const PATIENCE_MS = 5000;
+const MAX_WAIT_MS = 5000;
+/** For a server that vanishes without closing its connection. PgBouncer refuses this as a startup parameter. */
+const FREE_LOCKS_WHEN_IDLE = sql.raw(`set local idle_in_transaction_session_timeout = ${2 * MAX_WAIT_MS}`);
 const MIGRATION_LOCK = "hashtext('trust-check migrations')";
 
 export async function openPostgres(connectionString: string, log: Logger): Promise<OpenDatabase> {
@@ -16,10 +19,8 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
 
   const pool = new pg.Pool({
     connectionString,
-    connectionTimeoutMillis: PATIENCE_MS,
-    query_timeout: PATIENCE_MS,
-    // Frees the row locks of a server that vanished without closing its connection.
-    idle_in_transaction_session_timeout: 2 * PATIENCE_MS,
+    connectionTimeoutMillis: MAX_WAIT_MS,
+    query_timeout: MAX_WAIT_MS,
     keepAlive: true,
   });
   pool.on('error', (err) => log.warn({ err }, 'database connection lost'));
@@ -35,7 +36,10 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
     const connection: Db = drizzle(client, drizzleOptions);
     let broken = false;
     try {
-      return await connection.transaction(work, config);
+      return await connection.transaction(async (tx) => {
+        await tx.execute(FREE_LOCKS_WHEN_IDLE);
+        return work(tx);
+      }, config);
     } catch (error) {
       broken = !(error instanceof Problem);
       throw error;
@@ -43,24 +47,29 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
       client.release(broken);
     }
   };
-  return { db, close: () => pool.end() };
+  return { db, clearTraces: () => {}, close: () => pool.end() };
 }
 
-/** Servers that start together take turns; the lock ends with the connection. */
-async function migrateAlone(connectionString: string): Promise<void> {
-  let client: pg.Client;
+async function connect(connectionString: string): Promise<pg.Client> {
   try {
-    client = new pg.Client({ connectionString, connectionTimeoutMillis: PATIENCE_MS });
+    const client = new pg.Client({ connectionString, connectionTimeoutMillis: MAX_WAIT_MS });
     client.on('error', () => {});
     await client.connect();
+    return client;
   } catch (error) {
     const { message, code } = error as NodeJS.ErrnoException;
     throw new SetupError(`DATABASE_URL: cannot connect (${message || code}).`);
   }
+}
+
+/** Servers that start together take turns. The lock is a transaction's, since behind a pooler a session's outlives us. */
+async function migrateAlone(connectionString: string): Promise<void> {
+  const holder = await connect(connectionString);
   try {
-    await client.query(`select pg_advisory_lock(${MIGRATION_LOCK})`);
-    await migrate(drizzle(client), migrationOptions);
+    await holder.query(`begin; select pg_advisory_xact_lock(${MIGRATION_LOCK})`);
+    const client = await connect(connectionString);
+    await migrate(drizzle(client), migrationOptions).finally(() => client.end());
   } finally {
-    await client.end();
+    await holder.end();
   }
 }

@@ -10,10 +10,11 @@ import { BASE_ENV } from './test-server.ts';
 const COMMAND = fileURLToPath(new URL('../../../bin/trust-check.js', import.meta.url));
 
 /** Runs `trust-check serve` as a process of its own, from another folder, until the test ends. */
-export function spawnServer(env) {
+export function spawnServer(env, { logTo = 'pipe' } = {}) {
   const { PATH, HOME, XDG_CACHE_HOME } = process.env;
   const child = spawn(process.execPath, [COMMAND, 'serve'], {
     cwd: tmpdir(),
+    stdio: ['ignore', logTo, 'pipe'],
     env: { PATH, HOME, XDG_CACHE_HOME, ...BASE_ENV, ...env },
   });
   const server = {
@@ -31,7 +32,7 @@ export function spawnServer(env) {
       return server;
     },
   };
-  createInterface(child.stdout).on('line', (line) => server.logs.push(JSON.parse(line)));
+  if (child.stdout) createInterface(child.stdout).on('line', (line) => server.logs.push(JSON.parse(line)));
   child.stderr.on('data', (text) => (server.errors += text));
   onTestFinished(() => void child.kill('SIGKILL'));
   return server;
