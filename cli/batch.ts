@@ -3,12 +3,12 @@ import { Problem } from '#contract';
 import { type Checker, engineSettings, parseSettings, SetupError, type Source } from '#engine';
 import { openLocalChecker } from './checker.ts';
 import { readBytes } from './files.ts';
-import { savedSource } from './inputs.ts';
+import { picturesSource, savedSource } from './inputs.ts';
 import { print, printable, printableJson } from './terminal.ts';
 
 const Job = z.union([
   z.object({ page: z.string(), url: z.string().nullish() }),
-  z.object({ image: z.string() }),
+  z.object({ image: z.union([z.string(), z.array(z.string())]) }),
 ]);
 
 export async function checkBatch(path: string): Promise<void> {
@@ -30,6 +30,7 @@ async function answer(line: string, checker: Checker): Promise<object> {
     id = job?.id ?? null;
     return { id, ...(await checker.assess(await sourceFor(job))), ms: elapsed() };
   } catch (error) {
+    if (error instanceof SetupError) throw error;
     const { code, ...details } =
       error instanceof Problem ? error.body : { code: 'internal', message: String(error) };
     return { id, errorCode: code, ...details, ms: elapsed() };
@@ -48,5 +49,5 @@ async function sourceFor(value: unknown): Promise<Source> {
   const job = Job.safeParse(value).data;
   if (!job) throw new Problem('invalid_request', 'A job is {id, page, url} or {id, image}.');
   if ('page' in job) return savedSource(job.page, job.url);
-  return { kind: 'image', bytes: await readBytes(job.image), url: null };
+  return picturesSource([job.image].flat());
 }

@@ -24,6 +24,7 @@ it.each([
   ['a huge file', ['film.mp4'], 1, 'larger than 64 MB'],
   ['mere words', ['cheap', 'kettle'], 1, '“cheap kettle” is neither a file nor a valid link.'],
   ['--url with a link', ['http://127.0.0.1:1/', '--url', 'https://shop.example/'], 1, 'is for a saved page'],
+  ['too many parts', Array(6).fill('photo.png'), 1, 'at most 5 parts'],
   ['no input', [], 2, 'Usage:'],
   ['an unknown option', ['--jsno', 'photo.png'], 2, "Unknown option '--jsno'"],
   ['an input beside a batch', ['--batch', 'jobs.jsonl', 'photo.png'], 2, 'Usage:'],
@@ -48,8 +49,7 @@ it('names a wrong setting', async () => {
 it('says how to get the models when the hub refuses them', async () => {
   const hub = await serveLoopback();
   const MODELS_DIR = join(folder, 'models');
-  // A checkout would otherwise turn to pip for the OCR models.
-  const env = { HF_ENDPOINT: hub.url(), MODELS_DIR, PIP_NO_INDEX: '1' };
+  const env = { HF_ENDPOINT: hub.url(), MODELS_DIR };
   const answer = await trustCheck([example('fine.html')], { env });
   expectFailure(answer, 2, 'the hub answered 404');
   expect(answer.stderr).toContain('set HF_ENDPOINT to a mirror');

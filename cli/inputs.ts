@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { findLink, Problem } from '#contract';
+import { findLink, MAX_PICTURE_PARTS, Problem } from '#contract';
 import { type EngineSettings, fetchLink, type Source, sourceOf } from '#engine';
 import { readBytes } from './files.ts';
 
@@ -7,12 +7,18 @@ const PICTURE_NAME = /\.(?:png|jpe?g|webp|hei[cf]|avif|gif|bmp|tiff?)$/i;
 const PAGE_NAME = /\.x?html?$/i;
 const PATH_START = /^(?:\.{0,2}[/\\]|~\/|[a-z]:\\)/i;
 
-/** What the command's INPUT stands for: a file, or the link in it. */
+/** What the command's INPUT stands for: a file, the parts of a long capture, or the link in it. */
 export async function sourceOfInput(
-  input: string,
+  words: string[],
   address: string | undefined,
   settings: EngineSettings,
 ): Promise<Source> {
+  // A shared sentence or a file's name arrives as several arguments when it is pasted without quotes.
+  const input = words.join(' ');
+  if (words.length > 1 && words.every((word) => PICTURE_NAME.test(word))) {
+    if (address) throw new Problem('invalid_request', '--url is for one saved page or picture.');
+    return picturesSource(words);
+  }
   if (namesFile(input)) return savedSource(input, address);
   const link = linkIn(input, `“${input}” is neither a file nor a valid link.`);
   if (address) throw new Problem('invalid_request', `--url is for a saved page, and “${input}” is no file.`);
@@ -32,6 +38,13 @@ export async function savedSource(path: string, address?: string | null): Promis
   const bytes = await readBytes(path);
   // Text under a picture's name is a failed download, and judging it as a page would hide that.
   return PICTURE_NAME.test(path) ? { kind: 'image', bytes, url } : sourceOf(bytes, { url });
+}
+
+export async function picturesSource(paths: string[]): Promise<Source> {
+  if (paths.length > MAX_PICTURE_PARTS) {
+    throw new Problem('invalid_request', `Give at most ${MAX_PICTURE_PARTS} parts of one capture.`);
+  }
+  return { kind: 'pictures', parts: await Promise.all(paths.map(readBytes)) };
 }
 
 function linkIn(text: string, noLinkMessage: string): string {

@@ -7,6 +7,7 @@ import { checkOne } from './single.ts';
 
 const USAGE = `Usage:
   trust-check INPUT [--json] [--url ADDRESS]   check a link, an image or a saved page
+  trust-check IMAGE IMAGE...                   check up to five parts of one long capture, top first
   trust-check --batch FILE                     check one job per JSON line: {id, page, url} or {id, image}
   trust-check serve                            start the API
 
@@ -41,14 +42,13 @@ function returnToCallersFolder(): void {
 
 async function run(): Promise<void> {
   const { values, positionals } = readArguments();
-  // A shared sentence arrives as several arguments when it is pasted without quotes.
   const input = positionals.join(' ');
   if (values.help) return console.log(USAGE);
   if (values.batch ? input || values.url : !input) throw new SetupError(USAGE);
   returnToCallersFolder();
   if (values.batch) return checkBatch(values.batch);
   if (input === 'serve') return (await import('../server/src/index.ts')).serve(process.env);
-  if (!(await checkOne(input, values))) process.exitCode = 1;
+  if (!(await checkOne(positionals, values))) process.exitCode = 1;
 }
 
 await explainingSetup(run);

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { describe, expect, it } from 'vitest';
 import { serveLoopback } from '../engine/src/testing/loopback.ts';
+import { screenshot } from '../engine/src/testing/pictures.ts';
 import { COMMAND, example, ROOT, run, start, trustCheck, useFolder } from './testing/command.ts';
 
 const { folder, write } = useFolder();
@@ -19,7 +20,7 @@ describe('one check', () => {
     const { code, stdout, stderr } = await trustCheck(['Look', 'at', shop.url('/item')], { env });
     expect({ code, stderr }).toEqual({ code: 0, stderr: '' });
     expect(stdout).toMatch(/^Don’t buy here\n/);
-    expect(stdout).toContain('Payment without protection (high)\n    “Payment by Zelle');
+    expect(stdout).toContain('Asks for a payment you can’t undo (high)\n    “Payment by Zelle');
     expect(stdout).toContain('[2J');
     expect(stdout).toContain('an opinion, not a guarantee');
     expect(stdout).not.toMatch(UNSAFE);
@@ -32,6 +33,12 @@ describe('one check', () => {
     const { verdict, flags } = JSON.parse(stdout);
     expect(verdict).toBe('check_first');
     expect(flags[0].evidenceBox.w).toBeGreaterThan(0);
+  });
+
+  it('takes several pictures as the parts of one capture', async () => {
+    const blank = write('blank.jpg', await screenshot([]));
+    const { stdout } = await trustCheck([blank, example('screenshot.png'), '--json']);
+    expect(JSON.parse(stdout).flags[0]).toMatchObject({ category: 'pressure_tactic', picture: 1 });
   });
 
   it('gives a saved page the address from --url', async () => {
@@ -82,7 +89,7 @@ describe('--batch', () => {
       ['no address', 'fine'],
     ]);
     expect(Object.keys(answers[0])).toEqual(
-      expect.arrayContaining(['summary', 'knownRetailer', 'suggestReadReviews', 'flags']),
+      expect.arrayContaining(['summary', 'knownRetailer', 'suggestReadReviews', 'flags', 'seen']),
     );
     expect(answers.every(({ ms }) => Number.isInteger(ms))).toBe(true);
   });

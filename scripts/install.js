@@ -22,3 +22,14 @@ for (const folder of process.argv.slice(2)) {
   if (status !== 0) process.exit(status ?? 1);
   writeFileSync(stamp, wanted);
 }
+
+// The engine fetches its own models, but only a checkout may take the OCR models from elsewhere.
+const { default: envPaths } = await import('env-paths');
+const modelsDir = process.env.MODELS_DIR || join(envPaths('trust-check', { suffix: '' }).cache, 'models');
+/** @type {{ repo: string, files: { name: string }[] }[]} */
+const ocrModels = Object.values(JSON.parse(readFileSync('engine/src/read/image/models.json', 'utf8')));
+if (
+  !ocrModels.every(({ repo, files }) => files.every(({ name }) => existsSync(join(modelsDir, repo, name))))
+) {
+  spawnSync(process.execPath, ['--import', 'tsx', 'scripts/ocr-models.ts'], { stdio: ['ignore', 2, 2] });
+}

@@ -12,6 +12,12 @@ const hostsWithPorts = z
 export const engineSettings = z.object({
   MODELS_DIR: z.string().default(join(envPaths('trust-check', { suffix: '' }).cache, 'models')),
   HF_ENDPOINT: webAddress.default('https://huggingface.co'),
+  HF_TOKEN: z
+    .string()
+    .trim()
+    .regex(/^[!-~]*$/, 'must be a token')
+    .optional(),
+  HF_HUB_DOWNLOAD_TIMEOUT: z.coerce.number().positive().default(30),
   ALLOW_FETCH_HOSTS: hostsWithPorts.default([]),
   JUDGE_URL: webAddress.optional(),
   JUDGE_MODEL: z.string().optional(),

@@ -1,12 +1,11 @@
-import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { Tokenizer } from '@huggingface/tokenizers';
 import { openSession, Tensor } from './runtime.ts';
 import { WeightsFile } from './safetensors.ts';
 import { encoderGraph } from './encoder-graph.ts';
 import { ENCODER_WIDTH as WIDTH } from './encoder-model.ts';
 import { joined } from './head.ts';
 import { modelInput } from './model-input.ts';
+import { openTokenizer } from './tokenizer.ts';
 
 const MAX_TOKENS = 96;
 const BATCH_TOKENS = 256;
@@ -22,7 +21,7 @@ export interface Encoder {
 export async function openEncoder(folder: string, threads: number): Promise<Encoder> {
   const weights = new WeightsFile(join(folder, 'model.safetensors'));
   const session = await openSession(encoderGraph(weights), threads);
-  const tokenizer = new Tokenizer(JSON.parse(await readFile(join(folder, 'tokenizer.json'), 'utf8')), {});
+  const idsOf = await openTokenizer(join(folder, 'tokenizer.json'));
 
   const segment = weights.row('embeddings.token_type_embeddings.weight', 0);
   const positions = Array.from({ length: MAX_TOKENS }, (_, position) =>
@@ -55,11 +54,15 @@ export async function openEncoder(folder: string, threads: number): Promise<Enco
   }
 
   return {
-    tokenize: (text) => tokenizer.encode(modelInput(text)).ids.slice(0, MAX_TOKENS),
+    tokenize: (text) => idsOf(modelInput(text)).slice(0, MAX_TOKENS),
 
-    lookUp: (ids) => joined(ids.map(wordVector)),
+    lookUp(ids) {
+      weights.assertWhole();
+      return joined(ids.map(wordVector));
+    },
 
     async encode(sequences, signal) {
+      weights.assertWhole();
       // Sequences of like length share a batch, so that little is spent on padding.
       const waiting = sequences
         .map((ids, index) => ({ ids, index }))

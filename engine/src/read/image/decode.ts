@@ -1,10 +1,13 @@
 import { fileTypeFromBuffer } from 'file-type';
-import decodeHeic from 'heic-decode';
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type Metadata, type Sharp } from 'sharp';
 import { MAX_PICTURE_PARTS, Problem } from '#contract';
 import type { Picture } from './picture.ts';
 
 const MAX_MEGAPIXELS = 64;
+/** Some formats are decoded whole before they can be reduced, and get fewer megapixels to stay within this. */
+const MAX_DECODING_MEGABYTES = 250;
+/** The planes and the pixels in the decoder's memory, and our copy. */
+const HEIC_BYTES_PER_PIXEL = 10;
 /** A full HD screen is read pixel for pixel; anything larger is reduced to as many pixels. */
 const READING_PIXELS = 1920 * 1080;
 /** Small pictures are enlarged towards this, because the detector misses very small letters. */
@@ -14,7 +17,8 @@ const SCROLLING_RATIO = 2.5;
 const SCROLLING_WIDTH = 1200;
 const MAX_HEIGHT = 20_000;
 const MAX_WIDTH = 4000;
-const MAX_READING_PIXELS = SCROLLING_WIDTH * MAX_HEIGHT;
+/** Of all the parts together. A longer capture is read narrower, down to 775 px. */
+const MAX_READING_PIXELS = 12e6;
 
 // Each picture is read once, so a cache would only hold memory.
 sharp.cache(false);
@@ -36,7 +40,7 @@ export async function decodeParts(parts: Uint8Array[]): Promise<Picture[]> {
     const scale = scaleByWidth.get(width) ?? readingScale(width, height);
     scaleByWidth.set(width, scale);
     rows += height * scale;
-    if (rows > MAX_HEIGHT || rows * width * scale > MAX_READING_PIXELS) {
+    if (rows > MAX_HEIGHT || rows * width * scale > MAX_READING_PIXELS + 1) {
       throw new Problem('too_large', 'This capture is too long to read. Crop it to the part with the offer.');
     }
     return { width: Math.ceil(width * scale), height: Math.ceil(height * scale) };
@@ -76,8 +80,9 @@ async function open(bytes: Uint8Array): Promise<Opened> {
     case 'apng':
     case 'webp': {
       const image = sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: false });
-      const { width, height } = (await image.metadata()).autoOrient;
-      refuseHuge(width, height);
+      const metadata = await image.metadata();
+      const { width, height } = metadata.autoOrient;
+      refuseHuge(width, height, bytesHeldPerPixel(metadata));
       return { image, width, height };
     }
     case 'heic':
@@ -93,10 +98,11 @@ type HeicImages = { width: number; height: number; decode(): Promise<{ data: Uin
 };
 
 async function openHeic(buffer: Uint8Array): Promise<Opened> {
+  const { default: decodeHeic } = await import('heic-decode');
   const images = (await decodeHeic.all({ buffer })) as unknown as HeicImages;
   try {
     const { width, height, decode } = images[0]!;
-    refuseHuge(width, height);
+    refuseHuge(width, height, HEIC_BYTES_PER_PIXEL);
     return { image: sharp((await decode()).data, { raw: { width, height, channels: 4 } }), width, height };
   } finally {
     images.dispose();
@@ -115,11 +121,19 @@ async function withQuietStdout<Result>(work: () => Promise<Result>): Promise<Res
   }
 }
 
-function refuseHuge(width: number, height: number): void {
-  if (width * height > MAX_MEGAPIXELS * 1e6) {
+/** Plain JPEG and PNG are reduced as they stream in, and hold next to nothing. */
+function bytesHeldPerPixel({ format, isProgressive, channels, depth, chromaSubsampling }: Metadata): number {
+  if (format === 'webp') return 4;
+  if (format === 'png') return isProgressive ? channels * (depth === 'ushort' ? 2 : 1) : 0;
+  return isProgressive ? 2 * (chromaSubsampling === '4:2:0' ? 1.5 : channels) : 0;
+}
+
+function refuseHuge(width: number, height: number, bytesPerPixel: number): void {
+  const megapixels = Math.min(MAX_MEGAPIXELS, Math.floor(MAX_DECODING_MEGABYTES / bytesPerPixel));
+  if (width * height > megapixels * 1e6) {
     throw new Problem(
       'too_large',
-      `This picture has more than ${MAX_MEGAPIXELS} megapixels. Send a smaller one.`,
+      `This picture has more than ${megapixels} megapixels. Send a smaller one.`,
     );
   }
 }
@@ -127,7 +141,7 @@ function refuseHuge(width: number, height: number): void {
 function readingScale(width: number, height: number): number {
   const enlarged = Math.min(2, Math.max(1, COMFORTABLE_SIDE / Math.max(width, height)));
   return height > SCROLLING_RATIO * width
-    ? Math.min(enlarged, SCROLLING_WIDTH / width)
+    ? Math.min(enlarged, SCROLLING_WIDTH / width, Math.sqrt(MAX_READING_PIXELS / (width * height)))
     : Math.min(enlarged, Math.sqrt(READING_PIXELS / (width * height)), MAX_WIDTH / width);
 }
 

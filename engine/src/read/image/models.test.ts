@@ -23,7 +23,7 @@ test('takes the pinned files from the hub once, and loads no runtime for it', as
     rmSync(MODELS_DIR, { recursive: true });
   });
 
-  const settings = { MODELS_DIR, HF_ENDPOINT: `http://127.0.0.1:${hub.address().port}` };
+  const settings = { ...own, MODELS_DIR, HF_ENDPOINT: `http://127.0.0.1:${hub.address().port}` };
   await prepareOcrModels(settings);
   await prepareOcrModels(settings);
   expect(requests).toEqual([

@@ -3,7 +3,8 @@ import { Tensor } from '../../../model/runtime.ts';
 import type { Picture } from '../picture.ts';
 
 const STRIDE = 32;
-const TILE_HEIGHT = 1600;
+/** The model's memory grows with a tile's pixels. A phone's screen, or a desktop's at 1600 × 900, is one tile. */
+const MAX_TILE_PIXELS = 1_500_000;
 /** Rows that a tile sees beyond its share, so that no line is judged by half of its letters. */
 const TILE_MARGIN = 64;
 /** The faintest letters change a pixel by so many levels within so many rows. */
@@ -23,7 +24,7 @@ export async function mapText(
 ): Promise<Uint8Array> {
   const { width, height } = picture;
   const map = new Uint8Array(width * height);
-  for (const { start, end } of busyBands(picture).flatMap(intoTiles)) {
+  for (const { start, end } of busyBands(picture).flatMap((band) => intoTiles(band, width))) {
     signal?.throwIfAborted();
     const top = Math.max(0, start - TILE_MARGIN);
     const tile = tileTensor(picture, top, Math.min(height, end + TILE_MARGIN));
@@ -56,8 +57,8 @@ function busyBands({ data, width, height }: Picture): Band[] {
   return bands;
 }
 
-function intoTiles({ start, end }: Band): Band[] {
-  const count = Math.ceil((end - start) / TILE_HEIGHT);
+function intoTiles({ start, end }: Band, width: number): Band[] {
+  const count = Math.ceil(((end - start) * width) / MAX_TILE_PIXELS);
   const edge = (index: number) => start + Math.round((index * (end - start)) / count);
   return Array.from({ length: count }, (_, index) => ({ start: edge(index), end: edge(index + 1) }));
 }

@@ -56,9 +56,13 @@ export const ocrFiles = (settings: ModelSettings): OcrFiles => ({
 
 export async function openOcr(files: OcrFiles, threads: number): Promise<Ocr> {
   // Every input has a new shape, and a memory plan would be kept for each.
-  const open = (path: string) => openSession(path, threads, { enableMemPattern: false });
-  const detector = await open(files.detector);
-  const recognise = recogniser(await open(files.recogniser), await readAlphabet(files.alphabet));
+  const options = { enableMemPattern: false };
+  // An arena would keep the detector's peak, and add to it for each new shape.
+  const detector = await openSession(files.detector, threads, { ...options, enableCpuMemArena: false });
+  const recognise = recogniser(
+    await openSession(files.recogniser, threads, options),
+    await readAlphabet(files.alphabet),
+  );
 
   return async (picture, { maxColumns = MAX_COLUMNS, signal } = {}) => {
     const { regions, skew } = findRegions(await mapText(detector, picture, signal), picture.width);

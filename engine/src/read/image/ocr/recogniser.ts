@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { load } from 'js-yaml';
 import type { InferenceSession } from 'onnxruntime-node';
+import { remembered } from '../../../model/remembered.ts';
 import { Tensor } from '../../../model/runtime.ts';
 import type { Picture } from '../picture.ts';
 import { decoderFor, FRAME_WIDTH, type Glyph } from './ctc.ts';
@@ -13,10 +13,12 @@ const NARROW = { share: 0.65, minWidth: 480, sure: 0.85 };
 export type Recognise = (strip: Picture) => Promise<Glyph[]>;
 
 /** The model's classes: CTC's blank, the listed characters, and the space. */
-export async function readAlphabet(path: string): Promise<string[]> {
-  const config = load(await readFile(path, 'utf8')) as { PostProcess: { character_dict: unknown[] } };
-  return ['', ...config.PostProcess.character_dict.map(String), ' '];
-}
+export const readAlphabet = (path: string): Promise<string[]> =>
+  remembered('alphabet-1', path, async () => {
+    const { load } = await import('js-yaml');
+    const config = load(await readFile(path, 'utf8')) as { PostProcess: { character_dict: unknown[] } };
+    return ['', ...config.PostProcess.character_dict.map(String), ' '];
+  });
 
 export function recogniser(session: InferenceSession, alphabet: string[]): Recognise {
   const decode = decoderFor(alphabet);
