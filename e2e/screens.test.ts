@@ -54,7 +54,7 @@ test.each([
     await phone.tap('Back');
     await phone.tap('Remove picture');
     await phone.choosePicture(await app.capture(longListing(5)));
-    await inspect('home-parts', phone.text(/in 5 parts/));
+    await inspect('home-parts', phone.text(/We'll read it all/));
     await phone.tap('Remove picture');
     await phone.checkPicture(SCREENSHOT);
     await inspect('result-screenshot', page.locator('canvas'));

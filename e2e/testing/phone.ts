@@ -42,9 +42,8 @@ export class Phone {
   }
 
   async choosePicture(buffer, mimeType = 'image/png', button = 'Choose screenshot') {
-    const chooser = this.page.waitForEvent('filechooser');
-    await this.tap(button);
-    await (await chooser).setFiles({ name: 'picture', mimeType, buffer });
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.tap(button)]);
+    await chooser.setFiles({ name: 'picture', mimeType, buffer });
   }
 
   async checkPicture(buffer, mimeType) {

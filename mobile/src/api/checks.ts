@@ -4,7 +4,7 @@ import { screenshots } from '@/storage/screenshots';
 import { toFailure } from './failure';
 import { rereadHistory, saveToHistory } from './history';
 import { rereadMe, spendFreeCheck } from './me';
-import { pictureNames, pictureOwner, removePictures } from './pictures';
+import { pictureNames, pictureOwner } from './pictures';
 import { request } from './request';
 import { Check } from './schemas';
 
@@ -52,7 +52,8 @@ async function bodyOf(input: CheckInput) {
 async function renumberPictures(attempt: Attempt, { pictureCount }: Check) {
   const first = pictureCount - partsOf(attempt).length;
   if (!attempt.addTo || first === attempt.addTo.pictureCount) return;
-  await removePictures(picturesSentBy(attempt));
+  const misnumbered = picturesSentBy(attempt);
+  await screenshots.removeWhere((name) => misnumbered.includes(name));
   await keepPictures(attempt, first);
 }
 

@@ -3,7 +3,7 @@ import { screenshots } from '@/storage/screenshots';
 import { keys, queryClient } from './cache';
 import { failedWith } from './failure';
 import { endOf, withChecks, withPage } from './historyPages';
-import { picturesOf, removePictures } from './pictures';
+import { removeAllPicturesOf } from './pictures';
 import { request } from './request';
 import { Check, CheckPage } from './schemas';
 
@@ -100,7 +100,7 @@ export const useDeleteCheck = () =>
       await request(`DELETE /checks/${check.id}`).catch((error: unknown) => {
         if (!failedWith(error, 'not_found')) throw error;
       });
-      await removePictures(picturesOf(check));
+      await removeAllPicturesOf(check);
       await editHistory((checks) => checks.filter(({ id }) => id !== check.id));
     },
   });

@@ -13,7 +13,11 @@ export const pictureNames = (owner: string, count: number, first = 0) =>
 
 export const picturesOf = (check: Check) => pictureNames(pictureOwner(check), check.pictureCount);
 
-export const removePictures = (names: string[]) => screenshots.removeWhere((name) => names.includes(name));
+/** Those of a failed addition too. */
+export function removeAllPicturesOf(check: Check) {
+  const owner = pictureOwner(check);
+  return screenshots.removeWhere((name) => name.split('.')[0] === owner);
+}
 
 /** The address of each picture by its number, or null where this device has none. */
 export type Pictures = (string | null)[];

@@ -37,7 +37,7 @@ export function ChosenPicture({ picture, compact }: { picture: Picture; compact:
       </View>
       {!tooLong && parts.length > 1 && (
         <Text variant="caption" color="muted" className="text-center">
-          {t('readInParts', { count: parts.length })}
+          {t('readWhole')}
         </Text>
       )}
       {cropped && <Button kind="plain" compact icon="crop" label={t('cropAgain')} onPress={crop} />}

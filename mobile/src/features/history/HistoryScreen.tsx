@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router, useFocusEffect } from 'expo-router';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Failure, rereadHistory, rereadOlderHistory, useHistory, type Check } from '@/api';
 import { useCommonText, useFailureText } from '@/i18n';
@@ -8,6 +8,7 @@ import { useOnline } from '@/lib/connection';
 import { Button, CentredMessage, Column, Notice, Page, Skeleton, Text, useDockClearance } from '@/ui';
 import { HistoryRow } from './HistoryRow';
 import { useText } from './strings';
+import { useKeptPlace } from './useKeptPlace';
 
 const ROW_HEIGHT = 84;
 
@@ -28,6 +29,8 @@ export function HistoryScreen() {
   const paddingBottom = useDockClearance();
   const { checks, newest, older } = useHistory();
   const [pulling, setPulling] = useState(false);
+  const list = useRef<FlashListRef<Check>>(null);
+  const notePlace = useKeptPlace(list);
   useFocusEffect(rereadWhenOpened);
 
   const title = (
@@ -84,6 +87,8 @@ export function HistoryScreen() {
   return (
     <View role="main" className="flex-1 bg-page">
       <FlashList
+        ref={list}
+        onScroll={notePlace}
         data={checks}
         keyExtractor={(check) => check.id}
         renderItem={renderRow}

@@ -36,7 +36,7 @@ test.each(Language.options)('in %s, no two kinds share a title, reason, advice o
 
 test("a flag shows its kind's title and advice, with its category and severity", async () => {
   await open('dont_buy');
-  ["Asks for a payment you can't undo", /^Send nothing/, 'Unprotected payment', 'High risk'].forEach(shown);
+  ["A payment you can't undo", /^Send nothing/, 'Unprotected payment', 'High risk'].forEach(shown);
 });
 
 test('what a later server adds falls back on the category and the English summary', async () => {
