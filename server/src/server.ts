@@ -1,16 +1,9 @@
 import type { LookupFunction } from 'node:net';
 import type { DestinationStream } from 'pino';
 import { prepareModels, SetupError } from '#engine';
-import { openMailer } from './accounts/mailer.ts';
-import { startRereading } from './billing/rereads.ts';
-import { openStores } from './billing/stores.ts';
-import { endLeases } from './checks/leases.ts';
-import { type Db, openDatabase } from './db/database.ts';
-import { buildApp } from './http/app.ts';
+import type { Db } from './db/database.ts';
 import { createLogger } from './log.ts';
-import type { Services } from './services.ts';
 import type { Settings } from './settings.ts';
-import { startSweeping } from './sweep.ts';
 import { WorkerPool } from './workers/pool.ts';
 
 export interface ServerOptions {
@@ -37,40 +30,28 @@ export async function startServer(settings: Settings, options: ServerOptions = {
   };
 
   try {
-    const now = options.now ?? (() => new Date());
-    const stores = openStores(settings, now, log);
-    const mailer = await openMailer(settings, log);
     await prepareModels(settings);
-    // The workers load their models while the database opens.
+    // The workers take longest, so they start before the rest of the code is even loaded.
     const workers = new WorkerPool(settings, log);
     stops.push(() => workers.close());
-    const { db, clearTraces, close } = await openDatabase(settings, log);
+    const [{ openServices }, { buildApp }] = await Promise.all([
+      import('./open-services.ts'),
+      import('./http/app.ts'),
+    ]);
+
+    const { lookup, now = () => new Date() } = options;
+    const { services, close } = await openServices({ settings, log, workers, now, lookup });
     stops.push(close);
-    if (!settings.DATABASE_URL) await endLeases(db);
-    await workers.started();
-
-    const services: Services = {
-      settings,
-      db,
-      clearTraces,
-      log,
-      workers,
-      mailer,
-      stores,
-      now,
-      lookup: options.lookup,
-    };
-    stops.push(startSweeping(services), startRereading(services));
-
     const app = await buildApp(services);
     stops.push(() => app.close());
+    await workers.started();
     await app.listen({ host: settings.HOST, port: settings.PORT }).catch((error: NodeJS.ErrnoException) => {
       const where = `HOST ${settings.HOST}, PORT ${settings.PORT}`;
       throw new SetupError(`Cannot listen on ${where} (${error.code}). Choose another.`, { cause: error });
     });
 
     let closing: Promise<void> | undefined;
-    return { url: app.listeningOrigin, db, close: () => (closing ??= stopAll()) };
+    return { url: app.listeningOrigin, db: services.db, close: () => (closing ??= stopAll()) };
   } catch (error) {
     await stopAll();
     throw error;
