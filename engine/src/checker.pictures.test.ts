@@ -5,7 +5,7 @@ import { openTestChecker } from './testing/checker.ts';
 import { answerWith, serveLoopback } from './testing/loopback.ts';
 import { box, draw, lines, screenshot, statusBar, text } from './testing/pictures.ts';
 
-const { assess, assessImage } = await openTestChecker();
+const { assess, assessImage, check } = await openTestChecker();
 const example = readFileSync(new URL('../../examples/screenshot.png', import.meta.url));
 
 const productScreen = (title, price) => [
@@ -110,6 +110,37 @@ test('the seller’s demand counts, and the buyer’s offer does not', async () 
     ['buyer', 'Great, see you on', 'Saturday morning'],
   );
   expect(await assessImage(offered)).toMatchObject({ verdict: 'fine', flags: [] });
+});
+
+test('a demand far down a scrolling capture is found', async () => {
+  const rows = Array.from({ length: 85 }, (_, index) =>
+    text(40, 1100 + 60 * index, `Slat ${index + 1} is solid oak, oiled by hand.`),
+  );
+  const demand = text(40, 6300, 'Payment by Western Union only.');
+  const parts = [...productScreen('Oak Hall Bench', '$140.00'), ...rows, demand];
+  const { verdict, flags } = await assessImage(screenshot(parts, { width: 740, height: 6400 }));
+  expect(verdict).toBe('dont_buy');
+  expect(flags[0].evidenceBox.y).toBeGreaterThan(0.97);
+}, 240_000);
+
+test('additions turn a blank picture into a verdict, add a warning, and never take it back', async () => {
+  const offer = productScreen('Oak Hall Bench', '$140.00');
+  const results = [];
+  for (const parts of [[], offer, [text(40, 600, 'Payment by Western Union only.')], [statusBar()], offer]) {
+    const earlier =
+      results.length > 0
+        ? { ...JSON.parse(JSON.stringify(results.at(-1))), pictureCount: results.length }
+        : undefined;
+    results.push(await check({ kind: 'pictures', parts: [await screenshot(parts)] }, { earlier }));
+  }
+  const [blank, fine, warned, afterBlank, afterRepeat] = results.map(({ assessment }) => assessment);
+  expect([blank.verdict, fine.verdict]).toEqual(['not_enough_data', 'fine']);
+  expect(warned).toMatchObject({
+    verdict: 'dont_buy',
+    flags: [{ picture: 2, evidenceBox: { y: expect.closeTo(0.36, 1) } }],
+  });
+  expect(afterBlank).toEqual(warned);
+  expect(afterRepeat.flags).toEqual(warned.flags);
 });
 
 test('a cancelled check stops', async () => {

@@ -49,11 +49,16 @@ export const draw = (parts, { width, height, ground = '#fff' } = PHONE) =>
 /** As the app would send it. */
 export const screenshot = (parts, canvas = PHONE) => draw(parts, canvas).jpeg({ quality: 85 }).toBuffer();
 
-/** Gives a function from a picture's bytes to its blocks, on the real models. */
-export async function openTestReader() {
+/** Gives a function from a source to its listing, on the real models. */
+export async function openTestListingReader(options = {}) {
   const settings = parseSettings(engineSettings, process.env);
   await prepareOcrModels(settings);
-  const reader = await openImageReader(settings, { threads: 2 });
+  return (await openImageReader(settings, { threads: 2, ...options })).read;
+}
+
+/** Gives a function from a picture's bytes to its blocks. */
+export async function openTestReader() {
+  const read = await openTestListingReader();
   return async (bytes, { url = null, signal = undefined } = {}) =>
-    (await reader.read({ kind: 'image', bytes: await bytes, url }, { signal })).blocks;
+    (await read({ kind: 'image', bytes: await bytes, url }, { signal })).blocks;
 }

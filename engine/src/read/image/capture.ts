@@ -7,13 +7,13 @@ export interface Sheet {
 }
 
 /** Rows are compared by their brightness in so many columns. */
-const COLUMNS = 64;
-/** Rows are compared in bands of about a line of text, so that one line that differs is enough. */
-const BAND = 16;
-const MIN_OVERLAP = 32;
-/** The difference that compression may make, in levels, and that resizing may, as a share of the detail. */
-const NOISE = 0.6;
-const RESAMPLING = 0.35;
+const COLUMNS = 96;
+/** In rows. Any two screens may end and begin with a blank margin, so a short overlap must show something. */
+const OVERLAP = { min: 24, minBlank: 96, max: 800 };
+/** About what a word adds to a match. */
+const MIN_MERIT = 2000;
+/** In levels: more than compression changes a column's mean, and less than one different character does. */
+const MAX_DIFFERENCE = 16;
 
 /** Lays each part over the end of the one before. A part that continues nothing starts a sheet of its own. */
 export function stitch(pictures: Picture[]): Sheet[] {
@@ -39,25 +39,29 @@ function findOverlap(upper: Picture, lower: Picture): number | undefined {
   if (upper.width !== lower.width) return;
   const [above, below] = [profileOf(upper), profileOf(lower)];
   let best: { rows: number; merit: number } | undefined;
-  for (let rows = MIN_OVERLAP; rows <= Math.min(upper.height, lower.height); rows++) {
+  for (let rows = OVERLAP.min; rows <= Math.min(OVERLAP.max, upper.height, lower.height); rows++) {
     const merit = matchOf(above.subarray(-rows * COLUMNS), below);
-    if (merit !== undefined && merit > (best?.merit ?? -Infinity)) best = { rows, merit };
+    if (merit === undefined || (merit < MIN_MERIT && rows < OVERLAP.minBlank)) continue;
+    if (merit > (best?.merit ?? -Infinity)) best = { rows, merit };
   }
   return best?.rows;
 }
 
 function matchOf(end: Float32Array, start: Float32Array): number | undefined {
   let merit = 0;
-  for (let band = 0; band < end.length; band += BAND * COLUMNS) {
-    let [difference, detail] = [0, 0];
-    for (let at = band; at < Math.min(end.length, band + BAND * COLUMNS); at++) {
-      difference += Math.abs(end[at]! - start[at]!);
-      detail += Math.abs(end[at]! - (end[at + 3 * COLUMNS] ?? end[at - 3 * COLUMNS]!));
-    }
-    if (difference > NOISE * BAND * COLUMNS + RESAMPLING * detail) return;
-    merit += RESAMPLING * detail - difference;
+  for (let at = 2 * COLUMNS; at < end.length - 2 * COLUMNS; at++) {
+    const difference = Math.abs(end[at]! - start[at]!);
+    if (difference > MAX_DIFFERENCE && !liesNear(end[at]!, start, at) && !liesNear(start[at]!, end, at))
+      return;
+    merit += Math.abs(end[at + COLUMNS]! - end[at - COLUMNS]!) - difference;
   }
   return merit;
+}
+
+/** Parts that were resized one by one are out of step by a fraction of a row. */
+function liesNear(level: number, profile: Float32Array, at: number): boolean {
+  const levels = [profile[at - COLUMNS]!, profile[at]!, profile[at + COLUMNS]!];
+  return level > Math.min(...levels) - MAX_DIFFERENCE && level < Math.max(...levels) + MAX_DIFFERENCE;
 }
 
 function profileOf({ data, width, height }: Picture): Float32Array {

@@ -147,6 +147,20 @@ describe('timers', () => {
     expect(await textsOf(parts)).toEqual(['02 hours 41 mins 17 secs']);
   });
 
+  test('a box for each digit, with colons between the pairs, is one time', async () => {
+    const digit = (x, value) =>
+      box(x, 560, 64, 84, '#c00', { radius: 8 }) +
+      text(x + 32, 618, value, { size: 46, bold: true, fill: '#fff', anchor: 'middle' });
+    const parts = [...'001147'].map((value, index) => digit(60 + 72 * index + 30 * (index >> 1), value));
+    expect(await textsOf([...parts, text(211, 614, ':'), text(385, 614, ':')])).toEqual(['00:11:47']);
+  });
+
+  test('a clock sign is no part of the time', async () => {
+    const clock =
+      '<g fill="none" stroke="#d00" stroke-width="3"><circle cx="56" cy="589" r="13"/><path d="M56 581v8l6 3"/></g>';
+    expect(await textsOf([clock, text(80, 600, '00:09:58', { fill: '#d00' })])).toEqual(['00:09:58']);
+  });
+
   test('digits in boxes join the caption on their row', async () => {
     const parts = [text(32, 606, 'Deal closes in'), digits(400, '05'), digits(500, '38'), digits(600, '26')];
     expect(await textsOf(parts)).toEqual(['Deal closes in 05 38 26']);
