@@ -7,11 +7,7 @@ import { z } from 'zod';
 import { engineSettings, parseSettings } from '#engine';
 import { storeSettings } from './billing/settings.ts';
 
-const WORKER_THREADS = 2;
-/** A worker takes about 800 MB, so a third would take the server past 2.5 GB. */
-const MAX_DEFAULT_WORKERS = 2;
-const defaultWorkers = () =>
-  Math.max(1, Math.min(MAX_DEFAULT_WORKERS, Math.floor(availableParallelism() / WORKER_THREADS)));
+const MAX_DEFAULT_THREADS = 4;
 
 function wholeNumber(least: number, most: number) {
   const error = `must be a whole number from ${least} to ${most}`;
@@ -48,8 +44,9 @@ const serverSettings = engineSettings.extend({
     .regex(/^postgres(ql)?:\/\//, 'must be a postgres:// address')
     .optional(),
 
-  WORKERS: wholeNumber(1, 256).default(defaultWorkers),
-  WORKER_THREADS: wholeNumber(1, 64).default(() => Math.min(WORKER_THREADS, availableParallelism())),
+  // A worker takes up to 1.2 GB, so a second would take the server past 2.5 GB.
+  WORKERS: wholeNumber(1, 256).default(1),
+  WORKER_THREADS: wholeNumber(1, 64).optional(),
   QUEUE_PER_WORKER: wholeNumber(0, 100).default(6),
 
   SIGNUPS_PER_HOUR: hourlyLimit.default(20),
@@ -66,7 +63,11 @@ const serverSettings = engineSettings.extend({
 
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
-export type Settings = z.output<typeof serverSettings>;
+export type Settings = z.output<typeof serverSettings> & { WORKER_THREADS: number };
 
 /** Throws a SetupError that names each wrong setting. */
-export const readSettings = (env: NodeJS.ProcessEnv): Settings => parseSettings(serverSettings, env);
+export function readSettings(env: NodeJS.ProcessEnv): Settings {
+  const settings = parseSettings(serverSettings, env);
+  const coresEach = Math.max(1, Math.floor(availableParallelism() / settings.WORKERS));
+  return { WORKER_THREADS: Math.min(coresEach, MAX_DEFAULT_THREADS), ...settings };
+}

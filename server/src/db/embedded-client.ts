@@ -10,6 +10,8 @@ const SETTINGS = {
   wal_level: 'minimal',
   max_wal_senders: 0,
   wal_recycle: 'off',
+  // The system's own cache holds the files too.
+  shared_buffers: '16MB',
   // So that every message is one for `exitIfFatal`.
   log_min_messages: 'fatal',
   log_line_prefix: '',

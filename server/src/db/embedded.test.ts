@@ -1,20 +1,14 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { createLogger } from '../log.ts';
-import { freshDatabase } from '../testing/databases.ts';
+import { folderForTest } from '../testing/databases.ts';
 import { openEmbedded } from './embedded.ts';
 
 const openIn = (folder) => openEmbedded(folder, createLogger('silent'));
 
-async function dataDir() {
-  const { env, remove } = await freshDatabase('embedded');
-  onTestFinished(remove);
-  return env.DATA_DIR;
-}
-
 test('a folder is refused without waiting while it is open, and free once it is closed', async () => {
-  const folder = await dataDir();
+  const folder = await folderForTest();
   const first = await openIn(folder);
   vi.useFakeTimers({ toFake: ['setTimeout', 'setInterval'] });
   await expect(openIn(folder).finally(vi.useRealTimers)).rejects.toThrow('is in use by another server');
@@ -23,7 +17,7 @@ test('a folder is refused without waiting while it is open, and free once it is 
 });
 
 test('a DATA_DIR that cannot be written is named', async () => {
-  const file = join(await dataDir(), 'a file');
+  const file = join(await folderForTest(), 'a file');
   await writeFile(file, '');
   await expect(openIn(file)).rejects.toThrow(/^DATA_DIR: .* cannot be written/);
 });

@@ -1,15 +1,14 @@
 import { open, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
-import { freshDatabase } from '../testing/databases.ts';
+import { folderForTest } from '../testing/databases.ts';
 import { until } from '../testing/loopback.ts';
 import { spawnServer } from '../testing/server-process.ts';
 import { SCREENSHOT } from '../testing/shop.ts';
 import { outcome, Shopper } from '../testing/shopper.ts';
 
 test('a full disk, which holds the log too, gives 503 and then recovers, or else a clear exit', async () => {
-  const { env, remove } = await freshDatabase('embedded');
-  onTestFinished(remove);
+  const env = { DATA_DIR: await folderForTest() };
   const [FULL_DISK, logPath] = ['disk state', 'log'].map((name) => join(env.DATA_DIR, name));
   const setDisk = (state) => writeFile(FULL_DISK, state);
   const NODE_OPTIONS = `--import ${new URL('../testing/full-disk.js', import.meta.url)}`;

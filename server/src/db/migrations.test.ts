@@ -9,7 +9,7 @@ import { migrate as migrateEmbedded } from 'drizzle-orm/pglite/migrator';
 import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
 import journal from '../../migrations/meta/_journal.json' with { type: 'json' };
-import { DATABASES, dumpTables, freshDatabase } from '../testing/databases.ts';
+import { DATABASES, dumpTables, folderForTest, freshDatabase } from '../testing/databases.ts';
 import firstRelease from '../testing/first-release.json' with { type: 'json' };
 import { outcome, Shopper } from '../testing/shopper.ts';
 import { startTestServer } from '../testing/test-server.ts';
@@ -17,9 +17,9 @@ import { migrationOptions } from './options.ts';
 
 /** A database with only the first migration, and the rows that the first release's server wrote. */
 async function firstReleaseDatabase(kind) {
-  const [{ env, remove }, scratch] = [await freshDatabase(kind), await freshDatabase('embedded')];
-  onTestFinished(() => Promise.all([remove(), scratch.remove()]));
-  const migrationsFolder = scratch.env.DATA_DIR;
+  const { env, remove } = await freshDatabase(kind);
+  onTestFinished(remove);
+  const migrationsFolder = await folderForTest();
   await cp(migrationOptions.migrationsFolder, migrationsFolder, { recursive: true });
   const entries = journal.entries.slice(0, 1);
   await writeFile(join(migrationsFolder, 'meta/_journal.json'), JSON.stringify({ ...journal, entries }));

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
 import pg from 'pg';
+import { onTestFinished } from 'vitest';
 
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
@@ -11,6 +12,13 @@ export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 export const DATABASES = POSTGRES_URL ? ['embedded', 'postgres'] : ['embedded'];
 
 export const scratchFolder = () => mkdtemp(join(tmpdir(), 'trust-check-test-'));
+
+/** An empty folder, until the test ends. */
+export async function folderForTest() {
+  const folder = await scratchFolder();
+  onTestFinished(() => rm(folder, { recursive: true, force: true }));
+  return folder;
+}
 
 /** An empty database: the settings that select it, and a way to remove it. */
 export async function freshDatabase(kind) {

@@ -10,7 +10,7 @@ export const BASE_ENV = {
   MODELS_DIR: process.env.MODELS_DIR,
   HF_ENDPOINT: process.env.HF_ENDPOINT,
   PORT: '0',
-  WORKERS: '1',
+  WORKER_THREADS: '2',
   BILLING: 'test',
   SIGNUPS_PER_HOUR: '100000',
   LOG_LEVEL: 'debug',
