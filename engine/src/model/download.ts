@@ -39,6 +39,7 @@ export async function download(job: Download): Promise<void> {
   } finally {
     await dispatcher.destroy();
     await lock.close();
+    await rm(`${path}.lock`, { force: true });
   }
 }
 
@@ -102,7 +103,7 @@ async function fetchRest(
 }
 
 async function sweep(path: string): Promise<void> {
-  const isLeftover = (name: string) => name.startsWith(`${basename(path)}.`) && /\.(?:part|lock)$/.test(name);
+  const isLeftover = (name: string) => name.startsWith(`${basename(path)}.`) && name.endsWith('.part');
   for (const name of (await readdir(dirname(path))).filter(isLeftover)) {
     await rm(join(dirname(path), name), { force: true });
   }

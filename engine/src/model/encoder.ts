@@ -8,6 +8,8 @@ import { modelInput } from './model-input.ts';
 import { openTokenizer } from './tokenizer.ts';
 
 const MAX_TOKENS = 96;
+/** Well past what those tokens can span, at 16 characters each. */
+const MAX_CHARACTERS = 2500;
 const BATCH_TOKENS = 256;
 
 export interface Encoder {
@@ -54,7 +56,7 @@ export async function openEncoder(folder: string, threads: number): Promise<Enco
   }
 
   return {
-    tokenize: (text) => idsOf(modelInput(text)).slice(0, MAX_TOKENS),
+    tokenize: (text) => idsOf(modelInput(text).slice(0, MAX_CHARACTERS)).slice(0, MAX_TOKENS),
 
     lookUp(ids) {
       weights.assertWhole();

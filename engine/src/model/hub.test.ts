@@ -77,7 +77,7 @@ test('replaces a file that was damaged after it was verified', async () => {
 test('keeps nothing of a download with the wrong checksum', async () => {
   const { settings, folder } = await hubServing(200, 'other weights');
   await expect(fetchModel(spec, settings)).rejects.toThrow('does not match its checksum');
-  expect(saved(folder)).toEqual([['model.bin.lock', '']]);
+  expect(saved(folder)).toEqual([]);
 });
 
 test('says how to supply a model that the hub refuses', async () => {

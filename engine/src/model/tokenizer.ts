@@ -8,6 +8,9 @@ interface TokenizerFile {
   model: { vocab: [string, number][]; unk_id: number };
 }
 
+/** The normaliser's time grows with the square of a text's length. A cut between two plain letters changes nothing. */
+const CHUNK = /[^]{128,}?(?<=[a-z\dа-я一-鿿])(?=[a-z\dа-я一-鿿])|[^]+/g;
+
 /**
  * Gives the ids that the library gives for a Unigram tokenizer.json. The library still normalises and splits the
  * text, but takes over a second to load a vocabulary of this size, so that is kept in a table of our own.
@@ -20,7 +23,7 @@ export async function openTokenizer(path: string): Promise<(text: string) => num
 
   const idsOf = (section: string, index: number): number[] => {
     if (special.has(section)) return [special.get(section)!];
-    const text: string = normalizer!(section);
+    const text: string = (section.match(CHUNK) ?? []).map((chunk) => normalizer!(chunk)).join('');
     const words: string[] = text ? splitIntoWords!(text, { section_index: index }) : [];
     return words.flatMap((word) => segment(word, vocabulary));
   };
