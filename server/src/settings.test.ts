@@ -6,7 +6,7 @@ test('the defaults are safe', () => {
   expect(settings).toMatchObject({ HOST: '127.0.0.1', PORT: 8787, TRUST_PROXY: [], ALLOW_FETCH_HOSTS: [] });
   expect(settings.BILLING).toBeUndefined();
   expect(settings.DATA_DIR).not.toContain(process.cwd());
-  expect(settings.WORKERS).toBeOneOf([1, 2]);
+  expect(settings.WORKERS).toBe(1);
 });
 
 test.each([
