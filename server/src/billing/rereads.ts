@@ -10,7 +10,7 @@ import { ignoreRefusal } from './store-api.ts';
 import { acceptState } from './subscriptions.ts';
 
 const INTERVAL_MS = 30_000;
-const BATCH = 25;
+const MAX_READS_AT_ONCE = 25;
 /** Keeps other servers off a row, and is also when a failed or interrupted read is tried again. */
 const LEASE_MINUTES = 5;
 
@@ -36,7 +36,7 @@ function leaseDue(db: Db, stores: Store[], now: Date): Promise<Subscription[]> {
     .from(subscriptions)
     .where(and(lte(subscriptions.readAt, now), inArray(subscriptions.store, stores)))
     .orderBy(subscriptions.readAt)
-    .limit(BATCH)
+    .limit(MAX_READS_AT_ONCE)
     .for('no key update', { skipLocked: true });
   return db
     .update(subscriptions)

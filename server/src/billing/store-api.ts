@@ -3,7 +3,7 @@ import { Problem, type Store } from '#contract';
 import type { Logger } from '../log.ts';
 
 /** A receipt takes up to three calls, and the app waits twelve seconds. */
-const CALL_TIMEOUT_MS = 3500;
+const MAX_CALL_MS = 3500;
 
 export const notVouchedFor = (why: string) => new Problem('invalid_receipt', why);
 
@@ -31,7 +31,7 @@ export const storeApi =
     let response: Response | undefined;
     let err: unknown;
     try {
-      const signal = AbortSignal.timeout(CALL_TIMEOUT_MS);
+      const signal = AbortSignal.timeout(MAX_CALL_MS);
       response = await fetch(url, { ...request, redirect: 'error', signal });
       if (response.ok) return answer?.parse(await response.json()) as Answer;
       if (await meansUnknown?.(response)) throw notVouchedFor('The store does not know this purchase.');

@@ -12,8 +12,8 @@ export interface Page {
 
 const STYLE = `
 :root { color-scheme: light dark; font: 16px/1.5 system-ui, sans-serif; }
-body { max-width: 40rem; margin: 0 auto; padding: 24px 16px 48px; }
-h1 { line-height: 1.2; hyphens: auto; }
+body { max-width: 40rem; margin: 0 auto; padding: 24px 16px 48px; overflow-wrap: break-word; }
+h1 { line-height: 1.2; }
 input, .button { display: block; box-sizing: border-box; width: 100%; padding: 12px; border-radius: 14px; font: inherit; }
 input { margin-top: 4px; border: 1px solid gray; }
 .button { margin: 16px 0; border: 0; background: #2563eb; color: #fff; font-weight: 600; text-align: center;

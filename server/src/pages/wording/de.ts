@@ -2,7 +2,7 @@ import { APP_STORE, FIGURES, GOOGLE_PLAY, type LegalWording } from './wording.ts
 
 export const de: LegalWording = {
   terms: {
-    title: 'Nutzungsbedingungen',
+    title: 'Nutzungs&shy;bedingungen',
     body: `<h2>Eine Einschätzung, keine Garantie</h2>
 <p>Trust Check gibt mithilfe von KI eine zweite Meinung zu dem, was ein Angebot zeigt, und kann sich irren. Der Dienst
 überprüft und zertifiziert keine Verkäufer und verspricht kein Ergebnis. Ob du kaufst, entscheidest du.</p>
