@@ -33,6 +33,7 @@ export function Offer({ paymentFailing }: { paymentFailing: boolean }) {
   const plan = useQuery({ queryKey: ['plan'], queryFn: () => billing.getPlan(), networkMode: 'always' });
   const action = useMutation({ mutationFn: (name: keyof typeof ACTIONS) => ACTIONS[name]() });
   const inAccount = failedWith(action.error, 'subscription_in_account');
+  const alreadyPaid = unconfirmed || inAccount;
   const stateOf = (name: typeof action.variables) => ({
     busy: action.isPending && action.variables === name,
     disabled: !online || (action.isPending && action.variables !== name),
@@ -59,7 +60,7 @@ export function Offer({ paymentFailing }: { paymentFailing: boolean }) {
           <ManageButton />
         ) : (
           plan.data &&
-          !unconfirmed && (
+          !alreadyPaid && (
             <Button
               label={t('subscribe')}
               {...stateOf('purchase')}
