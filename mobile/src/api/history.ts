@@ -13,8 +13,8 @@ const OLDER_STALE_MS = 60 * 60_000;
 export interface History {
   /** Every check read so far, newest first. */
   checks: Check[];
-  /** Where the newest page stopped, if there is more behind it. */
-  older?: { cursor: string; start: number };
+  /** Where the newest page stopped. Null if nothing is behind it, and unknown until it has been read. */
+  older?: { cursor: string; start: number } | null;
 }
 
 const knownHistory = () => queryClient.getQueryData<History>(keys.history);
@@ -23,7 +23,7 @@ const readPage = (cursor: string | null, signal: AbortSignal) =>
   request('GET /checks', { answer: CheckPage, params: { cursor, limit: PAGE_SIZE }, signal });
 
 const behind = (page: CheckPage): History['older'] =>
-  page.nextCursor ? { cursor: page.nextCursor, start: endOf(page) } : undefined;
+  page.nextCursor ? { cursor: page.nextCursor, start: endOf(page) } : null;
 
 async function readNewest(signal: AbortSignal): Promise<History> {
   const page = await readPage(null, signal);
@@ -47,18 +47,18 @@ async function readOlder(signal: AbortSignal) {
 /** The whole History, so that all of it opens offline. The newest page is read often, and the rest seldom. */
 export function useHistory() {
   const newest = useQuery({ queryKey: keys.history, queryFn: ({ signal }) => readNewest(signal) });
-  const hasOlder = newest.data?.older !== undefined;
+  const behindNewest = newest.data?.older;
   const older = useQuery({
     queryKey: keys.olderHistory,
     queryFn: ({ signal }) => readOlder(signal),
-    enabled: hasOlder,
+    enabled: Boolean(behindNewest),
     staleTime: OLDER_STALE_MS,
   });
   const fresh = (query: typeof newest | typeof older) =>
     query.isSuccess && !query.isFetching && !query.isStale;
   return {
     checks: newest.data?.checks,
-    complete: fresh(newest) && (!hasOlder || fresh(older)),
+    complete: fresh(newest) && (behindNewest ? fresh(older) : behindNewest === null),
     newest,
     older,
   };

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { queryClient } from '@/api';
 import { cannedCheck } from '@/api/standIn';
 import { keyValues } from '@/storage/keyValues';
-import { device, launch, pass, setConnected, tap, withStandIn } from '@/testing/app';
+import { device, launch, pass, refuse, setConnected, tap, withStandIn } from '@/testing/app';
 import formatOne from '@/testing/offline-copy-1.json';
 
 const server = withStandIn();
@@ -78,4 +78,17 @@ test('pictures of checks that no longer exist are swept away, but only once the 
   setConnected(true);
   await pass(100);
   expect([...device.files.keys()]).toEqual([kept]);
+});
+
+test('no picture is swept away on the word of a stored copy, which may lack older checks', async () => {
+  keyValues.setItem('offline-copy', JSON.stringify(formatOne));
+  device.files.set('file:///documents/screenshots/older', {});
+  refuse('GET /checks', 503, { code: 'busy' });
+  await launch('/history');
+  fireEvent(screen.getByRole('button', { name: /^lamps/ }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'delete' },
+  });
+  await pass(100);
+  expect(screen.getByText('Check deleted')).toBeTruthy();
+  expect(device.files.size).toBe(1);
 });
