@@ -23,6 +23,17 @@ const mayNotImport = (folder, others, packages = []) => ({
   },
 });
 
+/** In the engine: verdict → signals → features → model, lexicon. Reading stands apart, on the same two. */
+const ENGINE_LAYERS = {
+  signals: ['verdict', 'read'],
+  features: ['verdict', 'signals', 'read'],
+  read: ['verdict', 'signals', 'features'],
+  model: ['verdict', 'signals', 'features', 'read'],
+  lexicon: ['verdict', 'signals', 'features', 'read', 'model'],
+};
+const OUTSIDE_ENGINE = ['server', 'cli', 'mobile'];
+const SERVER_PACKAGES = ['fastify', 'drizzle-orm'];
+
 export default defineConfig(
   globalIgnores(['mobile/{dist,.expo,ios,android}/', '.data/']),
   js.configs.recommended,
@@ -36,7 +47,11 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   mayNotImport('contract', ['engine', 'server', 'cli', 'mobile'], ['node:']),
-  mayNotImport('engine', ['server', 'cli', 'mobile'], ['fastify', 'drizzle-orm']),
+  mayNotImport('engine', OUTSIDE_ENGINE, SERVER_PACKAGES),
+  Object.entries(ENGINE_LAYERS).map(([layer, above]) => ({
+    ...mayNotImport(`engine/src/${layer}`, [...above, 'training', ...OUTSIDE_ENGINE], SERVER_PACKAGES),
+    ignores: ['**/*.test.ts'],
+  })),
   mayNotImport('server', ['cli', 'mobile']),
   mayNotImport('mobile', ['engine', 'server', 'cli']),
 );

@@ -13,7 +13,7 @@ const SEQUENCES_AT_ONCE = 1000;
 
 const keyOf = (ids: number[]) => createHash('sha1').update(ids.join()).digest().toString('hex', 0, KEY_BYTES);
 
-/** The encoder's outputs on disk, as records of a key, a token count and the vectors. One process may use it at a time. */
+/** The encoder's outputs on disk, as records of a key, a token count and the vectors. Only one process may write at a time. */
 export class EncodingCache {
   readonly #encoder: Encoder;
   readonly #file: number;
@@ -33,12 +33,14 @@ export class EncodingCache {
       this.#size = end;
     }
     // An interrupted run may have left half a record.
-    ftruncateSync(this.#file, this.#size);
+    if (this.#size < size) ftruncateSync(this.#file, this.#size);
   }
 
   /** Encodes the sequences that are not stored yet. */
   async fill(sequences: number[][], onProgress?: (done: number, total: number) => void): Promise<void> {
-    const missing = [...new Map(sequences.map((ids) => [keyOf(ids), ids]))].filter(([key]) => !this.#offsets.has(key));
+    const missing = [...new Map(sequences.map((ids) => [keyOf(ids), ids]))].filter(
+      ([key]) => !this.#offsets.has(key),
+    );
     for (let from = 0; from < missing.length; from += SEQUENCES_AT_ONCE) {
       onProgress?.(from, missing.length);
       const batch = missing.slice(from, from + SEQUENCES_AT_ONCE);

@@ -3,7 +3,7 @@ import type { Block, Span } from '../listing.ts';
 import type { Classifier } from '../model/classifier.ts';
 import type { Scores } from '../model/labels.ts';
 import { amountInput } from '../model/model-input.ts';
-import type { Passage } from './passages.ts';
+import { type Passage, says } from './passages.ts';
 
 /** A price or percentage in the offer, with what its words make of it. Offsets are in the block. */
 export interface Amount extends Span {
@@ -12,15 +12,17 @@ export interface Amount extends Span {
   /** Absent for a percentage. */
   currency?: string;
   kind: 'asking' | 'former' | 'saving' | 'other';
-  /** The chance that its words call it an old price. */
-  oldness: number;
+  /** "$1.125" may be a thousand times less. */
+  isAmbiguous?: boolean;
+  isStruck: boolean;
+  scores: Scores;
 }
 
-type Figure = Omit<Amount, 'kind' | 'oldness'>;
+type Figure = Omit<Amount, 'kind' | 'scores'>;
 
-const MOST_AMOUNTS = 120;
-const MOST_STUDIED = 24;
-const LONGEST_LABEL = 30;
+const MAX_AMOUNTS = 200;
+const MAX_WORDINGS = 32;
+const MAX_LABEL_LENGTH = 30;
 const SURE = 0.75;
 
 const BARE_PRICE = /(?<![\d.,])\d{1,5}[.,](?:\d\d|-)(?![\d.,]| ?%)/g;
@@ -36,8 +38,9 @@ function pricesIn({ text, block, start }: Passage) {
     .flatMap((span) => [span.start - start, span.end - start])
     .filter((edge) => edge > 0 && edge < text.length);
   return [0, ...edges].flatMap((from, index) =>
-    findPrices(text.slice(from, edges[index])).map(({ amount, currency, start, end }) => ({
+    findPrices(text.slice(from, edges[index])).map(({ amount, currency, otherReading, start, end }) => ({
       value: amount,
+      isAmbiguous: otherReading !== undefined,
       currency,
       start: from + start,
       end: from + end,
@@ -55,7 +58,7 @@ function amountsIn(passage: Passage): Figure[] {
       value: parseAmount(text) ?? 0,
       currency: '¤',
     }));
-  const prices = signed.length === 0 && passage.is.price > 0.8 ? bare() : signed;
+  const prices = signed.length === 0 && says(passage, 'price') ? bare() : signed;
   const percents = findPercents(passage.text).map(({ start, end, percent }) => ({
     start,
     end,
@@ -63,36 +66,39 @@ function amountsIn(passage: Passage): Figure[] {
   }));
   return [...prices, ...percents]
     .filter(({ value }) => value > 0)
-    .map((found) => ({
-      ...found,
-      passage,
-      start: found.start + passage.start,
-      end: found.end + passage.start,
-    }))
+    .map((found) => {
+      const span = { start: found.start + passage.start, end: found.end + passage.start };
+      const isStruck = passage.block.struck?.some((struck) => overlaps(struck, span)) ?? false;
+      return { ...found, ...span, passage, isStruck };
+    })
     .sort((a, b) => a.start - b.start);
 }
 
-/** The amount, marked, among its words. A lone amount takes the short label that stands above it. */
-function marked({ passage, start, end }: Figure, blocks: Block[]): string {
-  const { text } = passage.block;
-  const from = start + text.slice(start, end).search(/[^-–−\s]/);
-  const [before, after] = [text.slice(passage.start, from), text.slice(end, passage.end)].map((part) =>
-    part.replace(/[«»]/g, '"'),
-  );
-  const own = `${before}«${text.slice(from, end)}»${after}`;
-  const above = blocks[passage.place - 1]?.text ?? '';
-  const label =
-    end - start === text.length && above.length <= LONGEST_LABEL && above.endsWith(':') ? `${above} ` : '';
-  return amountInput(label + own);
+/** A price wrongly taken for an old one or a saving invents a discount, so these need more than a majority. */
+function kindOf({ currency, isStruck }: Figure, { asking, former, saving }: Scores): Amount['kind'] {
+  if (saving > SURE && !isStruck) return 'saving';
+  if (!currency) return 'other';
+  if (isStruck || former > SURE) return 'former';
+  return asking + former > 0.5 ? 'asking' : 'other';
 }
 
-function kindOf(amount: Figure, { asking, former, saving }: Scores): Amount['kind'] {
-  if (!amount.currency) return saving > 0.6 ? 'saving' : 'other';
-  if (amount.passage.block.struck?.some((span) => overlaps(span, amount))) return 'former';
-  // A price wrongly taken for an old one or a saving invents a discount, so these need more than a majority.
-  if (former > SURE) return 'former';
-  if (saving > SURE) return 'saving';
-  return asking + former > 0.5 ? 'asking' : 'other';
+/** The classifier's input for the amount that stands at some place in a text. */
+export function amountInputAt(text: string, { start, end }: Span, label = ''): string {
+  const from = start + text.slice(start, end).search(/[^-–−\s]/);
+  const [before, after] = [text.slice(0, from), text.slice(end)].map((part) => part.replace(/[«»]/g, '"'));
+  return amountInput(`${label} ${before}«${text.slice(from, end)}»${after}`);
+}
+
+/** A lone amount takes the short label that stands above it. */
+function inputOf({ passage, start, end }: Figure, blocks: Block[]): string {
+  const above = blocks[passage.place - 1]?.text ?? '';
+  const isLabelled =
+    end - start === passage.block.text.length && above.length <= MAX_LABEL_LENGTH && above.endsWith(':');
+  return amountInputAt(
+    passage.text,
+    { start: start - passage.start, end: end - passage.start },
+    isLabelled ? above : '',
+  );
 }
 
 export async function readAmounts(
@@ -101,13 +107,13 @@ export async function readAmounts(
   classifier: Classifier,
   signal?: AbortSignal,
 ): Promise<Amount[]> {
-  const found = offer.flatMap(amountsIn).slice(0, MOST_AMOUNTS);
-  const texts = found.map((amount) => marked(amount, blocks));
-  // With their figures hidden, the prices of a whole page of tiles come down to a few texts.
-  const distinct = [...new Set(texts)].slice(0, MOST_STUDIED);
-  const scores = await classifier.study(distinct, signal);
+  const found = offer.flatMap(amountsIn).slice(0, MAX_AMOUNTS);
+  const inputs = found.map((amount) => inputOf(amount, blocks));
+  // With their figures hidden, the prices of a whole page of tiles come down to a few inputs.
+  const distinct = [...new Set(inputs)].slice(0, MAX_WORDINGS);
+  const scored = await classifier.contextual(distinct, signal);
   return found.flatMap((amount, index) => {
-    const is = scores[distinct.indexOf(texts[index]!)];
-    return is ? [{ ...amount, kind: kindOf(amount, is), oldness: is.former }] : [];
+    const scores = scored[distinct.indexOf(inputs[index]!)];
+    return scores ? [{ ...amount, kind: kindOf(amount, scores), scores }] : [];
   });
 }

@@ -1,84 +1,164 @@
-import type { Judgement } from '../verdict/judgement.ts';
-import { isUnweighable } from './language.ts';
-import { chanceOf, type Passage } from './passages.ts';
-import { wordsIn } from './quotes.ts';
-import type { Scene } from './scene.ts';
+import type { SummaryKey } from '#contract';
+import type { Decision, Decisions } from '../model/decision.ts';
+import type { ListingFeatures } from './index.ts';
+import { closeness, countWords, fullness, highest, oddsOf, shareOf } from './measures.ts';
+import { type Passage, says } from './passages.ts';
+
+/** Why something that was read cannot be called fine. */
+export type Doubt = Extract<
+  SummaryKey,
+  | 'no_text'
+  | 'no_offer'
+  | 'unsupported_language'
+  | 'unclear_image'
+  | 'preview_only'
+  | 'price_unread'
+  | 'partly_read'
+>;
+/** What a link showed in place of the listing. */
+export const OBSTACLES = ['blocked', 'gone', 'closed', 'empty', 'incomplete'] as const;
+export type Obstacle = (typeof OBSTACLES)[number];
+export type Content = 'offer' | Doubt | Obstacle;
+
+export const isObstacle = (content: Content): content is Obstacle =>
+  OBSTACLES.some((obstacle) => obstacle === content);
+
+type Subject = Omit<ListingFeatures, 'content'>;
 
 const FEWEST_WORDS = 4;
-/** A page with fewer words of its own, and no offer, is a frame around something that did not load. */
-const FEWEST_PAGE_WORDS = 25;
-const MOST_UNREAD = 0.35;
+const MAX_UNREAD_SHARE = 0.35;
 
-const countWords = (passages: Passage[], weight: (passage: Passage) => number = () => 1) =>
-  passages.reduce((sum, passage) => sum + wordsIn(passage.text).length * weight(passage), 0);
+const bodyOf = ({ passages }: Subject) =>
+  passages.filter(({ block }) => block.role === 'main' || block.role === 'preview');
+const headingsOf = ({ passages }: Subject) =>
+  passages.filter(({ role, block }) => role === 'title' || (role === 'main' && block.heading === 1));
 
-const shareOf = (passages: Passage[], weight: (passage: Passage) => number) =>
-  countWords(passages, weight) / Math.max(1, countWords(passages));
+/** Whether something is for sale or rent, or is being given away. */
+export const OFFER: Decision<Subject> = {
+  name: 'offer',
+  features(subject) {
+    const { offer, item, price, isCatalogue, deals, passages, retailer } = subject;
+    const isChat = offer.some(({ role }) => role === 'seller');
+    const talk = passages.filter(({ role }) => role === 'seller' || role === 'buyer');
+    return {
+      for: {
+        namesItem: item !== undefined,
+        itemIsClear: item?.scores.item ?? 0,
+        titleIsItem: highest(headingsOf(subject), 'item'),
+        hasOwnPrice: price !== undefined,
+        priceIsBesideItem: item && price ? closeness(price.asking.passage.place - item.place, 5) : 0,
+        hasPrices: fullness(deals.length, 3),
+        isCatalogue,
+        invitesToBuy: highest(offer, 'buy', 'dm_orders'),
+        hasBasket: highest(offer, 'basket'),
+        speaksAsSeller: highest(offer, 'private', 'shop_account', 'sold_by'),
+        tellsCondition: highest(offer, 'new', 'used'),
+        setsTerms: highest(
+          offer,
+          'pay_demand',
+          'pay_push',
+          'pay_protected',
+          'pay_in_person',
+          'viewable',
+          'unseen_goods',
+          'checkout',
+        ),
+        givesAway: highest(offer, 'given_away', 'unclaimed', 'postage_only'),
+        haggles: isChat && highest(talk, 'price', 'pay_in_person', 'pay_protected', 'pay_risky', 'viewable'),
+        onRetailer: retailer !== null,
+      },
+      against: {
+        proseShare: shareOf(offer, 'article'),
+        headlineIsProse: highest(headingsOf(subject), 'article'),
+        adviceShare: shareOf(offer, 'safety_tip', 'pay_refusal'),
+        wallShare: shareOf(bodyOf(subject), 'wall', 'consent'),
+        fewWords: closeness(countWords(offer), 6),
+      },
+    };
+  },
+};
 
-const hasProse = (passages: Passage[]) => passages.some(({ is }) => is.article > 0.7);
+/** Whether a page shows a notice in place of the listing: a wall, an error, an expired ad. */
+export const NOTICE: Decision<Subject> = {
+  name: 'notice',
+  features(subject) {
+    const { offer, item, price, listing, isCatalogue } = subject;
+    const body = bodyOf(subject);
+    const top = body[0]?.index ?? 0;
+    const weighted = ({ scores, index, isEncoded }: Passage) =>
+      isEncoded ? Math.max(scores.gone, scores.closed) * closeness(index - top, 10) : 0;
+    return {
+      for: {
+        wallShare: shareOf(body, 'wall', 'consent'),
+        headingIsNotice: highest(headingsOf(subject), 'wall', 'consent'),
+        saysWall: highest(body, 'wall'),
+        saysGoneNearTop: Math.max(0, ...offer.map(weighted)),
+        hasGate: listing.gates !== undefined,
+        fewWords: closeness(countWords(offer), 40),
+      },
+      against: {
+        itemIsClear: item ? Math.max(0, oddsOf(item.scores, ['item'])) : 0,
+        hasOwnPrice: price !== undefined,
+        hasOwnButton: highest(
+          offer.filter(({ block }) => block.group === undefined),
+          'buy',
+        ),
+        hasBasket: highest(offer, 'basket'),
+        isCatalogue,
+        proseShare: shareOf(offer, 'article'),
+      },
+    };
+  },
+};
 
-function showsOffer({ listing, passages, offer, deals, amounts, title, isCatalogue }: Scene): boolean {
-  const isNamed =
-    (title?.is.item ?? 0) > 0.4 || passages.some(({ role, is }) => role === 'title' && is.item > 0.8);
-  const canBuy = offer.some((passage) => chanceOf(passage, 'buy', 'giveaway', 'dm_orders') > 0.5);
-  const showsMoney = amounts.some(({ currency }) => currency);
-  if (shareOf(offer, ({ is }) => is.article) > 0.5) return deals.length > 0 && canBuy && isNamed;
+/** Whether a page with no offer has nothing else to read either: a frame around something that did not load. */
+export const EMPTY_PAGE: Decision<Subject> = {
+  name: 'emptyPage',
+  features: ({ offer }) => ({
+    for: {
+      fewWords: closeness(countWords(offer), 30),
+      noticeShare: shareOf(offer, 'wall', 'consent', 'promotion', 'policy_link'),
+    },
+    against: { hasProse: highest(offer, 'article'), proseShare: shareOf(offer, 'article') },
+  }),
+};
 
-  const isPitched =
-    !hasProse(offer) &&
-    deals.some(
-      ({ percentOff, asking }) => percentOff > 0 || (asking.passage.is.price > 0.7 && asking.oldness < 0.9),
-    );
-  const isHaggling =
-    offer.some(({ role }) => role === 'seller') &&
-    passages.some((passage) => chanceOf(passage, 'price', 'pay_in_person', 'pay_protected') > 0.7);
-  // Many product pages fill in their price and button by script, but still rate the item that heads them.
-  const isRatedProduct =
-    listing.extent === 'whole' &&
-    title?.block.heading === 1 &&
-    title.is.item > 0.8 &&
-    passages.some(({ is }) => is.rating > 0.8);
-  return (
-    isCatalogue ||
-    isPitched ||
-    isHaggling ||
-    isRatedProduct ||
-    [isNamed, canBuy, showsMoney].filter(Boolean).length >= 2
-  );
+function causeOf(subject: Subject): Obstacle {
+  const said = [...headingsOf(subject), ...bodyOf(subject)];
+  if (said.some((passage) => says(passage, 'gone'))) return 'gone';
+  return said.some((passage) => says(passage, 'closed')) ? 'closed' : 'blocked';
 }
 
-function isWall({ passages, offer }: Scene, hasOffer: boolean): boolean {
-  const body = passages.filter(({ block }) => block.role === 'main' || block.role === 'preview');
-  const barring = (passage: Passage) => chanceOf(passage, 'wall', 'consent');
-  const share = shareOf(body, barring);
-  if (!hasOffer) {
-    const headings = passages.filter(
-      ({ role, block }) => role === 'title' || (role === 'main' && block.heading),
-    );
-    return share > 0.3 || headings.some((heading) => barring(heading) > 0.7);
-  }
-  // A parked domain has a price and a button too, and a record may be called "Access Denied".
-  const isHeadedAsWall = body.some(({ block, is }) => block.heading === 1 && is.wall > 0.95);
-  if (isHeadedAsWall && !offer.some(({ is }) => is.basket > 0.7 || is.item > 0.9)) return true;
-  return share > 0.5;
+/** An unknown shop's price may be filled in by a script, and may be the very thing that gives it away. */
+function lacksPrice({ retailer, isPrivate, isCatalogue, price, offer, listing }: Subject): boolean {
+  if (retailer || isPrivate || isCatalogue || price) return false;
+  return listing.unfilled === true || offer.some((passage) => says(passage, 'basket'));
+}
+
+function contentOfPicture({ listing, offer, language, isFullyWeighed }: Subject, hasOffer: boolean): Content {
+  if ((listing.unread ?? 0) > MAX_UNREAD_SHARE) return 'unclear_image';
+  if (!hasOffer && countWords(offer) < FEWEST_WORDS) return 'no_text';
+  if (language === 'other') return 'unsupported_language';
+  if (!isFullyWeighed) return 'partly_read';
+  return hasOffer ? 'offer' : 'no_offer';
+}
+
+function contentOfPage(subject: Subject, hasOffer: boolean, decisions: Decisions): Content {
+  const { listing, language, isFullyWeighed, deals } = subject;
+  const isEmpty = !hasOffer && decisions.holds(EMPTY_PAGE, subject);
+  if (decisions.holds(NOTICE, subject)) return causeOf(subject);
+  if (listing.extent === 'preview') return hasOffer || deals.length > 0 ? 'preview_only' : 'empty';
+  if (!isFullyWeighed) return 'incomplete';
+  if (isEmpty) return 'empty';
+  if (language === 'other') return 'unsupported_language';
+  if (!hasOffer) return 'no_offer';
+  return lacksPrice(subject) ? 'price_unread' : 'offer';
 }
 
 /** Whether an offer was read, and if not, what stood in its place. */
-export function contentOf(scene: Scene): Judgement['content'] {
-  const { listing, passages, offer, deals } = scene;
-  const words = countWords(offer);
-  const hasOffer = showsOffer(scene);
-
-  if (listing.source === 'image') {
-    if ((listing.unread ?? 0) > MOST_UNREAD) return 'unclear_image';
-    if (!hasOffer && words < FEWEST_WORDS) return 'no_text';
-  } else {
-    if (isWall(scene, hasOffer)) return 'wall';
-    if (listing.extent === 'preview') return deals.length > 0 || hasOffer ? 'preview_only' : 'shell';
-
-    if (!hasOffer && !hasProse(offer) && words < FEWEST_PAGE_WORDS)
-      return listing.gates?.length ? 'wall' : 'shell';
-  }
-  if (isUnweighable(passages)) return 'unsupported_language';
-  return hasOffer ? 'offer' : 'no_offer';
+export function contentOf(subject: Subject, decisions: Decisions): Content {
+  const hasOffer = decisions.holds(OFFER, subject);
+  return subject.listing.source === 'image'
+    ? contentOfPicture(subject, hasOffer)
+    : contentOfPage(subject, hasOffer, decisions);
 }

@@ -1,3 +1,4 @@
+import { couldBeSameCurrency } from '../lexicon/prices.ts';
 import type { Block } from '../listing.ts';
 import type { Amount } from './amounts.ts';
 import { best } from './passages.ts';
@@ -5,6 +6,7 @@ import { best } from './passages.ts';
 /** One item's price, with the old price or stated cut that stands with it. */
 export interface Deal {
   asking: Amount;
+  former?: Amount;
   /** The amounts that show the cut, in reading order. */
   evidence: Amount[];
   percentOff: number;
@@ -12,14 +14,20 @@ export interface Deal {
   confirmed: boolean;
 }
 
+/** Percentage points. */
 const AGREEMENT = 3;
 const SEEMS_OLD = 0.4;
+/** Of a picture's width or height. */
+const MAX_GAP = 0.08;
+
+const inOneCurrency = ({ currency: a }: Amount, { currency: b }: Amount) =>
+  a !== undefined && b !== undefined && (a === b || couldBeSameCurrency(a, b));
 
 function areNear({ box: a }: Block, { box: b }: Block): boolean {
   if (!a || !b) return true;
   const gap = (from: 'x' | 'y', size: 'w' | 'h') =>
     Math.max(a[from] - b[from] - b[size], b[from] - a[from] - a[size]);
-  return gap('x', 'w') < 0.08 && gap('y', 'h') < 0.08;
+  return gap('x', 'w') < MAX_GAP && gap('y', 'h') < MAX_GAP;
 }
 
 /** How far apart two amounts stand; Infinity where they are not about one item. */
@@ -27,21 +35,24 @@ function distance(a: Amount, b: Amount): number {
   const [first, second] = [a.passage.block, b.passage.block];
   if (first === second) return Math.max(a.start - b.end, b.start - a.end);
   const blocksApart = Math.abs(a.passage.place - b.passage.place);
-  return first.group === second.group && blocksApart <= 2 && areNear(first, second)
+  return first.group === second.group &&
+    first.picture === second.picture &&
+    blocksApart <= 2 &&
+    areNear(first, second)
     ? 100 * blocksApart
     : Infinity;
 }
 
-const nearest = (to: Amount, among: Amount[]) => best(among, (other) => -distance(to, other), -Infinity);
+const nearest = (to: Amount, among: Amount[]) => best(among, (other) => -distance(to, other));
 
 const isAlone = ({ start, end, passage }: Amount) => end - start >= passage.block.text.length - 2;
 
 function touch(a?: Amount, b?: Amount): boolean {
-  if (!a || !b) return false;
+  if (!a || !b || !inOneCurrency(a, b)) return false;
   if (a.passage.block === b.passage.block) {
     return (
       a.passage.block.text.slice(a.end, b.start).trim() === '' ||
-      (a.passage === b.passage && a.oldness + b.oldness > SEEMS_OLD)
+      (a.passage === b.passage && a.scores.former + b.scores.former > SEEMS_OLD)
     );
   }
   return a.passage.block.box !== undefined && distance(a, b) === 100 && isAlone(a) && isAlone(b);
@@ -73,7 +84,9 @@ export function findDeals(found: Amount[]): Deal[] {
     const own = amounts.filter((amount) => owners.get(amount) === asking);
     const former = nearest(
       asking,
-      own.filter(({ kind, value }) => kind === 'former' && value > asking.value),
+      own.filter(
+        (other) => other.kind === 'former' && inOneCurrency(other, asking) && other.value > asking.value,
+      ),
     );
     const stated = nearest(
       asking,
@@ -81,13 +94,15 @@ export function findDeals(found: Amount[]): Deal[] {
     );
     const saved = nearest(
       asking,
-      own.filter(({ kind, currency }) => kind === 'saving' && currency),
+      own.filter((other) => other.kind === 'saving' && inOneCurrency(other, asking)),
     );
-    const full = former?.value ?? (saved && saved.value + asking.value);
+    const isComparable = asking.isAmbiguous === (former ?? saved)?.isAmbiguous;
+    const full = isComparable ? (former?.value ?? (saved && saved.value + asking.value)) : undefined;
     const cuts = [full && 100 * (1 - asking.value / full), stated?.value].filter((cut) => cut !== undefined);
     const used = [asking, former ?? saved, stated];
     return {
       asking,
+      former,
       evidence: amounts.filter((amount) => used.includes(amount)),
       // Where the two disagree, one is misread or mispaired, and the smaller wrongs nobody.
       percentOff: cuts.length ? Math.round(Math.min(...cuts)) : 0,

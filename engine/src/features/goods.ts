@@ -1,10 +1,14 @@
 import { findBrands, findMisspeltBrands } from '../lexicon/brands.ts';
 import { type KnownCost, knownCost } from '../lexicon/known-costs.ts';
-import { best, chanceOf, type Passage } from './passages.ts';
-import type { Scene } from './scene.ts';
+import type { Decision } from '../model/decision.ts';
+import type { Deal } from './deals.ts';
+import type { ItemAndPrice, ListingFeatures } from './index.ts';
+import { around, highest, REACH } from './measures.ts';
+import { best, type Passage, says } from './passages.ts';
 
 /** What kind of thing a price is for. */
 export interface Goods {
+  name: Passage;
   /** Of a brand that fakes go after. */
   isBranded: boolean;
   isElectronic: boolean;
@@ -13,67 +17,74 @@ export interface Goods {
   cost: KnownCost | null;
 }
 
-const NEAR_TITLE = 25;
-const LONGEST_BRAND_LINE = 24;
+const MAX_BRAND_LINE_LENGTH = 24;
+/** A brand that is also a word counts only this near the start of a title. */
+const TITLE_START = 12;
+const MAX_BLOCKS_ABOVE_PRICE = 4;
 
-/** A basket, a struck price or the like shows a shop, where a forum's seller only writes sentences. */
-function looksLikeShop({ offer, isCatalogue, isPrivate, listing }: Scene): boolean {
-  const sells = (passage: Passage) =>
-    chanceOf(passage, 'shop_account', 'dm_orders') > 0.7 || passage.is.buy > 0.7 || passage.block.struck;
-  return !isPrivate && (isCatalogue || listing.extent === 'preview' || offer.some(sells));
+/** Whether the goods are sold as new. A shop's are unless it says otherwise, and anyone else's are used. */
+export const NEW_GOODS: Decision<ItemAndPrice & { isPrivate: boolean; isCatalogue: boolean }> = {
+  name: 'newGoods',
+  features(listing) {
+    const { item, offer, isPrivate, isCatalogue, price } = listing;
+    const said = item ? around(item, listing, REACH.story) : offer;
+    const beside = item ? around(item, listing, REACH.near) : offer;
+    return {
+      for: {
+        titleSaysNew: item?.scores.new ?? 0,
+        textSaysNew: highest(said, 'new'),
+        hasBasket: highest(offer, 'basket'),
+        speaksAsShop: highest(offer, 'shop_account', 'dm_orders', 'official'),
+        hasStruckPrice: price?.former?.isStruck ?? false,
+        isCatalogue,
+      },
+      against: {
+        titleSaysUsed: item?.scores.used ?? 0,
+        saysUsedBeside: highest(beside, 'used'),
+        textSaysUsed: highest(said, 'used'),
+        isPrivate,
+      },
+    };
+  },
+};
+
+function nameOf(
+  deal: Deal,
+  { offer, item, price, isCatalogue, deals }: ListingFeatures,
+): Passage | undefined {
+  const { place, block } = deal.asking.passage;
+  const likeliest = (among: Passage[]) => best(among, ({ scores }) => scores.item);
+  if (deal === price && item && !isCatalogue) return item;
+  if (block.group !== undefined) return likeliest(offer.filter((other) => other.block.group === block.group));
+
+  // Any other price is for what is named between it and the price before.
+  const earlier = deals.findLast(({ asking }) => asking.passage.place < place)?.asking.passage.place ?? -1;
+  const from = Math.max(earlier, place - MAX_BLOCKS_ABOVE_PRICE);
+  return likeliest(offer.filter((other) => other.place <= place && other.place > from));
 }
 
-/** A shop's goods are new unless it says otherwise, and anyone else's are used. */
-export function isNew(scene: Scene): boolean {
-  const { offer, title } = scene;
-  if (title && (title.is.new > 0.6 || title.is.used > 0.85)) return title.is.new > title.is.used;
-  const said = offer.filter(
-    ({ studied, place }) => studied && Math.abs(place - (title?.place ?? place)) <= NEAR_TITLE,
-  );
-  const strongest = (label: 'new' | 'used') => Math.max(0, ...said.map(({ is }) => is[label]));
-  const [fresh, worn] = [strongest('new'), strongest('used')];
-  return looksLikeShop(scene) ? worn < 0.9 || fresh > Math.min(0.95, worn) : fresh > Math.max(0.7, worn);
-}
-
-function namingPassage({ offer, title, isCatalogue, deals }: Scene, price: Passage): Passage | undefined {
-  const { group } = price.block;
-  const mostLikeItem = (among: Passage[], floor: number) => best(among, ({ is }) => is.item, floor);
-  if (isCatalogue && group !== undefined)
-    return mostLikeItem(
-      offer.filter(({ block }) => block.group === group),
-      0,
-    );
-  if (title && deals.every(({ asking }) => asking.passage.place >= price.place)) return title;
-
-  // A later price is for what is named between it and the price before.
-  const earlier =
-    deals.findLast(({ asking }) => asking.passage.place < price.place)?.asking.passage.place ?? -1;
-  return mostLikeItem(
-    offer.filter(({ place }) => place <= price.place && place > Math.max(earlier, price.place - 3)),
-    0.5,
-  );
-}
-
-export function goodsAt(scene: Scene, price: Passage): Goods {
-  const named = namingPassage(scene, price) ?? price;
+export function goodsNamed(name: Passage, { listing }: ListingFeatures): Goods {
+  if (says(name, 'accessory'))
+    return { name, isElectronic: false, isBranded: false, isTopEnd: false, cost: null };
   // Shops often set the brand on a line of its own above the title.
-  const above = scene.listing.blocks[named.place - 1];
-  const brandLine =
-    above?.role === 'main' && !/\d/.test(above.text) && above.text.length <= LONGEST_BRAND_LINE
-      ? `${above.text} `
-      : '';
-  const text = named.is.item > 0.5 ? brandLine + named.text : `${named.text} ${price.block.text}`;
-  if (named.is.accessory > 0.5) return { isElectronic: false, isBranded: false, isTopEnd: false, cost: null };
+  const above = listing.blocks[name.place - 1];
+  const isBrandLine =
+    above?.role === 'main' && !/\d/.test(above.text) && above.text.length <= MAX_BRAND_LINE_LENGTH;
+  const text = isBrandLine ? `${above.text} ${name.text}` : name.text;
 
-  const cost = knownCost(text);
-  const brands = [...findBrands(text), ...findMisspeltBrands(text)]
-    .filter(({ brand, start }) => !brand.isWord || (brand.isFamous && start < 12))
+  const cost = knownCost(name.text) ?? knownCost(text);
+  const tiers = [...findBrands(text), ...findMisspeltBrands(text)]
+    .filter(({ brand, start }) => !brand.isWord || (brand.isFamous && start < TITLE_START))
     .map(({ brand }) => brand.tier);
-  const isBranded = cost !== null || brands.some((tier) => tier !== 'everyday');
+  const isBranded = cost !== null || tiers.some((tier) => tier !== 'everyday');
   return {
+    name,
     isBranded,
-    isElectronic: named.is.flagship + named.is.electronics > 0.7,
-    isTopEnd: (isBranded && named.is.flagship > 0.6) || (brands.includes('luxury') && named.is.luxury > 0.3),
+    isElectronic: says(name, 'flagship', 'electronics'),
+    isTopEnd: (isBranded && says(name, 'flagship')) || (tiers.includes('luxury') && says(name, 'luxury')),
     cost,
   };
 }
+
+export const goodsOf = (deal: Deal, features: ListingFeatures): Goods =>
+  goodsNamed(nameOf(deal, features) ?? deal.asking.passage, features);

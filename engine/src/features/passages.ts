@@ -1,44 +1,62 @@
 import type { Block, Role, Span } from '../listing.ts';
 import type { Label, Scores } from '../model/labels.ts';
-import { clip } from './quotes.ts';
+import { answerInput } from '../model/model-input.ts';
+import { wordsIn } from './quotes.ts';
+import { splitSentences } from './sentences.ts';
 
-/** A sentence or short line: the unit that the classifier weighs and that a flag quotes. */
+/** A sentence or short line: the unit that the classifier scores and that a flag quotes. */
 export interface Passage extends Span {
   text: string;
+  /** What the classifier is given: the text, after the buyer's question if it answers one. */
+  input: string;
   block: Block;
   /** The block's place in the listing. */
   place: number;
+  /** The passage's own place among the listing's passages. */
+  index: number;
   /** The block's role, refined by the words. */
   role: Role;
-  is: Scores;
-  /** What its words alone suggest, which is a second opinion where it was also studied. */
-  skimmed: Scores;
-  /** False where the classifier only skimmed it, which is too little to raise a flag on. */
-  studied: boolean;
+  /** From the encoder where `isEncoded`, and otherwise the lexical ones. */
+  scores: Scores;
+  lexicalScores: Scores;
+  isEncoded: boolean;
+  /** Where it could be a finding: its scores when read with the passage before, the one after, and both. */
+  windows: Scores[];
+  /** Where it is urgent or speaks of a risky payment: its parts, which may each say something else. */
+  clauses: { text: string; scores: Scores }[];
 }
 
-const LONGEST_PASSAGE = 280;
+export type UnscoredPassage = Pick<Passage, keyof Span | 'text' | 'input' | 'block' | 'place' | 'role'>;
 
-/** A full stop before a figure, or after a short word, is often an abbreviation's: "Rs. 499", "incl. tax". */
-const BREAK =
-  /(?<=[\p{L}\p{N})"”]{5}\.(?!\s\d)|(?:\p{L}{3}|\s\p{Ll}{2}|[\d€%)])\.(?=\s\p{Lu})|[!?…])\s+|\s[·•|]\s/gu;
+/** Longer sentences make sense without the question, which would only blur them. */
+const MAX_ANSWER_WORDS = { first: 10, later: 4 };
 
-export function splitBlock({ text }: Block): Span[] {
-  const spans: Span[] = [];
-  let start = 0;
-  const closeAt = (end: number) => {
-    while (start < end) {
-      const length = clip(text.slice(start, end), LONGEST_PASSAGE).length;
-      spans.push({ start, end: start + length });
-      start += length + (text[start + length] === ' ' ? 1 : 0);
-    }
-  };
-  for (const { index, 0: gap } of text.matchAll(BREAK)) {
-    closeAt(index);
-    start = index + gap.length;
-  }
-  closeAt(text.length);
-  return spans.filter((span) => /[\p{L}\p{N}]/u.test(text.slice(span.start, span.end)));
+/** What the classifier is given for a seller's words in a chat. */
+export function inputOf(answer: string, question: string | undefined, isFirst: boolean): string {
+  const isShort = wordsIn(answer).length <= MAX_ANSWER_WORDS[isFirst ? 'first' : 'later'];
+  return question && isShort ? answerInput(question, answer) : answer;
+}
+
+export function splitBlocks(blocks: Block[]): UnscoredPassage[] {
+  let question: string | undefined;
+  return blocks.flatMap((block, place) => {
+    const { role } = block;
+    if (role === 'address' || role === 'chrome') return [];
+    if (role === 'buyer') question = block.text;
+    return splitSentences(block.text).map(({ start, end }) => {
+      const text = block.text.slice(start, end);
+      const isFirst = start === 0 && blocks[place - 1]?.role !== 'seller';
+      return {
+        start,
+        end,
+        text,
+        input: role === 'seller' ? inputOf(text, question, isFirst) : text,
+        block,
+        place,
+        role,
+      };
+    });
+  });
 }
 
 /** The passages of each block, in order. */
@@ -51,11 +69,25 @@ export function byBlock(passages: Passage[]): Passage[][] {
   return groups;
 }
 
-export const chanceOf = ({ is }: { is: Scores }, ...labels: Label[]): number =>
-  labels.reduce((sum, label) => sum + is[label], 0);
+const SELLERS_ROLES: Role[] = ['main', 'seller', 'preview', 'header', 'footer'];
 
-/** The item that scores highest, if any reaches the floor. */
-export function best<T>(items: T[], score: (item: T) => number, floor: number): T | undefined {
+/** Whether the seller or shop says it, and not a customer, an advert or a menu. Print on a screenshot's photo counts. */
+export const isSellers = ({ role, block }: Pick<Passage, 'role' | 'block'>): boolean =>
+  (!block.isAlt || block.box !== undefined) && SELLERS_ROLES.includes(role);
+
+/** The probability of any of the labels. */
+export function chanceOf(scores: Scores, labels: readonly Label[]): number {
+  let sum = 0;
+  for (const label of labels) sum += scores[label];
+  return Math.min(1, sum);
+}
+
+/** Whether it is more likely than not that one of the labels fits. */
+export const says = ({ scores }: { scores: Scores }, ...labels: Label[]): boolean =>
+  chanceOf(scores, labels) > 0.5;
+
+/** The item that scores highest, if any passes the floor. */
+export function best<T>(items: T[], score: (item: T) => number, floor = -Infinity): T | undefined {
   let winner: T | undefined;
   for (const item of items) {
     const value = score(item);

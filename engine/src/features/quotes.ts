@@ -9,7 +9,7 @@ export function clip(text: string, length = MAX_QUOTE_LENGTH): string {
 }
 
 /** A span with enough whole words around it to make sense. */
-export function around(text: string, { start, end }: Span, reach = 40): string {
+export function withContext(text: string, { start, end }: Span, reach = 40): string {
   if (text.length <= 2 * reach + end - start) return clip(text);
   const from = start <= reach ? 0 : Math.min(start, text.indexOf(' ', start - reach) + 1 || start);
   const to = end + reach >= text.length ? text.length : Math.max(end, text.lastIndexOf(' ', end + reach));

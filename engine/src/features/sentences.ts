@@ -1,4 +1,4 @@
-import { QUOTE_MAX_LENGTH } from '#contract';
+import { MAX_QUOTE_LENGTH } from '#contract';
 import type { Span } from '../listing.ts';
 import { clip } from './quotes.ts';
 
@@ -9,8 +9,8 @@ const UP_TO_LAST_PAUSE = /^.{60,}(?:[,;.]| [-–—])(?= )/su;
 
 /** Where a sentence that is too long to quote is cut: at a pause if it has one. */
 function firstPartOf(sentence: string): string {
-  if (sentence.length <= QUOTE_MAX_LENGTH) return sentence;
-  return UP_TO_LAST_PAUSE.exec(sentence.slice(0, QUOTE_MAX_LENGTH))?.[0] ?? clip(sentence);
+  if (sentence.length <= MAX_QUOTE_LENGTH) return sentence;
+  return UP_TO_LAST_PAUSE.exec(sentence.slice(0, MAX_QUOTE_LENGTH))?.[0] ?? clip(sentence);
 }
 
 /** A text's sentences and short lines, each short enough to quote. */

@@ -1,30 +1,31 @@
-import type { Multiply } from './matrix.ts';
 import { ENCODER_WIDTH as WIDTH } from './encoder-model.ts';
-import { OUTPUT_COUNT, OUTPUTS, type Scores } from './labels.ts';
+import { OUTPUT_COUNT, OUTPUTS, type Scores, scoresOver } from './labels.ts';
+import type { Multiply } from './matrix.ts';
 
-/** Detectors look at every token; the strongest response of each, over the passage, feeds the answers. */
+/** A layer of ReLU units over each token, max-pooled over the passage, and a softmax for each question. */
 export interface Head {
   /** One array holding all of the parts below, as it is stored. */
   values: Float32Array;
-  detectors: Float32Array;
-  detectorBias: Float32Array;
-  outputs: Float32Array;
+  hiddenWeights: Float32Array;
+  hiddenBias: Float32Array;
+  outputWeights: Float32Array;
   outputBias: Float32Array;
 }
 
-export const headSize = (detectors: number): number => detectors * (WIDTH + 1 + OUTPUT_COUNT) + OUTPUT_COUNT;
+const VALUES_PER_UNIT = WIDTH + 1 + OUTPUT_COUNT;
+const PASSAGES_AT_ONCE = 64;
+
+export const headSize = (units: number): number => units * VALUES_PER_UNIT + OUTPUT_COUNT;
 
 export function headOver(values: Float32Array): Head {
-  const count = (values.length - OUTPUT_COUNT) / (WIDTH + 1 + OUTPUT_COUNT);
-  if (!Number.isInteger(count))
-    throw new Error('The stored heads do not fit the labels. Run `npm run train`.');
+  const units = (values.length - OUTPUT_COUNT) / VALUES_PER_UNIT;
   let end = 0;
   const take = (length: number) => values.subarray(end, (end += length));
   return {
     values,
-    detectors: take(count * WIDTH),
-    detectorBias: take(count),
-    outputs: take(OUTPUT_COUNT * count),
+    hiddenWeights: take(units * WIDTH),
+    hiddenBias: take(units),
+    outputWeights: take(OUTPUT_COUNT * units),
     outputBias: take(OUTPUT_COUNT),
   };
 }
@@ -35,58 +36,61 @@ export function joined(parts: Float32Array[]): Float32Array {
   return whole;
 }
 
-/** Each detector's strongest response in each passage, and the token that gave it. */
-export async function detect(head: Head, tokens: Float32Array, lengths: number[], multiply: Multiply) {
-  const { detectorBias } = head;
-  const count = detectorBias.length;
-  const responses = await multiply(tokens, head.detectors, WIDTH);
-  const strongest = new Float32Array(lengths.length * count);
-  const winners = new Int32Array(strongest.length);
-  let token = 0;
-  lengths.forEach((length, passage) => {
-    for (const end = token + length; token < end; token++) {
-      for (let d = 0, at = passage * count; d < count; d++, at++) {
-        const response = responses[token * count + d]! + detectorBias[d]!;
-        if (response <= strongest[at]!) continue;
-        strongest[at] = response;
-        winners[at] = token;
+/** Each unit's highest activation in each passage, and the token that gave it. */
+export async function pool(head: Head, tokens: Float32Array, lengths: number[], multiply: Multiply) {
+  const { hiddenBias } = head;
+  const units = hiddenBias.length;
+  const products = await multiply(tokens, head.hiddenWeights, WIDTH);
+  const pooled = new Float32Array(lengths.length * units);
+  const argmax = new Int32Array(pooled.length);
+  for (let passage = 0, token = 0; passage < lengths.length; passage++) {
+    for (const end = token + lengths[passage]!; token < end; token++) {
+      for (let unit = 0, at = passage * units; unit < units; unit++, at++) {
+        const activation = products[token * units + unit]! + hiddenBias[unit]!;
+        if (activation <= pooled[at]!) continue;
+        pooled[at] = activation;
+        argmax[at] = token;
       }
     }
-  });
-  return { strongest, winners };
+  }
+  return { pooled, argmax };
 }
 
 /** A row of probabilities for each passage, summing to one within each question. */
-export async function answer(head: Head, strongest: Float32Array, multiply: Multiply): Promise<Float32Array> {
-  const rows = await multiply(strongest, head.outputs, head.detectorBias.length);
+export async function probabilitiesOf(
+  head: Head,
+  pooled: Float32Array,
+  multiply: Multiply,
+): Promise<Float32Array> {
+  const rows = await multiply(pooled, head.outputWeights, head.hiddenBias.length);
   for (let row = 0; row < rows.length; row += OUTPUT_COUNT) {
     for (const { offset, labels } of OUTPUTS) {
-      const slots = rows.subarray(row + offset, row + offset + labels.length + 1);
-      const logits = slots.map((value, i) => value + head.outputBias[offset + i]!);
-      const top = Math.max(...logits);
-      const weights = logits.map((logit) => Math.exp(logit - top));
-      const total = weights.reduce((sum, weight) => sum + weight);
-      slots.set(weights.map((weight) => weight / total));
+      const [from, to] = [row + offset, row + offset + labels.length + 1];
+      let top = -Infinity;
+      let total = 0;
+      for (let at = from; at < to; at++) top = Math.max(top, (rows[at]! += head.outputBias[at - row]!));
+      for (let at = from; at < to; at++) total += rows[at] = Math.exp(rows[at]! - top);
+      for (let at = from; at < to; at++) rows[at]! /= total;
     }
   }
   return rows;
 }
 
-const PASSAGES_AT_ONCE = 128;
-
-export async function score(head: Head, passages: Float32Array[], multiply: Multiply): Promise<Scores[]> {
+/** `vectorsOf` is asked for a few passages at a time, so that a long page's vectors are never all in memory. */
+export async function score<Item>(
+  head: Head,
+  items: Item[],
+  vectorsOf: (item: Item) => Float32Array,
+  multiply: Multiply,
+): Promise<Scores[]> {
   const scores: Scores[] = [];
-  while (scores.length < passages.length) {
-    const batch = passages.slice(scores.length, scores.length + PASSAGES_AT_ONCE);
+  while (scores.length < items.length) {
+    const batch = items.slice(scores.length, scores.length + PASSAGES_AT_ONCE).map(vectorsOf);
     const lengths = batch.map((vectors) => vectors.length / WIDTH);
-    const { strongest } = await detect(head, joined(batch), lengths, multiply);
-    const rows = await answer(head, strongest, multiply);
-    for (let row = 0; row < rows.length; row += OUTPUT_COUNT) {
-      const entries = OUTPUTS.flatMap(({ offset, labels }) =>
-        labels.map((label, i) => [label, rows[row + offset + i + 1]]),
-      );
-      scores.push(Object.fromEntries(entries) as Scores);
-    }
+    const { pooled } = await pool(head, joined(batch), lengths, multiply);
+    const rows = await probabilitiesOf(head, pooled, multiply);
+    for (let row = 0; row < rows.length; row += OUTPUT_COUNT)
+      scores.push(scoresOver(rows.subarray(row, row + OUTPUT_COUNT)));
   }
   return scores;
 }

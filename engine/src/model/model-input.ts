@@ -28,3 +28,16 @@ export function amountInput(marked: string): string {
     .replace(/\d[\d.,]*/g, '9')
     .trim();
 }
+
+export const ANSWER_MARK = ' → ';
+const MAX_QUESTION_LENGTH = 100;
+
+/** A seller's words in a chat, after the end of what the buyer last said. */
+export const answerInput = (question: string, answer: string): string =>
+  question.slice(-MAX_QUESTION_LENGTH) + ANSWER_MARK + answer;
+
+/** Neighbouring passages as one text. Lines that end without a mark get a full stop, as their break is one. */
+export const windowInput = (texts: string[]): string =>
+  texts
+    .map((text, index) => (index < texts.length - 1 && /[\p{L}\p{N}]$/u.test(text) ? `${text}.` : text))
+    .join(' ');

@@ -1,27 +1,54 @@
-import { bySeverity, type Severity } from '#contract';
-import { inDollars } from '../lexicon/prices.ts';
-import type { Amount } from '../features/amounts.ts';
+import { bySeverity } from '#contract';
 import type { Deal } from '../features/deals.ts';
-import { type Goods, goodsAt, isNew } from '../features/goods.ts';
-import type { Finding } from '../verdict/judgement.ts';
+import { goodsOf } from '../features/goods.ts';
+import type { ListingFeatures } from '../features/index.ts';
+import { around, highest, oddsOf, REACH } from '../features/measures.ts';
+import { chanceOf } from '../features/passages.ts';
 import { clip } from '../features/quotes.ts';
-import type { Scene } from '../features/scene.ts';
-import { hasThirdPartySeller } from '../features/seller.ts';
+import type { Decision } from '../model/decision.ts';
 import { citing } from './cite.ts';
-import { giveaway } from './giveaway.ts';
+import type { Citation, Finding, Signal } from './finding.ts';
+import { CUT, faultOfDeal } from './severity.ts';
 
-const category = 'implausible_discount';
-const DEEP_CUT = 70;
-const TOP_END_CUT = 50;
-const STOREWIDE = { cut: 60, goods: 5 };
-/** Of the lowest plausible price when new. */
-const SMALL_FRACTION = { new: 0.33, used: 0.15 };
-/** Unbranded electronics that never cost this much are gadgets. */
-const GADGET_DOLLARS = 150;
-const NEAR_TITLE = 30;
-const LEAST_OCR_CONFIDENCE = 0.5;
+const STOREWIDE_GOODS = 5;
+/** A quote of the amounts takes in their whole lines where that adds no more than this. */
+const MAX_ADDED_LENGTH = 25;
 
-function quoteOf({ evidence, asking }: Deal): Pick<Finding, 'quote' | 'block'> {
+/** Which deals' amounts are what they seem: the whole price of the goods named, and the same goods' old price. */
+export const FULL_PRICE: Decision<Deal, ListingFeatures> = {
+  name: 'fullPrice',
+  features(deal, features) {
+    const { asking, former, confirmed, percentOff } = deal;
+    const { name } = goodsOf(deal, features);
+    const isPartial = (reach: number) =>
+      highest(around(asking.passage, features, reach), 'not_full_price', 'auction', 'subscription');
+    return {
+      for: {
+        readsAsAsking: oddsOf(asking.scores, ['asking']),
+        showsCut: percentOff > 0,
+        oldPriceIsMarked: former ? Math.max(+former.isStruck, former.scores.former) : 0,
+        isConfirmed: confirmed,
+        namesGoods: name.scores.item,
+        soldAsNew: Math.max(
+          name.scores.new,
+          highest(around(asking.passage, features, REACH.near), 'new', 'basket'),
+        ),
+        isNew: features.isNew,
+      },
+      against: {
+        lineIsPartial: chanceOf(asking.passage.scores, ['side_price', 'not_full_price', 'up_to']),
+        nameIsPartial: chanceOf(name.scores, ['not_full_price', 'accessory']),
+        partialBeside: isPartial(REACH.beside),
+        partialNear: isPartial(REACH.near),
+        isPrivate: features.isPrivate,
+        isPlaceholderPrice: asking.value <= 1,
+        offersNothing: features.content === 'no_offer',
+      },
+    };
+  },
+};
+
+function citeDeal({ evidence, asking }: Deal): Citation {
   const beside = evidence.filter(({ passage }) => Math.abs(passage.place - asking.passage.place) <= 1);
   const first = beside[0]!;
   const last = beside.findLast(({ passage }) => passage.place - first.passage.place <= 1)!;
@@ -31,106 +58,27 @@ function quoteOf({ evidence, asking }: Deal): Pick<Finding, 'quote' | 'block'> {
       ? block.text.slice(first.start, last.end)
       : `${block.text.slice(first.start)} ${last.passage.block.text.slice(0, last.end)}`;
   const whole = citing(first.passage, last.passage);
-  return whole.quote.length <= quote.length + 25 && whole.quote.includes(quote)
+  return whole.quote.length <= quote.length + MAX_ADDED_LENGTH && whole.quote.includes(quote)
     ? whole
     : { block, quote: clip(quote) };
 }
 
-const isUnsure = ({ passage, start, end }: Amount) =>
-  passage.block.words?.some(
-    (word) => word.start < end && start < word.end && word.confidence < LEAST_OCR_CONFIDENCE,
-  );
-
-function severityOfCut(
-  percentOff: number,
-  dollars: number,
-  goods: Goods,
-  scene: Scene,
-): Severity | undefined {
-  const { retailer } = scene;
-  if (retailer) {
-    if (percentOff < DEEP_CUT) return undefined;
-    const isThirdParty = retailer.marketplace && (scene.isPrivate || hasThirdPartySeller(scene));
-    return isThirdParty && goods.isBranded ? 'high' : 'low';
-  }
-  const isValuable =
-    goods.isBranded || (goods.isElectronic && dollars / (1 - percentOff / 100) >= GADGET_DOLLARS);
-  if (percentOff >= DEEP_CUT) return isValuable ? 'high' : 'medium';
-  return percentOff >= TOP_END_CUT && goods.isTopEnd ? 'medium' : undefined;
+function storewideCuts({ deals, isCatalogue, isNew, retailer }: ListingFeatures): Finding[] {
+  const deep = deals.filter(({ percentOff }) => percentOff >= CUT.storewide);
+  if (retailer || !isNew || !isCatalogue || deep.length < STOREWIDE_GOODS) return [];
+  return [{ kind: 'storewide_discounts', severity: 'medium', ...citeDeal(deep[0]!) }];
 }
 
-function weighDeal(deal: Deal, scene: Scene, goodsAreNew: boolean): Finding[] {
-  const { asking, percentOff } = deal;
-  const goods = goodsAt(scene, asking.passage);
-  const dollars = inDollars(asking.value, asking.currency!, scene.listing.url ?? undefined);
-  const isFraction =
-    goods.cost &&
-    dollars &&
-    (goodsAreNew || goods.isTopEnd) &&
-    dollars < goods.cost.dollars * SMALL_FRACTION[goodsAreNew ? 'new' : 'used'];
-  // A misread digit could invent the cut, unless something else bears it out.
-  const mayBeMisread = !deal.confirmed && deal.evidence.some(isUnsure);
-  const softened = (severity: Severity) => (severity === 'high' && mayBeMisread ? 'medium' : severity);
-
-  const ofCut = goodsAreNew ? severityOfCut(percentOff, dollars ?? 0, goods, scene) : undefined;
-  if (isFraction && ofCut !== 'high' && scene.retailer?.marketplace !== false) {
-    return [
-      {
-        category,
-        severity: softened(goodsAreNew ? 'high' : 'medium'),
-        ...quoteOf(deal),
-        summaryKey: 'price_too_low',
-      },
-    ];
-  }
-  if (!ofCut) return [];
-  return [
-    {
-      category,
-      severity: softened(ofCut),
-      ...quoteOf(deal),
-      summaryKey: 'deep_discount',
-      summaryParams: { percent: percentOff },
-    },
-  ];
-}
-
-function storewideCuts({ deals, isCatalogue, retailer }: Scene): Finding[] {
-  const deep = deals.filter(({ percentOff }) => percentOff >= STOREWIDE.cut);
-  if (retailer || deep.length < STOREWIDE.goods || (!isCatalogue && deep.length < 0.8 * deals.length))
-    return [];
-  return [
-    {
-      category,
-      severity: 'medium',
-      ...quoteOf(deep[0]!),
-      summaryKey: 'deep_discount',
-      summaryParams: { percent: deep[0]!.percentOff },
-    },
-  ];
-}
-
-/** The deals that are the offer: every tile of a catalogue, or else those that stand with the title. */
-function dealsOnOffer({ deals, isCatalogue, title, listing }: Scene): Deal[] {
-  if (isCatalogue) return deals;
-  const own = deals.filter(
-    ({ asking: { passage } }) => Math.abs(passage.place - (title ?? passage).place) <= NEAR_TITLE,
-  );
-  const afterTitle = own.filter(
-    ({ asking }) => listing.source === 'image' || asking.passage.place >= (title?.place ?? 0) - 3,
-  );
-  return afterTitle.filter(
-    (deal, index) =>
-      index === 0 || (index < 3 && deal.percentOff > 0 && deal.asking.passage.block.group === undefined),
-  );
-}
-
-export function implausibleDiscount(scene: Scene): Finding[] {
-  const goodsAreNew = isNew(scene);
-  const findings = [
-    ...giveaway(scene),
-    ...dealsOnOffer(scene).flatMap((deal) => weighDeal(deal, scene, goodsAreNew)),
-    ...(goodsAreNew ? storewideCuts(scene) : []),
-  ];
-  return findings.sort(bySeverity).slice(0, 1);
-}
+export const implausibleDiscount: Signal = (features, decisions) => {
+  const { isCatalogue, deals, price } = features;
+  const onOffer = isCatalogue ? deals : price ? [price] : [];
+  const faulty = onOffer.filter((deal) => faultOfDeal(deal, features));
+  const findings = decisions
+    .rank(FULL_PRICE, faulty, features)
+    .map((deal): Finding => ({
+      ...faultOfDeal(deal, features)!,
+      ...citeDeal(deal),
+      summaryParams: { percent: deal.percentOff || undefined },
+    }));
+  return [...storewideCuts(features), ...findings].sort(bySeverity).slice(0, 1);
+};

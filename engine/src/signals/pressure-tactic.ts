@@ -1,93 +1,130 @@
-import type { Finding } from '../verdict/judgement.ts';
-import { best, type Passage } from '../features/passages.ts';
-import { type Reading, TIMER, urgencyOf } from '../features/reread.ts';
-import type { Scene } from '../features/scene.ts';
-import { citing } from './cite.ts';
+import type { ListingFeatures } from '../features/index.ts';
+import { around, claimOdds, closeness, fullness, highest, oddsOf, REACH } from '../features/measures.ts';
+import { best, chanceOf, type Passage, says } from '../features/passages.ts';
+import { TIMER, URGENCY } from '../features/topics.ts';
+import { candidatesFor, neighboursOf } from '../features/windows.ts';
+import type { Decision } from '../model/decision.ts';
+import type { Scores } from '../model/labels.ts';
+import { citing, citingWith } from './cite.ts';
+import { onlyReported } from './claims.ts';
+import type { Citation, Finding, Signal } from './finding.ts';
+import { pressureSeverity } from './severity.ts';
 
-const KINDS = ['deadline', 'low_stock', 'in_demand'] as const;
-const SURE = 0.8;
-const NEAR_BIDS = 5;
-const ENDS_IN_DURATION = /\p{L}\S* \d{1,2}:\d\d$/u;
+const NOTE_LABELS = ['deadline', 'low_stock', 'in_demand'] as const;
+const WITH_SECONDS = /\d ?: ?\d\d ?: ?\d\d|\d ?s(?:e[cgk]\p{L}*)?\b|\b\d\d \d\d \d\d\b/iu;
+const TIME_OF_DAY = /\d ?(?:[ap]\.?m|uhr|uur)\b|\d\d?[:.h]\d\d ?(?:[-–]|to|bis|à|a) ?\d/i;
 
-const hasWords = (text: string) =>
-  (text.replace(/\d+[ :]*\p{L}*/gu, '').match(/\p{L}{2,}/gu)?.length ?? 0) > 0;
+/** Words of its own, besides the timer's units. */
+const hasWords = ({ text }: Passage) => /\p{L}{2}/u.test(text.replace(/\d+[ :]*\p{L}*/gu, ''));
 
-/** A timer with words that tie it to the offer: in its own passage, or in the one that leads into it. */
-function findCountdown(said: Passage[], { pairs, bar }: Scene): Passage[] | undefined {
-  const readings = said
-    // A timer at zero is a widget that its script has not started, and may never show.
-    .filter(({ text, block }) => TIMER.test(text) && (block.box || /[1-9]/.test(text)))
-    .flatMap((timer): Reading[] => {
-      const around = pairs.filter(({ passages }) => passages.includes(timer));
+const inOtherTile = ({ block }: Passage, { isCatalogue, item }: ListingFeatures) =>
+  !isCatalogue && !block.box && block.group !== undefined && block.group !== item?.block.group;
 
-      const own = { text: timer.text, passages: [timer], is: timer.is };
-      // "Order within 02:10:00" may say "for delivery tomorrow" only on the next line.
-      const isExplained = around.some(
-        ({ passages, is }) =>
-          passages[0] === timer && is.calm_time > 0.9 && /^\p{Ll}/u.test(passages[1]!.text),
-      );
-      if (hasWords(timer.text)) return isExplained ? [] : [own];
-      if (around.some(({ passages }) => passages[0] !== timer && passages[0]!.is.calm_time > SURE)) return [];
-      return around.filter(({ passages }) =>
-        passages.some((other) => other !== timer && urgencyOf(other) > 0.3),
-      );
-    });
-  return best(readings, ({ is }) => is.countdown + is.deadline, Math.max(0.7, bar - 0.1))?.passages;
-}
+/** Which timer counts down on the offer. */
+export const COUNTDOWN: Decision<Passage, ListingFeatures> = {
+  name: 'countdown',
+  features(passage, features) {
+    const { text, scores, block, role } = passage;
+    const beside = around(passage, features, REACH.beside).filter((other) => other !== passage);
+    const isBare = !hasWords(passage);
+    const toPrice = features.price ? closeness(features.price.asking.passage.place - passage.place, 3) : 0;
+    return {
+      for: {
+        ...claimOdds(passage, ['countdown', 'deadline']),
+        showsSeconds: WITH_SECONDS.test(text),
+        bareBesideUrgency: isBare && highest(beside, ...URGENCY),
+        bareBesidePrice: isBare && toPrice,
+        nearPrice: toPrice,
+      },
+      against: {
+        ...onlyReported(passage, features),
+        readsAsCalm: scores.calm_time,
+        calmInContext: Math.max(0, ...passage.windows.map((window) => window.calm_time)),
+        bareBesideCalm: isBare && highest(beside, 'calm_time'),
+        inAuction: highest(around(passage, features, REACH.near), 'auction'),
+        amongTimes: fullness(beside.filter((other) => TIMER.test(other.text)).length, 2),
+        isTimeOfDay: TIME_OF_DAY.test(text),
+        isInChat: role === 'seller',
+        inOtherTile: inOtherTile(passage, features),
+        isLong: fullness(Math.max(0, block.text.length - 80), 120),
+      },
+    };
+  },
+};
 
-export function pressureTactic(scene: Scene): Finding[] {
-  const { passages, offer, clauses, retailer, isCatalogue, bar } = scene;
-  const shown = [...passages.filter(({ role, block }) => role === 'header' && !block.isAlt), ...offer].filter(
-    ({ studied, block }) => studied && (isCatalogue || block.group === undefined || block.box),
-  );
-  // An auction's clock is how the sale works.
-  const isAuctionTime = (passage: Passage) =>
-    passage.is.countdown + passage.is.deadline > 0.5 &&
-    offer.some(({ is, place }) => is.auction > 0.7 && Math.abs(place - passage.place) <= NEAR_BIDS);
-  const durations = shown.filter(({ text }) => ENDS_IN_DURATION.test(text));
-  const isTrack = (passage: Passage) =>
-    durations.includes(passage) &&
-    durations.filter(({ place }) => Math.abs(place - passage.place) <= 2).length >= 3;
-  const said = shown.filter((passage) => !isAuctionTime(passage) && !isTrack(passage));
-  const countdown = findCountdown(said, scene);
+/** Which passages claim low stock, high demand or a near deadline. */
+export const PRESSURE_NOTE: Decision<Passage, ListingFeatures> = {
+  name: 'pressureNote',
+  features(passage, features) {
+    const { scores, lexicalScores, clauses, block, role } = passage;
+    return {
+      for: {
+        alone: oddsOf(scores, URGENCY),
+        lexical: oddsOf(lexicalScores, URGENCY),
+        clearestClause: Math.max(...[passage, ...clauses].map((part) => oddsOf(part.scores, URGENCY))),
+        hasFigure: /\d/.test(passage.text),
+      },
+      against: {
+        ...onlyReported(passage, features),
+        onlyLeadsIntoTimer: scores.countdown,
+        endsAuction: scores.deadline * highest(around(passage, features, REACH.near), 'auction'),
+        inOtherTile: inOtherTile(passage, features),
+        inFooter: role === 'footer',
+        isPrivate: features.isPrivate,
+        isLong: fullness(Math.max(0, block.text.length - 80), 120),
+      },
+    };
+  },
+};
 
-  const kindOf = ({ is }: Pick<Passage, 'is'>) =>
-    best([...KINDS], (kind) => is[kind] + (kind === 'deadline' ? is.countdown : 0), 0)!;
-  const notes = said
-    .filter((passage) => !countdown?.includes(passage))
-    .flatMap((passage) => {
-      const parts = clauses.filter(
-        (clause) => clause.passages[0] === passage && urgencyOf(clause) > Math.max(0.9, bar),
-      );
-      const isMixed = new Set(parts.map(kindOf)).size > 1;
-      if (isMixed)
-        return parts.map((part) => ({
-          kind: kindOf(part),
-          chance: urgencyOf(part),
-          cited: { quote: part.text, block: passage.block },
-        }));
-      // A plain clause can get lost in a long sentence, so each has a say.
-      const chance = parts[0] ? (urgencyOf(passage) + 2 * urgencyOf(parts[0])) / 3 : urgencyOf(passage);
-      // The words that lead into a timer say little without one.
-      const doubt = TIMER.test(passage.text) ? 0 : 0.1 * passage.is.countdown;
-      return chance - doubt > Math.max(SURE, bar)
-        ? [{ kind: kindOf(parts[0] ?? passage), chance, cited: citing(passage) }]
-        : [];
-    });
-  const distinct = KINDS.filter((kind) => !countdown || kind !== 'deadline').flatMap(
-    (kind) =>
-      best(
-        notes.filter((note) => note.kind === kind),
-        ({ chance }) => chance,
-        0,
-      )?.cited ?? [],
-  );
+const labelOf = (scores: Scores) =>
+  best([...NOTE_LABELS], (label) => scores[label] + (label === 'deadline' ? scores.countdown : 0))!;
 
-  const severity = !retailer && (countdown || distinct.length > 1) ? 'medium' : 'low';
-  return [...(countdown ? [citing(countdown[0]!, countdown[1])] : []), ...distinct].map((cited) => ({
-    category: 'pressure_tactic',
-    severity,
-    ...cited,
-    summaryKey: 'pressure',
+/** A sentence that presses in two ways is two notes. */
+function notesIn(passage: Passage): { label: string; citation: Citation }[] {
+  const urgent = passage.clauses.filter((clause) => says(clause, ...URGENCY));
+  const isMixed = new Set(urgent.map(({ scores }) => labelOf(scores))).size > 1;
+  if (!isMixed) return [{ label: labelOf(passage.scores), citation: citing(passage) }];
+  return urgent.map(({ text, scores }) => ({
+    label: labelOf(scores),
+    citation: { quote: text, block: passage.block },
   }));
 }
+
+function citeTimer(timer: Passage, { passages }: ListingFeatures): Citation {
+  const neighbours = hasWords(timer)
+    ? []
+    : neighboursOf(timer, passages).filter((other) => other !== undefined);
+  return citingWith(
+    timer,
+    best(neighbours, ({ scores }) => chanceOf(scores, ['countdown', 'deadline']), 0.5),
+  );
+}
+
+export const pressureTactic: Signal = (features, decisions) => {
+  const { passages } = features;
+  // A page's timer at zero is a widget that its script has not started, and may never show.
+  const isTimer = ({ text, block }: Passage) =>
+    TIMER.test(text) && (block.box !== undefined || /[1-9]/.test(text));
+  const timer = decisions.choose(COUNTDOWN, candidatesFor(passages, ['countdown']).filter(isTimer), features);
+
+  const candidates = [
+    ...new Set([...NOTE_LABELS, 'countdown' as const].flatMap((label) => candidatesFor(passages, [label]))),
+  ];
+  const notes = decisions
+    .rank(
+      PRESSURE_NOTE,
+      candidates.filter((passage) => !isTimer(passage)),
+      features,
+    )
+    .flatMap(notesIn);
+  const distinct = NOTE_LABELS.filter((label) => !timer || label !== 'deadline').flatMap(
+    (label) => notes.find((note) => note.label === label)?.citation ?? [],
+  );
+
+  const severity = pressureSeverity(features, timer !== undefined || distinct.length > 1);
+  return [
+    ...(timer ? [{ kind: 'countdown', severity, ...citeTimer(timer, features) } as const] : []),
+    ...distinct.map((citation): Finding => ({ kind: 'pressure', severity, ...citation })),
+  ];
+};

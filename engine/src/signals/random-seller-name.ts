@@ -1,52 +1,43 @@
-import { parse } from 'tldts';
-import { isKeyboardNoise } from '../lexicon/name-noise.ts';
-import type { Finding } from '../verdict/judgement.ts';
-import { wordsIn } from '../features/quotes.ts';
-import type { Scene } from '../features/scene.ts';
-import type { Block } from '../listing.ts';
+import type { ListingFeatures } from '../features/index.ts';
+import { REACH } from '../features/measures.ts';
+import { type Passage, says } from '../features/passages.ts';
+import { sellerLines } from '../features/seller.ts';
+import { isKeyboardNoise, noiseInAddress } from '../lexicon/name-noise.ts';
+import type { Finding } from './finding.ts';
+import { noiseNameSeverity } from './severity.ts';
 
-const LONGEST_NAME_LINE = 80;
-const NEAR_TITLE = 10;
+const MAX_NAME_LINE_LENGTH = 80;
 /** A lone handle, as marketplace apps show a seller. Product codes are in capitals or mix in more digits. */
 const HANDLE = /^@?\p{L}?\p{Ll}{5,}[_.-]?\d{0,4}(?: \S+){0,2}$/u;
 
-/** The places where a seller or shop is named. */
-function nameLines({ offer, listing, retailer, shopNames, title }: Scene): { text: string; block: Block }[] {
-  const sellers = offer.filter(({ is, text, place }, index) => {
-    const label = offer[index - 1];
-    if (is.sold_by + is.shop_account > 0.5) return true;
-    if (label && label.is.sold_by > 0.5 && wordsIn(label.text).length <= 3 && label.place === place - 1)
-      return true;
-    return HANDLE.test(text) && Math.abs(place - (title?.place ?? place)) <= NEAR_TITLE;
-  });
-  const hosts = listing.blocks
-    .filter(({ role }) => role === 'address' && !retailer)
-    .map((block) => ({
-      block,
-      text: parse(block.text, { allowPrivateDomains: true }).domainWithoutSuffix ?? '',
-    }));
-  return [...shopNames, ...sellers, ...hosts].filter(({ text }) => text.length <= LONGEST_NAME_LINE);
+const noiseInLine = (text: string) =>
+  text
+    .match(/[\p{L}\p{N}][\p{L}\p{N}_-]*/gu)
+    ?.find((word) => /\p{L}{5}/u.test(word) && isKeyboardNoise(word));
+
+/** The lines that name a seller or shop. */
+function nameLines(features: ListingFeatures): Passage[] {
+  const { offer, shopNames, item } = features;
+  const isHandle = ({ text, place }: Passage) =>
+    HANDLE.test(text) && Math.abs(place - (item?.place ?? place)) <= REACH.near;
+  const accounts = offer.filter((passage) => says(passage, 'shop_account') || isHandle(passage));
+  return [...shopNames, ...sellerLines(features), ...accounts].filter(
+    ({ text }) => text.length <= MAX_NAME_LINE_LENGTH,
+  );
 }
 
-export function randomSellerName(scene: Scene, others: Finding[]): Finding[] {
-  for (const { text, block } of nameLines(scene)) {
-    const name = text
-      .match(/[\p{L}\p{N}][\p{L}\p{N}_-]*/gu)
-      ?.find((word) => /\p{L}{5}/u.test(word) && isKeyboardNoise(word));
-    if (!name) continue;
-    const at = block.text.toLowerCase().indexOf(name.toLowerCase());
+export function randomSellerName(features: ListingFeatures, others: Finding[]): Finding[] {
+  const addresses = features.retailer ? [] : features.listing.blocks.filter(({ role }) => role === 'address');
+  const names = [
+    ...nameLines(features).map(({ text, block }) => ({ block, name: noiseInLine(text) })),
+    ...addresses.map((block) => ({ block, name: noiseInAddress(block.text) })),
+  ];
+  for (const { block, name } of names) {
+    const at = name ? block.text.toLowerCase().indexOf(name.toLowerCase()) : -1;
+    if (!name || at < 0) continue;
     const quote = block.text.slice(at, at + name.length);
-    const severity = scene.retailer && others.length === 0 ? 'low' : 'medium';
-    return [
-      {
-        category: 'random_seller_name',
-        severity,
-        quote,
-        block,
-        summaryKey: 'seller_name',
-        summaryParams: { name: quote },
-      },
-    ];
+    const severity = noiseNameSeverity(features, others.length === 0);
+    return [{ kind: 'seller_name', severity, quote, block, summaryParams: { name: quote } }];
   }
   return [];
 }

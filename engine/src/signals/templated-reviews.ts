@@ -1,56 +1,69 @@
 import { distance } from 'fastest-levenshtein';
-import type { Finding } from '../verdict/judgement.ts';
-import type { Label } from '../model/labels.ts';
-import { byBlock, type Passage } from '../features/passages.ts';
+import type { ListingFeatures } from '../features/index.ts';
+import { shareOf } from '../features/measures.ts';
+import { byBlock, type Passage, says } from '../features/passages.ts';
 import { clip, wordsIn } from '../features/quotes.ts';
-import type { Scene } from '../features/scene.ts';
 import { STARS } from '../features/sections.ts';
 import type { Block } from '../listing.ts';
+import type { Finding } from './finding.ts';
 
 interface Review {
   block: Block;
   words: string[];
-  /** The share of its words that could be about anything. */
-  generic: number;
+  readsAsReview: boolean;
+  isGeneric: boolean;
   keepsPlaceholder: boolean;
 }
 
-const MOST_REVIEWS = 40;
+const MAX_REVIEWS = 120;
+const MAX_COMPARED_WORDS = 40;
 const FEWEST_WORDS = 5;
-const LONGEST_COMPARED = 40;
-const ALIKE = 0.55;
 const FEWEST_ALIKE = 3;
-const PLACEHOLDER =
-  /(?<!\$)\{+ ?[\p{L}_ .]{3,30}\}+|\[[\p{L}_ ]{4,30}\]|%\p{L}[\p{L}_]{2,30}%|<[\p{L}_ ]{4,30}>|\b\p{Lu}{3,}_\p{Lu}{3,}\b/u;
+/** The share of words that two reviews cut from one skeleton have in common. */
+const ALIKE = 0.55;
+const FEWEST_STORY_WORDS = 8;
+const PLACEHOLDERS = [
+  /(?<!\$)\{+ ?[\p{L}_ .]{3,30}\}+|%\p{L}[\p{L}_]{2,30}%|<[\p{L}_ ]{4,30}>|\b\p{Lu}{3,}_\p{Lu}{3,}\b/u,
+  // Square brackets also hold a site's badges, so these must name what is to be filled in.
+  /\[[\p{L}_ ]*(?:name|nom|naam|prod|item|arti[ck]|insert|brand|mar[ckq]|adje)[\p{L}_ ]*\]/iu,
+];
 
-/** A whole sentence in a list of reviews is one of them, whatever it says. */
-const isStory = ({ block, is }: Passage) =>
-  block.group !== undefined &&
-  !block.controls &&
-  wordsIn(block.text).length >= 8 &&
-  /[.!?…]$/.test(block.text) &&
-  is.rating < 0.5;
+function reviewIn(allParts: Passage[]): Review[] {
+  const { block, role } = allParts[0]!;
+  const parts = allParts.filter((part) => !says(part, 'review_note') && !says(part, 'rating'));
+  const words = parts.flatMap(({ text }) => wordsIn(text)).slice(0, MAX_COMPARED_WORDS);
+  const readsAsReview = shareOf(parts, 'generic_review', 'specific_review') > 0.5;
+  const hasPlaceholder = !block.controls && PLACEHOLDERS.some((pattern) => pattern.test(block.text));
+  const keepsPlaceholder =
+    hasPlaceholder && (readsAsReview || (role === 'reviews' && STARS.test(block.text)));
+  // A whole sentence in a list of reviews is one of them, whatever it says.
+  const isStory = role === 'reviews' && block.group !== undefined && words.length >= FEWEST_STORY_WORDS;
+  if (!(readsAsReview || keepsPlaceholder || isStory) || words.length < FEWEST_WORDS) return [];
+  return [
+    { block, words, readsAsReview, isGeneric: shareOf(parts, 'generic_review') > 0.5, keepsPlaceholder },
+  ];
+}
 
-function reviewsIn(passages: Passage[]): Review[] {
-  const candidates = passages.filter(
-    ({ role, block }) => (role === 'reviews' || role === 'main') && !block.isAlt,
-  );
-  return byBlock(candidates)
-    .flatMap((parts) => {
-      const { block, role } = parts[0]!;
-      const length = parts.reduce((sum, { text }) => sum + text.length, 0);
-      const shareOf = (label: Label) =>
-        parts.reduce((sum, { text, is }) => sum + text.length * is[label], 0) / length;
-      const words = wordsIn(block.text).slice(0, LONGEST_COMPARED);
-      const generic = shareOf('generic_review');
-      const praise = generic + shareOf('specific_review');
-      const keepsPlaceholder =
-        PLACEHOLDER.test(block.text) && !block.controls && (praise > 0.2 || STARS.test(block.text));
-      const isReview =
-        role === 'reviews' ? keepsPlaceholder || praise > 0.4 || isStory(parts[0]!) : generic > 0.7;
-      return isReview && words.length >= FEWEST_WORDS ? [{ block, words, generic, keepsPlaceholder }] : [];
-    })
-    .slice(0, MOST_REVIEWS);
+/** A carousel repeats a review together with the lines around it, where a copied review has another author. */
+function reviewsIn({ passages, listing }: ListingFeatures): Review[] {
+  const shown = new Set<string>();
+  const isFirstShowing = ({ place }: Passage) => {
+    const sides = [place - 1, place].map((from) =>
+      listing.blocks
+        .slice(from, from + 2)
+        .map(({ text }) => text)
+        .join(),
+    );
+    const isRepeat = sides.every((side) => shown.has(side)) && sides[0] !== sides[1];
+    sides.forEach((side) => shown.add(side));
+    return !isRepeat;
+  };
+  return byBlock(
+    passages.filter(({ role, block }) => (role === 'reviews' || role === 'main') && !block.isAlt),
+  )
+    .filter(([first]) => isFirstShowing(first!))
+    .flatMap(reviewIn)
+    .slice(0, MAX_REVIEWS);
 }
 
 /** One minus the share of words that must change to turn one review into the other. */
@@ -60,24 +73,17 @@ function likeness(a: string[], b: string[]): number {
   return 1 - distance(spell(a), spell(b)) / Math.max(a.length, b.length);
 }
 
-export function templatedReviews({ passages }: Scene): Finding[] {
-  const reviews = reviewsIn(passages);
-  const kinOf = (review: Review) =>
-    reviews.filter((other) => likeness(review.words, other.words) >= ALIKE).length;
-  const areAllGeneric = reviews.length >= FEWEST_ALIKE && reviews.every(({ generic }) => generic > 0.6);
+export function templatedReviews(features: ListingFeatures): Finding[] {
+  const reviews = reviewsIn(features);
+  const sharesSkeleton = (review: Review) =>
+    review.readsAsReview &&
+    reviews.filter((other) => likeness(review.words, other.words) >= ALIKE).length >= FEWEST_ALIKE;
+  const areAllGeneric = reviews.length >= FEWEST_ALIKE && reviews.every(({ isGeneric }) => isGeneric);
   const cited =
     reviews.find(({ keepsPlaceholder }) => keepsPlaceholder) ??
-    reviews.find((review) => kinOf(review) >= Math.max(FEWEST_ALIKE, reviews.length / 2)) ??
+    reviews.find(sharesSkeleton) ??
     (areAllGeneric ? reviews[0] : undefined);
-  if (!cited) return [];
-  const { block } = cited;
-  return [
-    {
-      category: 'templated_reviews',
-      severity: 'medium',
-      quote: clip(block.text),
-      block,
-      summaryKey: 'reviews_templated',
-    },
-  ];
+  return cited
+    ? [{ kind: 'reviews_templated', severity: 'medium', quote: clip(cited.block.text), block: cited.block }]
+    : [];
 }

@@ -1,40 +1,73 @@
-import { findingsOf } from '../signals/index.ts';
-import { showsCompany } from '../signals/missing-identity.ts';
+import { CATEGORY_OF_KIND, type FlagKind } from '#contract';
+import { featuresOf, type ListingFeatures } from '../features/index.ts';
+import { says } from '../features/passages.ts';
+import { scoreListing } from '../features/scored-listing.ts';
+import type { Listing } from '../listing.ts';
 import type { Classifier } from '../model/classifier.ts';
-import { contentOf } from '../features/content.ts';
-import type { Finding, Judge, Judgement } from './judgement.ts';
+import type { Decisions } from '../model/decision.ts';
+import type { Finding } from '../signals/finding.ts';
+import { findingsOf } from '../signals/index.ts';
+import type { Judge, Judgement } from './judgement.ts';
 import { shouldReadReviews } from './review-advice.ts';
-import { gather, type Scene } from '../features/scene.ts';
+import { seenIn } from './seen.ts';
 
-/** Where no offer was read, only what the seller or the address plainly says can still stand. */
-function findingsIn(scene: Scene, content: Judgement['content']): Finding[] {
-  if (content === 'wall' || content === 'unsupported_language') return [];
-  const findings = findingsOf(scene);
-  if (content === 'offer') return findings;
-  // A demand reads the same with a letter or two wrong; a name or a price does not.
-  if (content === 'unclear_image')
-    return findings.filter(({ category }) => category === 'unprotected_payment');
-  if (scene.offer.filter(({ is }) => is.article > 0.5).length > scene.offer.length / 3) return [];
-
-  const isClear = ({ severity }: Finding) =>
-    severity === 'high' || (severity === 'medium' && content !== 'shell');
-  return findings.some(isClear) ? findings : [];
+export interface Model {
+  classifier: Classifier;
+  decisions: Decisions;
 }
 
-export function judgeScene(scene: Scene): Judgement {
-  const content = contentOf(scene);
-  const findings = findingsIn(scene, content);
-  const { title, isCatalogue } = scene;
-  const named = isCatalogue || !title || title.is.item < 0.3 ? scene.shopNames[0] : title;
+/** Findings that are clear even where no offer was made out. */
+const SELF_EVIDENT: FlagKind[] = [
+  'giveaway',
+  'price_too_low',
+  'recurring_charge',
+  'replica',
+  'brand_in_address',
+];
+
+const isPayment = ({ kind }: Finding) => CATEGORY_OF_KIND[kind] === 'unprotected_payment';
+
+/** The findings that can stand on what was read. */
+function standing(findings: Finding[], { content }: ListingFeatures): Finding[] {
+  switch (content) {
+    case 'blocked':
+    case 'gone':
+    case 'closed':
+      return [];
+    // A demand reads the same with a letter or two wrong; a name or a price does not.
+    case 'unclear_image':
+      return findings.filter(isPayment);
+    case 'unsupported_language':
+      return findings.filter(({ kind }) => kind === 'brand_in_address');
+    case 'no_text':
+    case 'no_offer':
+    case 'empty':
+      return findings.some((finding) => isPayment(finding) || SELF_EVIDENT.includes(finding.kind))
+        ? findings
+        : [];
+    default:
+      return findings;
+  }
+}
+
+export function judgeFeatures(features: ListingFeatures, decisions: Decisions): Judgement {
+  const { content, item, isCatalogue, shopNames } = features;
+  const findings = standing(findingsOf(features, decisions), features);
+  const seen = seenIn(features);
+  const isSureOfItem = item !== undefined && says(item, 'item');
   return {
     content,
     findings,
-    item: named?.text,
-    suggestReadReviews: shouldReadReviews(scene, findings),
-    sawCompanyDetails: showsCompany(scene),
+    seen,
+    subject: isCatalogue ? shopNames[0]?.text : isSureOfItem ? seen.item?.quote : undefined,
+    suggestReadReviews: shouldReadReviews(features, findings),
+    sawCheckout: seen.payment !== undefined && features.offer.some((passage) => says(passage, 'checkout')),
   };
 }
 
-export function builtInJudge(classifier: Classifier): Judge {
-  return { weigh: async (listing, signal) => judgeScene(await gather(listing, classifier, signal)) };
-}
+export const describe = async (listing: Listing, { classifier, decisions }: Model, signal?: AbortSignal) =>
+  featuresOf(await scoreListing(listing, classifier, signal), decisions);
+
+export const builtInJudge = (model: Model): Judge => ({
+  weigh: async (listing, signal) => judgeFeatures(await describe(listing, model, signal), model.decisions),
+});

@@ -1,60 +1,79 @@
 import {
   type Assessment,
   bySeverity,
+  CATEGORY_OF_KIND,
   type CitedFlag,
   FlagCategory,
+  type Seen,
+  SeenKind,
   type SummaryKey,
   type SummaryParams,
   type UnseenPart,
   type Verdict,
   writeSummary,
 } from '#contract';
+import { isObstacle } from '../features/content.ts';
+import { clip } from '../features/quotes.ts';
+import { retailerAt } from '../lexicon/retailers.ts';
 import type { Listing } from '../listing.ts';
 import { fetchFailure } from '../read/link/failure.ts';
-import { retailerAt } from '../lexicon/retailers.ts';
+import type { Finding } from '../signals/finding.ts';
 import { evidenceGate } from './evidence-gate.ts';
-import type { Finding, Judgement } from './judgement.ts';
-import { clip } from '../features/quotes.ts';
+import type { Judgement } from './judgement.ts';
 
-const LONGEST_ITEM = 48;
+type Gate = ReturnType<typeof evidenceGate>;
+
+const MAX_SUBJECT_LENGTH = 48;
 /** A listing's own promises must not pass into our sentence. */
 const PROMISE = /safe|verif|certif|guarant/i;
 
 /** Within one severity, what costs the shopper most comes first. */
 const PRECEDENCE: FlagCategory[] = ['unprotected_payment', 'brand_misspelling', 'implausible_discount'];
-const rank = ({ category }: Finding) => [...PRECEDENCE, ...FlagCategory.options].indexOf(category);
+const rank = ({ kind }: Finding) => [...PRECEDENCE, ...FlagCategory.options].indexOf(CATEGORY_OF_KIND[kind]);
 
-function cite(listing: Listing, findings: Finding[]): { finding: Finding; flag: CitedFlag }[] {
-  const gate = evidenceGate(listing);
-  const seen = new Set<string>();
+/** The findings whose quotes are in the listing, the gravest first, with one flag of a category to a quote. */
+function cite(findings: Finding[], gate: Gate): { finding: Finding; flag: CitedFlag }[] {
+  const quoted = new Set<string>();
   return findings
     .toSorted((a, b) => bySeverity(a, b) || rank(a) - rank(b))
     .flatMap((finding) => {
-      const flag = gate(finding);
-      const key = `${finding.category} ${flag?.evidenceText.toLowerCase()}`;
-      if (!flag || seen.has(key)) return [];
-      seen.add(key);
-      return [{ finding, flag }];
+      const { kind, severity } = finding;
+      const category = CATEGORY_OF_KIND[kind];
+      const evidence = gate(finding);
+      const key = `${category} ${evidence?.text.toLowerCase()}`;
+      if (!evidence || quoted.has(key)) return [];
+      quoted.add(key);
+      const { text: evidenceText, box: evidenceBox, picture } = evidence;
+      return [{ finding, flag: { category, kind, severity, evidenceText, evidenceBox, picture } }];
     });
 }
 
-function nameItem(item?: string): SummaryParams {
-  if (!item || PROMISE.test(item)) return {};
-  const short = clip(item, LONGEST_ITEM).replace(/[\s,.;:!?–—-]+$/, '');
-  return { item: item.length > LONGEST_ITEM ? `${short}…` : short };
+const citeSeen = ({ seen }: Judgement, gate: Gate): Seen[] =>
+  SeenKind.options.flatMap((kind) => {
+    const evidence = seen[kind] && gate(seen[kind]);
+    return evidence ? [{ kind, ...evidence }] : [];
+  });
+
+function nameSubject(subject?: string): SummaryParams {
+  if (!subject || PROMISE.test(subject)) return {};
+  const short = clip(subject, MAX_SUBJECT_LENGTH).replace(/[\s,.;:!?–—-]+$/, '');
+  return { item: subject.length > MAX_SUBJECT_LENGTH ? `${short}…` : short };
 }
 
-function unseen(listing: Listing, { sawCompanyDetails }: Judgement): UnseenPart[] {
-  const parts: UnseenPart[] = ['checkout'];
-  if (!sawCompanyDetails) parts.push('company_details');
+function unseen(listing: Listing, { seen, sawCheckout }: Judgement): UnseenPart[] {
+  const parts: UnseenPart[] = [];
+  if (!sawCheckout) parts.push('checkout');
+  if (!seen.company) parts.push('company_details');
   if (listing.extent !== 'whole') parts.push('rest_of_page');
   return parts;
 }
 
-/** Turns any judge's judgement into the answer, keeping only the flags whose evidence is in the listing. */
+/** Turns any judge's judgement into the answer, keeping only what is quoted from the listing. */
 export function conclude(listing: Listing, judgement: Judgement): Assessment {
-  const { content, findings, item } = judgement;
-  const cited = cite(listing, findings);
+  const { content, findings, subject } = judgement;
+  const gate = evidenceGate(listing);
+  const cited = cite(findings, gate);
+  const retailer = listing.url ? retailerAt(listing.url) : null;
   const answer = (
     verdict: Verdict,
     summaryKey: SummaryKey,
@@ -66,28 +85,28 @@ export function conclude(listing: Listing, judgement: Judgement): Assessment {
       summary: writeSummary(summaryKey, summaryParams),
       summaryKey,
       summaryParams,
-      knownRetailer: (listing.url && retailerAt(listing.url)?.name) || null,
-      isMarketplace: Boolean(listing.url && retailerAt(listing.url)?.marketplace),
-      seen: [],
+      knownRetailer: retailer?.name ?? null,
+      isMarketplace: retailer?.marketplace ?? false,
       suggestReadReviews: isJudged && judgement.suggestReadReviews,
       notSeen: isJudged ? unseen(listing, judgement) : [],
       flags: isJudged ? cited.map(({ flag }) => flag) : [],
+      seen:
+        isJudged || content === 'price_unread' || content === 'preview_only' ? citeSeen(judgement, gate) : [],
     };
   };
 
   const leading = cited[0]?.finding;
   if (leading && leading.severity !== 'low') {
     const params = {
-      ...nameItem(item),
+      ...nameSubject(subject),
       ...leading.summaryParams,
       ...(cited.length > 1 && { more: cited.length - 1 }),
     };
-    return answer(leading.severity === 'high' ? 'dont_buy' : 'check_first', leading.summaryKey, params);
+    return answer(leading.severity === 'high' ? 'dont_buy' : 'check_first', leading.kind, params);
   }
-  if (content === 'wall' || content === 'shell')
-    throw fetchFailure(content === 'wall' ? 'blocked' : 'empty', listing.url);
+  if (isObstacle(content)) throw fetchFailure(content, listing.url);
   if (content !== 'offer') return answer('not_enough_data', content);
   if (findings.some(({ severity }) => severity !== 'low'))
     return answer('not_enough_data', 'evidence_missing');
-  return answer('fine', leading ? 'minor_flags' : 'no_flags', nameItem(item));
+  return answer('fine', leading ? 'minor_flags' : 'no_flags', nameSubject(subject));
 }

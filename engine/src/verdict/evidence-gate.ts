@@ -1,6 +1,8 @@
-import { type CitedFlag, type EvidenceBox, FlagKind, MAX_QUOTE_LENGTH } from '#contract';
+import { type EvidenceBox, MAX_QUOTE_LENGTH, type Seen } from '#contract';
 import type { Block, Listing } from '../listing.ts';
-import type { Finding } from './judgement.ts';
+import type { Citation } from '../signals/finding.ts';
+
+export type Evidence = Omit<Seen, 'kind'>;
 
 function enclose(boxes: EvidenceBox[]): EvidenceBox | null {
   if (boxes.length === 0) return null;
@@ -12,31 +14,26 @@ function enclose(boxes: EvidenceBox[]): EvidenceBox | null {
 }
 
 /** Looks for each quote in the listing's text, where it may run on from one block into the next. */
-export function evidenceGate({ blocks, url }: Listing): (finding: Finding) => CitedFlag | null {
-  const text = blocks.map((block) => block.text).join(' ');
+export function evidenceGate({ blocks }: Listing): (citation: Citation) => Evidence | null {
+  const whole = blocks.map((block) => block.text).join(' ');
   const starts = new Map<Block, number>();
   blocks.reduce((start, block) => (starts.set(block, start), start + block.text.length + 1), 0);
 
-  function boxAround(from: number, to: number): EvidenceBox | null {
-    const quoted = [...starts].flatMap(([{ words = [] }, offset]) =>
-      words.filter(({ start, end }) => offset + start < to && from < offset + end),
-    );
-    return enclose(quoted.map(({ box }) => box));
+  function placeOf(from: number, to: number): Omit<Evidence, 'text'> {
+    const picture = blocks.findLast((block) => starts.get(block)! <= from)?.picture;
+    if (picture === undefined) return { box: null, picture: null };
+    const quoted = [...starts]
+      .filter(([block]) => block.picture === picture)
+      .flatMap(([{ words = [] }, offset]) =>
+        words.filter(({ start, end }) => offset + start < to && from < offset + end),
+      );
+    return { box: enclose(quoted.map(({ box }) => box)), picture };
   }
 
-  return ({ category, severity, quote, block, summaryKey }) => {
-    const evidenceText = quote.replace(/\s+/g, ' ').trim();
-    if (evidenceText.length < 2 || evidenceText.length > MAX_QUOTE_LENGTH) return null;
-    const at = text.indexOf(evidenceText, block && starts.get(block));
-    if (at < 0) return null;
-    // The shopper has no copy of a linked picture to draw a box on.
-    return {
-      category,
-      kind: FlagKind.safeParse(summaryKey).data ?? null,
-      picture: url ? null : (block?.picture ?? 0),
-      severity,
-      evidenceText,
-      evidenceBox: url ? null : boxAround(at, at + evidenceText.length),
-    };
+  return ({ quote, block }) => {
+    const text = quote.replace(/\s+/g, ' ').trim();
+    if (text.length < 2 || text.length > MAX_QUOTE_LENGTH) return null;
+    const at = whole.indexOf(text, block && starts.get(block));
+    return at < 0 ? null : { text, ...placeOf(at, at + text.length) };
   };
 }

@@ -1,30 +1,16 @@
-import type { FlagCategory, Severity, SummaryKey, SummaryParams } from '#contract';
-import type { Block, Listing } from '../listing.ts';
-
-/** A flag as a judge raises it, before the evidence gate has looked for its quote. */
-export interface Finding {
-  category: FlagCategory;
-  severity: Severity;
-  quote: string;
-  /** Where the quote begins, for words that stand in the listing more than once. */
-  block?: Block;
-  summaryKey: SummaryKey;
-  summaryParams?: SummaryParams;
-}
-
-/** Why something that was read cannot be called fine. */
-export type Doubt = Extract<
-  SummaryKey,
-  'no_text' | 'no_offer' | 'unsupported_language' | 'unclear_image' | 'preview_only'
->;
+import type { SeenKind } from '#contract';
+import type { Content } from '../features/content.ts';
+import type { Listing } from '../listing.ts';
+import type { Citation, Finding } from '../signals/finding.ts';
 
 export interface Judgement {
-  /** `wall` and `shell` are links that showed nothing of the listing. */
-  content: 'offer' | 'wall' | 'shell' | Doubt;
+  content: Content;
   findings: Finding[];
-  item?: string;
+  seen: Partial<Record<SeenKind, Citation>>;
+  /** The item, or a front page's shop, where it is sure enough to stand in the summary. */
+  subject?: string;
   suggestReadReviews: boolean;
-  sawCompanyDetails: boolean;
+  sawCheckout: boolean;
 }
 
 export interface Judge {

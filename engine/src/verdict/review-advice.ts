@@ -1,6 +1,8 @@
-import type { Finding } from './judgement.ts';
-import type { Scene } from '../features/scene.ts';
+import type { ListingFeatures } from '../features/index.ts';
+import { says } from '../features/passages.ts';
+import { isPraise } from '../features/sections.ts';
 import { hasThirdPartySeller } from '../features/seller.ts';
+import type { Finding } from '../signals/finding.ts';
 
 const POOR_RATING = 3.6;
 const FEW_REVIEWS = 5;
@@ -16,15 +18,15 @@ function isWeakRating(text: string): boolean {
 }
 
 /** Templated reviews, a poor or thin rating, or a marketplace seller's reviews that the page does not show. */
-export function shouldReadReviews(scene: Scene, findings: Finding[]): boolean {
-  const { passages, retailer, isCatalogue } = scene;
-  if (findings.some(({ category }) => category === 'templated_reviews')) return true;
-  const rating = passages.find(({ role, is }) => (role === 'main' || role === 'reviews') && is.rating > 0.7);
+export function shouldReadReviews(features: ListingFeatures, findings: Finding[]): boolean {
+  const { passages, retailer, isCatalogue } = features;
+  if (findings.some(({ kind }) => kind === 'reviews_templated')) return true;
+  const rating = passages.find(
+    (passage) => ['main', 'reviews'].includes(passage.role) && says(passage, 'rating'),
+  );
   if (!rating || isCatalogue) return false;
   if (isWeakRating(rating.block.text)) return true;
 
-  const showsReviews = passages.some(
-    ({ role, is }) => role === 'reviews' && is.generic_review + is.specific_review > 0.7,
-  );
-  return hasThirdPartySeller(scene) && retailer?.marketplace !== false && !showsReviews;
+  const showsReviews = passages.some((passage) => passage.role === 'reviews' && isPraise(passage));
+  return hasThirdPartySeller(features) && retailer?.marketplace !== false && !showsReviews;
 }

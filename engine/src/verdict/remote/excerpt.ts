@@ -1,13 +1,13 @@
-import type { FlagCategory } from '#contract';
+import type { FlagKind } from '#contract';
 import { imitatedInAddress } from '../../lexicon/brands.ts';
-import { inDollars } from '../../lexicon/prices.ts';
 import type { Block, Role } from '../../listing.ts';
 import type { Deal } from '../../features/deals.ts';
-import { goodsAt } from '../../features/goods.ts';
-import type { Finding } from '../judgement.ts';
+import { goodsOf } from '../../features/goods.ts';
+import type { Finding } from '../../signals/finding.ts';
+import { dollarsOf } from '../../signals/severity.ts';
 import type { Passage } from '../../features/passages.ts';
 import { clip } from '../../features/quotes.ts';
-import type { Scene } from '../../features/scene.ts';
+import type { ListingFeatures } from '../../features/index.ts';
 
 /** What code worked out about a line. The values are numbers or names from our own lists, never listing text. */
 export interface Facts {
@@ -32,7 +32,7 @@ export interface Line {
   deal?: Deal;
 }
 
-const MOST_CHARACTERS = 7000;
+const MAX_CHARACTERS = 7000;
 /** What a line's role and punctuation cost, in characters. */
 const OVERHEAD = 26;
 const LIKELY_INSTRUCTION = 0.3;
@@ -44,20 +44,20 @@ function factsFound({ text, block }: Pick<Line, 'text' | 'block'>, findings: Fin
   const here = findings.filter(
     (finding) => finding.block === block && (text.includes(finding.quote) || finding.quote.includes(text)),
   );
-  const found = (category: FlagCategory) => here.find((finding) => finding.category === category);
+  const found = (kind: FlagKind) => here.find((finding) => finding.kind === kind);
   return {
-    misspells: block.role === 'address' ? undefined : found('brand_misspelling')?.summaryParams?.name,
-    hasNoiseName: found('random_seller_name') && true,
-    isLikeOtherReviews: found('templated_reviews') && true,
+    misspells: found('brand_misspelt')?.summaryParams?.name,
+    hasNoiseName: found('seller_name') && true,
+    isLikeOtherReviews: found('reviews_templated') && true,
   };
 }
 
-function priceFacts({ asking, percentOff }: Deal, scene: Scene): Facts {
-  const dollars = inDollars(asking.value, asking.currency!, scene.listing.url ?? undefined);
+function priceFacts(deal: Deal, features: ListingFeatures): Facts {
+  const dollars = dollarsOf(deal, features);
   return {
-    percentOff: percentOff || undefined,
+    percentOff: deal.percentOff || undefined,
     priceInDollars: dollars ? Math.ceil(dollars) : undefined,
-    lowestPlausibleDollarsWhenNew: goodsAt(scene, asking.passage).cost?.dollars,
+    lowestPlausibleDollarsWhenNew: goodsOf(deal, features).cost?.dollars,
   };
 }
 
@@ -73,20 +73,20 @@ function addressLine(block: Block, findings: Finding[]): Line {
 }
 
 /** The passages that fit, chosen by how telling they are. */
-function mostTelling({ passages, title, deals }: Scene, findings: Finding[]): Set<Passage> {
+function mostTelling({ passages, item, deals }: ListingFeatures, findings: Finding[]): Set<Passage> {
   const cited = new Set(findings.map(({ block }) => block));
   const priced = new Set(deals.slice(0, 8).flatMap(({ evidence }) => evidence.map(({ passage }) => passage)));
   const weight = (passage: Passage) =>
-    Number(passage === title || priced.has(passage)) * 4 +
-    Number(passage.studied) * (cited.has(passage.block) ? 4 : 2) +
+    Number(passage === item || priced.has(passage)) * 4 +
+    Number(passage.isEncoded) * (cited.has(passage.block) ? 4 : 2) +
     Number(passage.role !== 'menu' && !passage.block.isAlt);
 
   const ranked = passages
-    .filter(({ role, is }) => !NEVER_SHOWN.includes(role) && is.instruction < LIKELY_INSTRUCTION)
+    .filter(({ role, scores }) => !NEVER_SHOWN.includes(role) && scores.instruction < LIKELY_INSTRUCTION)
     .sort((a, b) => weight(b) - weight(a));
   const chosen = new Set<Passage>();
   const said = new Set<string>();
-  let room = MOST_CHARACTERS;
+  let room = MAX_CHARACTERS;
   for (const passage of ranked) {
     const { text, role } = passage;
     // Among reviews, repetition is itself the evidence.
@@ -100,15 +100,17 @@ function mostTelling({ passages, title, deals }: Scene, findings: Finding[]): Se
 }
 
 /** What the model is shown, in reading order. Passages that speak to an AI are left out. */
-export function excerptOf(scene: Scene, findings: Finding[]): Line[] {
-  const address = scene.listing.blocks.find(({ role }) => role === 'address');
-  const chosen = mostTelling(scene, findings);
-  const lines = scene.passages
+export function excerptOf(features: ListingFeatures, findings: Finding[]): Line[] {
+  const address = features.listing.blocks.find(({ role }) => role === 'address');
+  const chosen = mostTelling(features, findings);
+  const lines = features.passages
     .filter((passage) => chosen.has(passage))
     .map((passage): Line => {
       const { text, role, block } = passage;
-      const deal = scene.deals.find(({ evidence }) => evidence.some((amount) => amount.passage === passage));
-      const facts = { ...factsFound(passage, findings), ...(deal && priceFacts(deal, scene)) };
+      const deal = features.deals.find(({ evidence }) =>
+        evidence.some((amount) => amount.passage === passage),
+      );
+      const facts = { ...factsFound(passage, findings), ...(deal && priceFacts(deal, features)) };
       return { text, role, block, facts, passage, deal };
     });
   return address ? [addressLine(address, findings), ...lines] : lines;

@@ -1,79 +1,83 @@
-import type { FlagCategory, Severity } from '#contract';
-import { showsCompany } from '../../signals/missing-identity.ts';
-import type { Role } from '../../listing.ts';
+import { CATEGORY_OF_KIND, type FlagCategory, type FlagKind, type Severity } from '#contract';
+import { companyLine } from '../../features/company.ts';
+import type { ListingFeatures } from '../../features/index.ts';
+import { chanceOf, isSellers } from '../../features/passages.ts';
+import { URGENCY } from '../../features/topics.ts';
 import type { Label } from '../../model/labels.ts';
-import { goodsAt } from '../../features/goods.ts';
-import { chanceOf } from '../../features/passages.ts';
-import type { Scene } from '../../features/scene.ts';
+import type { Finding } from '../../signals/finding.ts';
+import { faultOfDeal, noiseNameSeverity, pressureSeverity } from '../../signals/severity.ts';
 import type { Line } from './excerpt.ts';
 
 /** Far below what the built-in judge flags on: the doubtful cases are the ones that a larger model is for. */
 const CONCEIVABLE = 0.05;
-const PLAUSIBLE = 0.2;
-const CUT = { notable: 50, deep: 70 };
 const FEWEST_REVIEWS = 3;
-const SELLERS_VOICE: Role[] = ['title', 'preview', 'header', 'main', 'seller', 'footer'];
 
-type Grounds = (line: Line, scene: Scene) => Severity | undefined;
+export type Ground = Pick<Finding, 'kind' | 'severity' | 'summaryParams'>;
 
-const sellerSays = ({ passage, role }: Line, ...labels: Label[]) =>
-  passage && SELLERS_VOICE.includes(role) ? chanceOf(passage, ...labels) : 0;
+/** The kinds that rest on a line's meaning, with the labels that make each conceivable. */
+const BY_MEANING: [FlagKind, Severity, Label[]][] = [
+  ['payment_demanded', 'high', ['pay_demand']],
+  ['payment_pushed', 'medium', ['pay_push']],
+  ['goods_unseen', 'medium', ['unseen_goods', 'middleman']],
+  ['off_platform', 'medium', ['off_platform']],
+  ['replica', 'high', ['replica']],
+  ['giveaway', 'medium', ['given_away', 'unclaimed', 'postage_only']],
+  ['recurring_charge', 'medium', ['recurring_charge']],
+];
+const IN_PLACE_OF_IDENTITY: Label[] = [
+  'copyright',
+  'placeholder',
+  'empty_label',
+  'informal_contact',
+  'dm_orders',
+];
 
-const payment: Grounds = (line) => {
-  const chance = sellerSays(line, 'pay_demand', 'pay_push');
-  if (chance <= CONCEIVABLE) return undefined;
-  return chance > PLAUSIBLE ? 'high' : 'medium';
-};
-
-const identity: Grounds = (line, scene) => {
-  if (scene.retailer || scene.isPrivate || showsCompany(scene)) return undefined;
-  const standsInstead = sellerSays(
-    line,
-    'copyright',
-    'placeholder',
-    'empty_label',
-    'informal_contact',
-    'dm_orders',
+function groundsOf(
+  { passage, role, deal, facts }: Line,
+  features: ListingFeatures,
+): (Ground | false | undefined)[] {
+  const mayMean = (labels: Label[]) =>
+    passage !== undefined && isSellers(passage) && chanceOf(passage.scores, labels) > CONCEIVABLE;
+  const isAnonymous = !features.retailer && !features.isPrivate && !companyLine(features);
+  const generic = features.passages.filter(
+    (other) => other.role === 'reviews' && other.scores.generic_review > CONCEIVABLE,
   );
-  return standsInstead > CONCEIVABLE ? 'medium' : undefined;
-};
-
-const pressure: Grounds = (line, { retailer }) => {
-  if (sellerSays(line, 'countdown', 'deadline', 'low_stock', 'in_demand') <= CONCEIVABLE) return undefined;
-  return retailer ? 'low' : 'medium';
-};
-
-const discount: Grounds = (line, scene) => {
-  const { deal, facts } = line;
-  if (!deal) return sellerSays(line, 'giveaway') > CONCEIVABLE ? 'medium' : undefined;
-  const { priceInDollars, lowestPlausibleDollarsWhenNew: usual } = facts;
-  const cut = Math.max(deal.percentOff, priceInDollars && usual ? 100 * (1 - priceInDollars / usual) : 0);
-  if (scene.retailer?.marketplace === false) return cut >= CUT.deep ? 'low' : undefined;
-  const mayBeMisread = scene.listing.source === 'image' && !deal.confirmed;
-  const { isBranded, isElectronic } = goodsAt(scene, deal.asking.passage);
-  if (cut >= CUT.deep && !mayBeMisread && (isBranded || isElectronic)) return 'high';
-  return cut >= CUT.notable ? 'medium' : undefined;
-};
-
-const reviews: Grounds = ({ role, passage }, { passages }) => {
-  const generic = passages.filter(
-    (other) => other.role === 'reviews' && other.is.generic_review > CONCEIVABLE,
-  );
-  const count = new Set(generic.map(({ block }) => block)).size;
-  return role === 'reviews' && generic.includes(passage!) && count >= FEWEST_REVIEWS ? 'medium' : undefined;
-};
+  const isOneOfGeneric =
+    role === 'reviews' &&
+    generic.includes(passage!) &&
+    new Set(generic.map(({ block }) => block)).size >= FEWEST_REVIEWS;
+  // The model may know the goods to be new where we do not.
+  const fault = deal && faultOfDeal(deal, { ...features, isNew: true });
+  const imitated = facts.imitates ?? facts.addsWordsTo;
+  return [
+    ...BY_MEANING.map(([kind, severity, labels]) => mayMean(labels) && { kind, severity }),
+    isAnonymous && mayMean(IN_PLACE_OF_IDENTITY) && { kind: 'identity_missing', severity: 'medium' },
+    mayMean(URGENCY) && { kind: 'pressure', severity: pressureSeverity(features, true) },
+    fault && { ...fault, summaryParams: { percent: facts.percentOff } },
+    imitated !== undefined && {
+      kind: 'brand_in_address',
+      severity: 'high',
+      summaryParams: { name: imitated },
+    },
+    facts.misspells !== undefined && {
+      kind: 'brand_misspelt',
+      severity: 'high',
+      summaryParams: { name: facts.misspells },
+    },
+    isOneOfGeneric && { kind: 'reviews_templated', severity: 'medium' },
+    facts.hasNoiseName && { kind: 'seller_name', severity: noiseNameSeverity(features, true) },
+  ];
+}
 
 /**
- * The gravest flag of each kind that a line can bear, or none. A model that obeys a stranger's review
+ * The flag of a category that a line can bear, if any. A model that obeys a stranger's review
  * could otherwise condemn a shop by quoting its "Add to basket".
  */
-export const GROUNDS: Record<FlagCategory, Grounds> = {
-  unprotected_payment: payment,
-  missing_identity: identity,
-  brand_misspelling: ({ facts }) =>
-    facts.imitates || facts.addsWordsTo || facts.misspells ? 'high' : undefined,
-  pressure_tactic: pressure,
-  implausible_discount: discount,
-  templated_reviews: reviews,
-  random_seller_name: ({ facts }, { retailer }) => facts.hasNoiseName && (retailer ? 'low' : 'medium'),
-};
+export const groundFor = (
+  category: FlagCategory,
+  line: Line,
+  features: ListingFeatures,
+): Ground | undefined =>
+  groundsOf(line, features).find(
+    (ground): ground is Ground => !!ground && CATEGORY_OF_KIND[ground.kind] === category,
+  );

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { json } from 'node:stream/consumers';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { answerWith, redirectTo, serveLoopback } from '../../testing/loopback.ts';
 import { ModelFailure, ModelServer } from './model-server.ts';
@@ -31,6 +32,7 @@ describe('the request', () => {
     expect(model.asked[0]).toMatchObject({
       model: 'large',
       temperature: 0,
+      reasoning_effort: 'none',
       response_format: {
         type: 'json_schema',
         json_schema: {
@@ -39,6 +41,21 @@ describe('the request', () => {
       },
     });
     expect(model.asked[1]).not.toHaveProperty('model');
+  });
+
+  test('leaves out reasoning_effort for a server that refuses it', async () => {
+    const efforts = [];
+    const { url } = await serveLoopback({
+      [COMPLETIONS]: async (request, response) => {
+        const { reasoning_effort: effort } = await json(request);
+        efforts.push(effort);
+        response.writeHead(effort ? 400 : 200).end(completion(JSON.stringify(opinion())));
+      },
+    });
+    const server = new ModelServer({ url: url() });
+    expect(await server.ask(MESSAGES, Opinion)).toEqual(opinion());
+    expect(await server.ask(MESSAGES, Opinion)).toEqual(opinion());
+    expect(efforts).toEqual(['none', undefined, undefined]);
   });
 
   test('sends the name and password of the address as basic authentication', async () => {

@@ -5,8 +5,8 @@ import { z } from 'zod';
 const PATIENCE_MS = 10_000;
 /** A server that hangs would otherwise hold up every check, and the queue behind it. */
 const REST_MS = 30_000;
-const MOST_TOKENS = 800;
-const MOST_BYTES = 256 * 1024;
+const MAX_TOKENS = 800;
+const MAX_BYTES = 256 * 1024;
 
 export interface Message {
   role: 'system' | 'user';
@@ -42,6 +42,7 @@ export class ModelServer {
   readonly #model?: string;
   readonly #patienceMs: number;
   #restsUntil = 0;
+  #takesReasoningEffort = true;
 
   constructor({
     url,
@@ -68,14 +69,14 @@ export class ModelServer {
       model: this.#model,
       messages,
       temperature: 0,
-      max_tokens: MOST_TOKENS,
+      max_tokens: MAX_TOKENS,
       response_format: {
         type: 'json_schema',
         json_schema: { name: 'answer', strict: true, schema: z.toJSONSchema(schema) },
       },
     };
     try {
-      return parseAnswer(await this.#post(request, signal), schema);
+      return parseAnswer(await this.#complete(request, signal), schema);
     } catch (error) {
       signal?.throwIfAborted();
       if (error instanceof TimeoutError) {
@@ -86,7 +87,19 @@ export class ModelServer {
     }
   }
 
-  async #post(json: object, signal?: AbortSignal): Promise<string> {
+  /** Ollama's thinking models answer in time only when told not to think, but some servers refuse that field. */
+  async #complete(request: object, signal?: AbortSignal): Promise<string> {
+    const withoutThinking =
+      this.#takesReasoningEffort && (await this.#post({ ...request, reasoning_effort: 'none' }, signal));
+    const isRefused = withoutThinking && withoutThinking.status === 400;
+    const { status, body } =
+      withoutThinking && !isRefused ? withoutThinking : await this.#post(request, signal);
+    if (status !== 200) throw new ModelFailure(`answered with status ${status}`);
+    if (isRefused) this.#takesReasoningEffort = false;
+    return body;
+  }
+
+  async #post(json: object, signal?: AbortSignal): Promise<{ status?: number; body: string }> {
     signal?.throwIfAborted();
     const stream = got.stream.post(this.#address, {
       json,
@@ -100,11 +113,9 @@ export class ModelServer {
     let size = 0;
     for await (const chunk of stream) {
       size += chunk.length;
-      if (size > MOST_BYTES) throw new ModelFailure('gave too long an answer');
+      if (size > MAX_BYTES) throw new ModelFailure('gave too long an answer');
       chunks.push(chunk);
     }
-    const status = stream.response?.statusCode;
-    if (status !== 200) throw new ModelFailure(`answered with status ${status}`);
-    return Buffer.concat(chunks).toString();
+    return { status: stream.response?.statusCode, body: Buffer.concat(chunks).toString() };
   }
 }
