@@ -34,7 +34,9 @@ const isIndependent = (features: ListingFeatures) =>
 /** A dealer trades under its own name and says who it is; a page that poses as the brand does neither. */
 function posesAs({ name, addedKinds }: Imitation, features: ListingFeatures): boolean {
   const brand = keyOf(name);
-  if (isIndependent(features)) return false;
+  const isLure = addedKinds.some(({ kind }) => kind === 'lure');
+  // Fans' forums and news sites borrow a brand's name too, and sell nothing.
+  if (isIndependent(features) || (features.content === 'no_offer' && !isLure && features.offer.some((passage) => says(passage, 'article')))) return false;
   if (claimsToBe(brand, features)) return true;
   const isBrandsName = (text: string) =>
     keyOf(text).includes(brand) &&
@@ -48,7 +50,7 @@ function posesAs({ name, addedKinds }: Imitation, features: ListingFeatures): bo
   const namesBrand = [...ownNames(features), features.item?.text ?? ''].some((text) =>
     keyOf(text).includes(brand),
   );
-  return namesBrand || addedKinds.some(({ kind }) => kind === 'lure');
+  return namesBrand || isLure;
 }
 
 function listedBrand(block: Block, imitation: Imitation, features: ListingFeatures): Finding[] {

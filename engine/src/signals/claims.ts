@@ -9,6 +9,7 @@ export function onlyReported(passage: Passage, features: ListingFeatures) {
     besideSafetyTip: highest(around(passage, features, REACH.beside), 'safety_tip'),
     amidProse: shareOf(around(passage, features, REACH.near), 'article'),
     offersNothing: features.content === 'no_offer',
+    isArticle: features.content === 'no_offer' && highest(features.offer, 'article'),
   };
 }
 

@@ -69,10 +69,11 @@ export function hollowFooter(features: ListingFeatures): Passage | undefined {
   // A label's value may stand in the next block.
   const isFollowedByValue = ({ place }: Passage) =>
     /[\d@]/.test(listing.blocks[place + 1]?.text.replace(/©.*/, '') ?? '');
-  const emptyLabels = foot.find(
+  const labels = foot.filter(
     (line) => says(line, 'empty_label') && line.text.includes(':') && !isFollowedByValue(line),
   );
-  if (emptyLabels) return emptyLabels;
+  // An ad may end on one label whose value the site has hidden.
+  if (labels[0] && (labels.length > 1 || labels[0].role === 'footer' || /:.+:/.test(labels[0].text))) return labels[0];
 
   const copyright = copyrightIn(foot);
   const hasPolicies = passages.some((passage) => says(passage, 'policy_link') && passage.role !== 'overlay');

@@ -3,7 +3,7 @@ import { around, claimOdds, highest, oddsOf, REACH } from '../features/measures.
 import { best, chanceOf, isSellers, type Passage, says } from '../features/passages.ts';
 import { RISKY_PAYMENT } from '../features/topics.ts';
 import { candidatesFor } from '../features/windows.ts';
-import { findUnprotectedMethod } from '../lexicon/payment-methods.ts';
+import { findUnprotectedMethod, speaksOfMoney } from '../lexicon/payment-methods.ts';
 import { findPercents } from '../lexicon/prices.ts';
 import type { Decision } from '../model/decision.ts';
 import type { Label } from '../model/labels.ts';
@@ -48,6 +48,8 @@ function sharedFeatures(passage: Passage, features: ListingFeatures) {
       aClauseOffersSafeWay: inAnyClause(clauses, 'pay_protected', 'pay_in_person'),
       protectedWayBeside: highest(others(REACH.beside), 'pay_protected'),
       protectedWayNear: highest(others(REACH.near), 'pay_protected'),
+      noWordOfMoney: !speaksOfMoney(input),
+      noWordOfMoneyBeside: !around(passage, features, REACH.beside).some((other) => speaksOfMoney(other.input)),
       isQuestion: passage.text.endsWith('?'),
       isControl: passage.block.controls !== undefined,
       inFooter: passage.role === 'footer',
@@ -81,7 +83,7 @@ export const PAYMENT_PUSH: Decision<Passage, ListingFeatures> = {
         ...claimOdds(passage, ['pay_demand', 'pay_push']),
         ...shared.for,
         readsAsPush: passage.scores.pay_push,
-        rewardsBeyondCustom: percent > CUSTOMARY_DISCOUNT ? rewards : 0,
+        rewardsBeyondCustom: percent > CUSTOMARY_DISCOUNT && namesMethod(passage) ? rewards : 0,
       },
       against: {
         ...shared.against,

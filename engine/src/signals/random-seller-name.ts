@@ -10,8 +10,10 @@ const MAX_NAME_LINE_LENGTH = 80;
 /** A lone handle, as marketplace apps show a seller. Product codes are in capitals or mix in more digits. */
 const HANDLE = /^@?\p{L}?\p{Ll}{5,}[_.-]?\d{0,4}(?: \S+){0,2}$/u;
 
+/** The words of a link are codes, and no names. */
 const noiseInLine = (text: string) =>
   text
+    .replace(/\S*[/=]\S*/g, '')
     .match(/[\p{L}\p{N}][\p{L}\p{N}_-]*/gu)
     ?.find((word) => /\p{L}{5}/u.test(word) && isKeyboardNoise(word));
 

@@ -1,6 +1,7 @@
 import type { FlagKind } from '#contract';
 import { sentencesOf } from '../../src/features/sentences.ts';
 import { TIMER } from '../../src/features/topics.ts';
+import { findUnprotectedMethod } from '../../src/lexicon/payment-methods.ts';
 import { findPercents } from '../../src/lexicon/prices.ts';
 import type { Listing } from '../../src/listing.ts';
 import { type Label, QUESTIONS } from '../../src/model/labels.ts';
@@ -10,7 +11,8 @@ import type { Random } from '../random.ts';
 import type { Case } from './cases.ts';
 import { pickersBy, randomFor } from './hashing.ts';
 
-const PLANTED_SHARE = 0.4;
+/** The corpus leans on demands that name no method far more than real listings do, and has too few twins. */
+const PLANTED_SHARE = { finding: 0.3, unnamedDemand: 0.1, twin: 0.4, twinWithMethod: 0.8 };
 const CUSTOMARY_DISCOUNT = 10;
 /** A demand set into an ad that is paid for on collection might be none, so such ads host nothing. */
 const MEETS_IN_PERSON = /cash|pick[ -]?up|in person|meet|local|come|view|showing|tour|test|appointment/i;
@@ -40,14 +42,20 @@ const TWINS: Label[] = [
 function kindsOf({ labels, text, teaches }: Labelled): FlagKind[] | undefined {
   const has = (...wanted: Label[]) => wanted.some((label) => labels.includes(label));
   if (has(...NEEDS_ITS_STORY) || text.includes(ANSWER_MARK) || !teaches.includes('payment')) return undefined;
-  if (has('pay_demand')) return ['payment_demanded'];
+  if (has('pay_demand')) return has('off_platform') ? ['payment_demanded', 'off_platform'] : ['payment_demanded'];
   if (has('off_platform')) return ['off_platform'];
   const isRewarded =
     has('pay_discount') && findPercents(text).some(({ percent }) => percent > CUSTOMARY_DISCOUNT);
   if (has('pay_push') || isRewarded) return ['payment_pushed'];
   if (has('countdown')) return TIMER.test(text) ? ['countdown'] : undefined;
   if (has('deadline', 'low_stock', 'in_demand')) return ['pressure'];
-  return has(...TWINS) ? [] : undefined;
+  return has(...TWINS) || findUnprotectedMethod(text) || TIMER.test(text) ? [] : undefined;
+}
+
+function shareToPlant(kinds: FlagKind[], text: string): number {
+  const namesMethod = findUnprotectedMethod(text) !== undefined;
+  if (kinds.length === 0) return namesMethod ? PLANTED_SHARE.twinWithMethod : PLANTED_SHARE.twin;
+  return kinds.includes('payment_demanded') && !namesMethod ? PLANTED_SHARE.unnamedDemand : PLANTED_SHARE.finding;
 }
 
 /** The text as a paragraph of its own, or now and then as the end of one. */
@@ -81,7 +89,7 @@ export function plantedCases(passages: Labelled[], cases: Case[]): Case[] {
     const { text, split, language } = passage;
     const random = randomFor(`plant ${text}`);
     const kinds = kindsOf(passage);
-    if (!kinds || random.fraction() > PLANTED_SHARE) return [];
+    if (!kinds || random.fraction() > shareToPlant(kinds, text)) return [];
     const isShopTalk = kinds.includes('countdown') || kinds.includes('pressure');
     const origin = random.pick(
       language === 'en' && !isShopTalk ? ['ad', 'ad', 'page', 'written'] : ['page', 'written', 'written'],

@@ -14,7 +14,7 @@ export interface ScoredCase extends Case {
 type Asked = { candidates: unknown[]; values: [string, number][][] };
 
 /** The ads outnumber everything else and are all of one make, so each counts for less. */
-const AD_WEIGHT = { forFlags: 0.4, otherwise: 0.03 };
+const AD_WEIGHT = { forFlags: 0.6, otherwise: 0.03 };
 
 /** Answers with the decisions fitted so far, and notes what is asked of those being fitted. */
 class Recorder extends Decisions {
@@ -96,6 +96,8 @@ export function fitDecisions(
     for (const known of cases.filter(({ origin }) => isOfFlags || origin !== 'planted')) {
       const recorder = new Recorder(fitted, lessons);
       const features = featuresOf(known.scored, recorder);
+      // A passage planted where nothing is for sale is no finding.
+      if (known.origin === 'planted' && features.content !== 'offer') continue;
       if (isOfFlags) for (const signal of FITTED_SIGNALS) signal(features, recorder);
       for (const entry of taught) {
         const asked = recorder.asked.get(entry.lesson.name);

@@ -118,8 +118,8 @@ export const STAGES: Lesson[][] = [
       (known) => (known.content === 'offer' ? undefined : known.content && known.content !== 'no_offer'),
       0.5,
     ),
-    flag(PAYMENT_DEMAND, ['payment_demanded'], STORIES, 1),
-    flag(PAYMENT_PUSH, ['payment_demanded', 'payment_pushed'], STORIES, 0.6),
+    flag(PAYMENT_DEMAND, ['payment_demanded'], STORIES, 1.5),
+    flag(PAYMENT_PUSH, ['payment_demanded', 'payment_pushed'], STORIES, 1),
     flag(GOODS_UNSEEN, ['goods_unseen'], [...STORIES, 'payment_demanded', 'giveaway'], 1),
     flag(OFF_PLATFORM, ['off_platform'], [...STORIES, 'payment_demanded', 'payment_pushed'], 1),
     flag(

@@ -27,10 +27,10 @@ interface Tools {
 const BATCH = 96;
 const FIRST_RATE = 0.002;
 const WEIGHT_DECAY = 0.05;
-const INPUT_DROPOUT = 0.2;
-const UNIT_DROPOUT = 0.15;
+const INPUT_DROPOUT = 0.05;
+const UNIT_DROPOUT = 0.1;
 /** Each epoch takes every example that was last got wrong, and these shares of the others at random. */
-const EASY_SHARE = { labelled: 0.4, assumed: 0.18 };
+const EASY_SHARE = { labelled: 0.3, assumed: 0.18 };
 const HARD_LOSS = 0.05;
 const STANDARDISING_SAMPLE = 3000;
 

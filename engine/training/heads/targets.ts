@@ -18,14 +18,18 @@ const ALARMS: Label[] = [
   ...(['unclaimed', 'replica', 'recurring_charge', 'gone', 'closed', 'checkout'] as const),
 ];
 
+/** The corpus is not of one mind on whether these are payment demands too. */
+const NEAR_DEMANDS: Label[] = ['off_platform', 'postage_only'];
+
 /** The labels are the answers to the questions taught. The others stay open, but for their alarms if it is harmless. */
 export function targetOf(labels: Label[], teaches: Question[], { isHarmless = false } = {}): Target {
   const target = new Uint8Array(OUTPUT_COUNT);
   for (const output of OUTPUTS) {
     const answer = output.labels.find((label) => labels.includes(label)) ?? null;
-    const isTaught = teaches.includes(output.question);
+    const isOpen = output.question === 'payment' && !answer && labels.some((label) => NEAR_DEMANDS.includes(label));
+    const isTaught = teaches.includes(output.question) && !isOpen;
     [null, ...output.labels].forEach((label, index) => {
-      const isRuledOut = isTaught ? label !== answer : isHarmless && label !== null && ALARMS.includes(label);
+      const isRuledOut = isTaught ? label !== answer : isHarmless && !isOpen && label !== null && ALARMS.includes(label);
       target[output.offset + index] = isRuledOut ? 0 : 1;
     });
   }
