@@ -11,8 +11,8 @@ import type { Example } from './examples.ts';
 import type { Plan, TokenisedExample } from './fit.ts';
 
 const PLANS: Record<keyof Heads, Plan> = {
-  lexical: { units: 96, epochs: 3 },
-  contextual: { units: 384, epochs: 7 },
+  lexical: { units: 128, epochs: 5 },
+  contextual: { units: 640, epochs: 11 },
 };
 const FITTING_CODE = ['fit.ts', 'gradient.ts', 'standardise.ts', '../adam.ts'];
 
