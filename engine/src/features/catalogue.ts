@@ -1,6 +1,7 @@
 import type { Decision } from '../model/decision.ts';
 import type { ItemAndPrice } from './index.ts';
 import { fullness, highest } from './measures.ts';
+import { isFrontPage } from './sections.ts';
 
 /** Whether it is a front or category page, where every tile is on offer. */
 export const CATALOGUE: Decision<ItemAndPrice> = {
@@ -19,10 +20,11 @@ export const CATALOGUE: Decision<ItemAndPrice> = {
           offer.reduce((sum, { scores }) => sum + scores.item, 0),
           8,
         ),
-        isFrontPage: URL.parse(listing.url ?? '')?.pathname === '/',
+        isFrontPage: isFrontPage(listing),
       },
       against: {
         headlineIsItem: hasHeadline ? item.scores.item : 0,
+        hasHeadlineAndBasket: hasHeadline && highest(offer, 'basket'),
         hasOwnPrice: price !== undefined && isOwn(price.asking.passage.block.group),
         hasOwnButton: highest(
           offer.filter(({ block }) => isOwn(block.group)),

@@ -51,6 +51,7 @@ export const OFFER: Decision<Subject> = {
         isCatalogue,
         invitesToBuy: highest(offer, 'buy', 'dm_orders'),
         hasBasket: highest(offer, 'basket'),
+        headlineWithBasket: item?.block.heading === 1 && highest(offer, 'basket'),
         speaksAsSeller: highest(offer, 'private', 'shop_account', 'sold_by'),
         tellsCondition: highest(offer, 'new', 'used'),
         setsTerms: highest(
@@ -68,8 +69,9 @@ export const OFFER: Decision<Subject> = {
         onRetailer: retailer !== null,
       },
       against: {
+        lacksItemAndPrice: !price && 1 - highest(offer, 'item', 'valuable'),
         proseShare: shareOf(offer, 'article'),
-        headlineIsProse: highest(headingsOf(subject), 'article'),
+        headlineIsProse: highest(headingsOf(subject), 'article') * (1 - highest(offer, 'basket')),
         adviceShare: shareOf(offer, 'safety_tip', 'pay_refusal'),
         wallShare: shareOf(bodyOf(subject), 'wall', 'consent'),
         fewWords: closeness(countWords(offer), 6),

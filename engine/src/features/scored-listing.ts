@@ -64,7 +64,7 @@ export async function scoreListing(
   );
   selected.forEach((passage, at) => Object.assign(passage, { scores: contextual[at], isEncoded: true }));
 
-  placePassages(passages);
+  placePassages(passages, listing);
   await scoreInContext(passages, classifier, signal);
   const offer = passages.filter((passage) => isAboutOffer(passage, listing));
   const amounts = await readAmounts(offer, listing.blocks, classifier, signal);

@@ -1,5 +1,5 @@
 import { findPrices } from '../lexicon/prices.ts';
-import type { Block, Role } from '../listing.ts';
+import type { Block, Listing, Role } from '../listing.ts';
 import type { Label } from '../model/labels.ts';
 import { byBlock, type Passage, says } from './passages.ts';
 import { wordsIn } from './quotes.ts';
@@ -29,6 +29,9 @@ const SELLERS_LABELS: Label[] = [
   'dm_orders',
   'countdown',
 ];
+
+export const isFrontPage = ({ url }: Listing): boolean =>
+  /^\/(?:index\.\w+)?$/.test(URL.parse(url ?? '')?.pathname ?? '');
 
 export const STARS = /[★☆⭐*]{3}/u;
 
@@ -86,7 +89,7 @@ function belongs({ role, heading }: Section, parts: Passage[], groups: ReturnTyp
 }
 
 /** Gives their role to the reviews, other items and notices that only their words tell apart. */
-export function placePassages(passages: Passage[]): void {
+export function placePassages(passages: Passage[], listing: Listing): void {
   const blocks = byBlock(passages.filter(({ role }) => role === 'main'));
   const isStarred = (parts?: Passage[]) => STARS.test(parts?.[0]?.block.text ?? '');
   const hasStarredReviews = blocks.filter(isStarred).length > 1;
@@ -104,7 +107,9 @@ export function placePassages(passages: Passage[]): void {
   blocks.forEach((parts, index) => {
     const first = parts[0]!;
     if (section && closes(section, parts)) section = undefined;
-    section = opens(first, isAfterOffer) ?? section;
+    const opened = opens(first, isAfterOffer);
+    // On a front page, the bestsellers and new arrivals are the offer.
+    if (opened) section = opened.role === 'related' && isFrontPage(listing) ? undefined : opened;
     const role = roleOf(parts, blocks[index - 1]);
     for (const part of parts) part.role = role === 'main' && says(part, 'consent') ? 'overlay' : role;
     isAfterOffer ||=

@@ -27,7 +27,7 @@ interface Match extends KnownCost {
   isKind: boolean;
 }
 
-const LONGEST_TITLE = 300;
+const MAX_TITLE_LENGTH = 300;
 const PLATFORM_WITHIN = 2;
 /** What follows these is what the goods fit or resemble, not what they are. */
 const REFERS_TO =
@@ -148,7 +148,7 @@ function isNarrower(match: Match, than: Match): boolean {
 
 /** What the goods in a title are known to cost. Where it names several things, the cheapest counts. */
 export function knownCost(title: string): KnownCost | null {
-  const all = wordsOf(title.slice(0, LONGEST_TITLE));
+  const all = wordsOf(title.slice(0, MAX_TITLE_LENGTH));
   const reference = all.findIndex(
     (word, at) => REFERS_TO.test(word) && !/^(?:sale|venda|venta)$/.test(all[at + 1] ?? ''),
   );

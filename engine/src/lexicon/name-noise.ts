@@ -10,7 +10,7 @@ import { noiseOdds, type NameModel } from './name-model.ts';
 
 export const NAME_MODEL_FILE = weightsFile('names.bin');
 
-const LONGEST_NAME = 100;
+const MAX_NAME_LENGTH = 100;
 const SHORTEST_NOISE = 5;
 
 const trainedModel = lazy(() => new Int8Array(readFileSync(NAME_MODEL_FILE)));
@@ -42,7 +42,7 @@ export function isKeyboardNoise(
   { byKey }: BrandIndex = brandIndex(),
 ): boolean {
   // Noise is typed on plain keys: an accent shows a word of some language.
-  return wordsOf(name.slice(0, LONGEST_NAME).normalize('NFKC'))
+  return wordsOf(name.slice(0, MAX_NAME_LENGTH).normalize('NFKC'))
     .filter((word) => word.length >= SHORTEST_NOISE && /^[a-z]+$/i.test(word))
     .map((word) => withoutShopWord(fold(word)))
     .some((word) => !byKey.has(word) && noiseOdds(word, model) > oddsNeeded(word));

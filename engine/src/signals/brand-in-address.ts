@@ -36,7 +36,11 @@ function posesAs({ name, addedKinds }: Imitation, features: ListingFeatures): bo
   const brand = keyOf(name);
   const isLure = addedKinds.some(({ kind }) => kind === 'lure');
   // Fans' forums and news sites borrow a brand's name too, and sell nothing.
-  if (isIndependent(features) || (features.content === 'no_offer' && !isLure && features.offer.some((passage) => says(passage, 'article')))) return false;
+  if (
+    isIndependent(features) ||
+    (features.content === 'no_offer' && !isLure && features.offer.some((passage) => says(passage, 'article')))
+  )
+    return false;
   if (claimsToBe(brand, features)) return true;
   const isBrandsName = (text: string) =>
     keyOf(text).includes(brand) &&

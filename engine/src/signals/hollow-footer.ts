@@ -73,7 +73,8 @@ export function hollowFooter(features: ListingFeatures): Passage | undefined {
     (line) => says(line, 'empty_label') && line.text.includes(':') && !isFollowedByValue(line),
   );
   // An ad may end on one label whose value the site has hidden.
-  if (labels[0] && (labels.length > 1 || labels[0].role === 'footer' || /:.+:/.test(labels[0].text))) return labels[0];
+  if (labels[0] && (labels.length > 1 || labels[0].role === 'footer' || /:.+:/.test(labels[0].text)))
+    return labels[0];
 
   const copyright = copyrightIn(foot);
   const hasPolicies = passages.some((passage) => says(passage, 'policy_link') && passage.role !== 'overlay');

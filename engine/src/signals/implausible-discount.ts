@@ -73,12 +73,10 @@ export const implausibleDiscount: Signal = (features, decisions) => {
   const { isCatalogue, deals, price } = features;
   const onOffer = isCatalogue ? deals : price ? [price] : [];
   const faulty = onOffer.filter((deal) => faultOfDeal(deal, features));
-  const findings = decisions
-    .rank(FULL_PRICE, faulty, features)
-    .map((deal): Finding => ({
-      ...faultOfDeal(deal, features)!,
-      ...citeDeal(deal),
-      summaryParams: { percent: deal.percentOff || undefined },
-    }));
+  const findings = decisions.rank(FULL_PRICE, faulty, features).map((deal): Finding => ({
+    ...faultOfDeal(deal, features)!,
+    ...citeDeal(deal),
+    summaryParams: { percent: deal.percentOff || undefined },
+  }));
   return [...storewideCuts(features), ...findings].sort(bySeverity).slice(0, 1);
 };

@@ -3,7 +3,7 @@ import { around, claimOdds, highest, oddsOf, REACH } from '../features/measures.
 import { best, chanceOf, isSellers, type Passage, says } from '../features/passages.ts';
 import { RISKY_PAYMENT } from '../features/topics.ts';
 import { candidatesFor } from '../features/windows.ts';
-import { findUnprotectedMethod, speaksOfMoney } from '../lexicon/payment-methods.ts';
+import { findUnprotectedMethod, namesPaymentMethod, speaksOfMoney } from '../lexicon/payment-methods.ts';
 import { findPercents } from '../lexicon/prices.ts';
 import type { Decision } from '../model/decision.ts';
 import type { Label } from '../model/labels.ts';
@@ -49,7 +49,9 @@ function sharedFeatures(passage: Passage, features: ListingFeatures) {
       protectedWayBeside: highest(others(REACH.beside), 'pay_protected'),
       protectedWayNear: highest(others(REACH.near), 'pay_protected'),
       noWordOfMoney: !speaksOfMoney(input),
-      noWordOfMoneyBeside: !around(passage, features, REACH.beside).some((other) => speaksOfMoney(other.input)),
+      noWordOfMoneyBeside: !around(passage, features, REACH.beside).some((other) =>
+        speaksOfMoney(other.input),
+      ),
       isQuestion: passage.text.endsWith('?'),
       isControl: passage.block.controls !== undefined,
       inFooter: passage.role === 'footer',
@@ -93,6 +95,8 @@ export const PAYMENT_PUSH: Decision<Passage, ListingFeatures> = {
   },
 };
 
+const clearestOf = (ranked: Passage[]) => ranked.find(({ text }) => namesPaymentMethod(text)) ?? ranked[0];
+
 /** The quote must name the method or ask for the money, so it may take in the neighbour that does. */
 function citeMethod(passage: Passage, { passages }: ListingFeatures): Citation {
   if (namesMethod(passage)) return citing(passage);
@@ -121,8 +125,8 @@ function unprotectedCheckout({ passages }: ListingFeatures): Finding[] {
 
 export const paymentDemand: Signal = (features, decisions) => {
   const candidates = candidatesFor(features.passages, RISKY_PAYMENT);
-  const demand = decisions.choose(PAYMENT_DEMAND, candidates, features);
-  const push = decisions.choose(PAYMENT_PUSH, candidates, features);
+  const demand = clearestOf(decisions.rank(PAYMENT_DEMAND, candidates, features));
+  const push = clearestOf(decisions.rank(PAYMENT_PUSH, candidates, features));
   const atCheckout = unprotectedCheckout(features);
   if (atCheckout.length > 0) return atCheckout;
   if (demand) return [{ kind: 'payment_demanded', severity: 'high', ...citeMethod(demand, features) }];

@@ -21,6 +21,8 @@ const FEWEST_WORDS = 5;
 const FEWEST_ALIKE = 3;
 /** The share of words that two reviews cut from one skeleton have in common. */
 const ALIKE = 0.55;
+/** Where a review is to be expected, a text need only be this likely one. */
+const PLAUSIBLE = 0.25;
 const FEWEST_STORY_WORDS = 8;
 const PLACEHOLDERS = [
   /(?<!\$)\{+ ?[\p{L}_ .]{3,30}\}+|%\p{L}[\p{L}_]{2,30}%|<[\p{L}_ ]{4,30}>|\b\p{Lu}{3,}_\p{Lu}{3,}\b/u,
@@ -28,11 +30,13 @@ const PLACEHOLDERS = [
   /\[[\p{L}_ ]*(?:name|nom|naam|prod|item|arti[ck]|insert|brand|mar[ckq]|adje)[\p{L}_ ]*\]/iu,
 ];
 
-function reviewIn(allParts: Passage[]): Review[] {
-  const { block, role } = allParts[0]!;
+function reviewIn(allParts: Passage[], { listing }: ListingFeatures): Review[] {
+  const { block, role, place } = allParts[0]!;
+  const isAmidReviews = role === 'reviews' || STARS.test(listing.blocks[place - 1]?.text ?? '');
   const parts = allParts.filter((part) => !says(part, 'review_note') && !says(part, 'rating'));
   const words = parts.flatMap(({ text }) => wordsIn(text)).slice(0, MAX_COMPARED_WORDS);
-  const readsAsReview = shareOf(parts, 'generic_review', 'specific_review') > 0.5;
+  const readsAsReview =
+    shareOf(parts, 'generic_review', 'specific_review') > (isAmidReviews ? PLAUSIBLE : 0.5);
   const hasPlaceholder = !block.controls && PLACEHOLDERS.some((pattern) => pattern.test(block.text));
   const keepsPlaceholder =
     hasPlaceholder && (readsAsReview || (role === 'reviews' && STARS.test(block.text)));
@@ -45,7 +49,8 @@ function reviewIn(allParts: Passage[]): Review[] {
 }
 
 /** A carousel repeats a review together with the lines around it, where a copied review has another author. */
-function reviewsIn({ passages, listing }: ListingFeatures): Review[] {
+function reviewsIn(features: ListingFeatures): Review[] {
+  const { passages, listing } = features;
   const shown = new Set<string>();
   const isFirstShowing = ({ place }: Passage) => {
     const sides = [place - 1, place].map((from) =>
@@ -62,7 +67,7 @@ function reviewsIn({ passages, listing }: ListingFeatures): Review[] {
     passages.filter(({ role, block }) => (role === 'reviews' || role === 'main') && !block.isAlt),
   )
     .filter(([first]) => isFirstShowing(first!))
-    .flatMap(reviewIn)
+    .flatMap((parts) => reviewIn(parts, features))
     .slice(0, MAX_REVIEWS);
 }
 

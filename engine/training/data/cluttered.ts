@@ -30,7 +30,7 @@ export function clutteredCases(cases: Case[]): Case[] {
     ({ origin, isPrivate, evidence }) => origin === 'page' && isPrivate === false && evidence.length === 0,
   );
   const pickDonor = pickersBy(
-    donors,
+    donors.map((donor) => ({ ...donor, clutter: clutterOf(donor) })),
     ({ split }) => `${split}`,
     ({ id }) => id,
   );
@@ -42,7 +42,7 @@ export function clutteredCases(cases: Case[]): Case[] {
   return pages.flatMap((page) =>
     Array.from({ length: COPIES }, (_, copy): Case => {
       const random = randomFor(`clutter ${page.id} ${copy}`);
-      const clutter = clutterOf(pickDonor(`${page.split}`, random)!);
+      const { clutter } = pickDonor(`${page.split}`, random)!;
       const { blocks } = page.listing;
       const isMain = ({ role }: Block) => role === 'main';
       const headline = blocks.findIndex((block) => block.heading === 1);

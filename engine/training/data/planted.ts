@@ -42,7 +42,8 @@ const TWINS: Label[] = [
 function kindsOf({ labels, text, teaches }: Labelled): FlagKind[] | undefined {
   const has = (...wanted: Label[]) => wanted.some((label) => labels.includes(label));
   if (has(...NEEDS_ITS_STORY) || text.includes(ANSWER_MARK) || !teaches.includes('payment')) return undefined;
-  if (has('pay_demand')) return has('off_platform') ? ['payment_demanded', 'off_platform'] : ['payment_demanded'];
+  if (has('pay_demand'))
+    return has('off_platform') ? ['payment_demanded', 'off_platform'] : ['payment_demanded'];
   if (has('off_platform')) return ['off_platform'];
   const isRewarded =
     has('pay_discount') && findPercents(text).some(({ percent }) => percent > CUSTOMARY_DISCOUNT);
@@ -55,7 +56,9 @@ function kindsOf({ labels, text, teaches }: Labelled): FlagKind[] | undefined {
 function shareToPlant(kinds: FlagKind[], text: string): number {
   const namesMethod = findUnprotectedMethod(text) !== undefined;
   if (kinds.length === 0) return namesMethod ? PLANTED_SHARE.twinWithMethod : PLANTED_SHARE.twin;
-  return kinds.includes('payment_demanded') && !namesMethod ? PLANTED_SHARE.unnamedDemand : PLANTED_SHARE.finding;
+  return kinds.includes('payment_demanded') && !namesMethod
+    ? PLANTED_SHARE.unnamedDemand
+    : PLANTED_SHARE.finding;
 }
 
 /** The text as a paragraph of its own, or now and then as the end of one. */

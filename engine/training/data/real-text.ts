@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { getDomain } from 'tldts';
 import { sentencesOf } from '../../src/features/sentences.ts';
+import { findPrices } from '../../src/lexicon/prices.ts';
 import type { Listing } from '../../src/listing.ts';
 import type { Label } from '../../src/model/labels.ts';
 import type { Annotation } from './annotation.ts';
@@ -55,6 +56,16 @@ const PAGE_FACTS: Record<string, Partial<Case>> = {
   forum: { content: 'no_offer' },
 };
 
+const FEWEST_TILES = 5;
+
+/** A page's type tells what it is, as far as it was saved with its content and its prices. */
+function factsOf(type: string, { extent, blocks }: Listing): Partial<Case> | undefined {
+  if (extent === 'preview') return undefined;
+  const prices = blocks.filter(({ role, text }) => role === 'main' && findPrices(text).length > 0);
+  const isCatalogue = type === 'collection' && prices.length >= FEWEST_TILES;
+  return { ...PAGE_FACTS[type], ...(isCatalogue && { content: 'offer', isCatalogue }) };
+}
+
 /** Real ads and pages, which are taken to be honest except where our labels mark a finding. */
 export function realCases(folder: string, labels: Map<string, Annotation>): Case[] {
   const evidenceIn = ({ blocks }: Listing) =>
@@ -85,7 +96,7 @@ export function realCases(folder: string, labels: Map<string, Annotation>): Case
   const pages = readJsonLines<Page>(join(folder, 'training-pages/pages.jsonl')).map(
     ({ id, file, url, type }): Case => {
       const listing = readHtml(readUnzipped(join(folder, 'training-pages', file)), url);
-      const facts = listing.extent === 'preview' ? {} : PAGE_FACTS[type];
+      const facts = factsOf(type, listing);
       return {
         id,
         origin: 'page',

@@ -26,10 +26,13 @@ export function targetOf(labels: Label[], teaches: Question[], { isHarmless = fa
   const target = new Uint8Array(OUTPUT_COUNT);
   for (const output of OUTPUTS) {
     const answer = output.labels.find((label) => labels.includes(label)) ?? null;
-    const isOpen = output.question === 'payment' && !answer && labels.some((label) => NEAR_DEMANDS.includes(label));
+    const isOpen =
+      output.question === 'payment' && !answer && labels.some((label) => NEAR_DEMANDS.includes(label));
     const isTaught = teaches.includes(output.question) && !isOpen;
     [null, ...output.labels].forEach((label, index) => {
-      const isRuledOut = isTaught ? label !== answer : isHarmless && !isOpen && label !== null && ALARMS.includes(label);
+      const isRuledOut = isTaught
+        ? label !== answer
+        : isHarmless && !isOpen && label !== null && ALARMS.includes(label);
       target[output.offset + index] = isRuledOut ? 0 : 1;
     });
   }
