@@ -28,6 +28,10 @@ type Subject = Omit<ListingFeatures, 'content'>;
 const FEWEST_WORDS = 4;
 const MAX_UNREAD_SHARE = 0.35;
 
+/** How surely the price is an item's own, and not a tile's or a delivery fee. */
+const ownPrice = ({ price }: Subject) =>
+  price && price.asking.passage.block.group === undefined ? price.asking.passage.scores.price : 0;
+
 const bodyOf = ({ passages }: Subject) =>
   passages.filter(({ block }) => block.role === 'main' || block.role === 'preview');
 const headingsOf = ({ passages }: Subject) =>
@@ -45,8 +49,9 @@ export const OFFER: Decision<Subject> = {
         namesItem: item !== undefined,
         itemIsClear: item?.scores.item ?? 0,
         titleIsItem: highest(headingsOf(subject), 'item'),
-        hasOwnPrice: price !== undefined,
-        priceIsBesideItem: item && price ? closeness(price.asking.passage.place - item.place, 5) : 0,
+        hasOwnPrice: ownPrice(subject),
+        priceIsBesideItem:
+          item && price ? item.scores.item * closeness(price.asking.passage.place - item.place, 5) : 0,
         hasPrices: fullness(deals.length, 3),
         isCatalogue,
         invitesToBuy: highest(offer, 'buy', 'dm_orders'),
@@ -69,7 +74,7 @@ export const OFFER: Decision<Subject> = {
         onRetailer: retailer !== null,
       },
       against: {
-        lacksItemAndPrice: !price && 1 - highest(offer, 'item', 'valuable'),
+        lacksItemAndPrice: (1 - ownPrice(subject)) * (1 - highest(offer, 'item', 'valuable')),
         proseShare: shareOf(offer, 'article'),
         headlineIsProse: highest(headingsOf(subject), 'article') * (1 - highest(offer, 'basket')),
         adviceShare: shareOf(offer, 'safety_tip', 'pay_refusal'),
@@ -84,7 +89,8 @@ export const OFFER: Decision<Subject> = {
 export const NOTICE: Decision<Subject> = {
   name: 'notice',
   features(subject) {
-    const { offer, item, price, listing, isCatalogue } = subject;
+    const { offer, item, deals, listing, isCatalogue } = subject;
+    const firstPrice = deals[0]?.asking.passage.index ?? Infinity;
     const body = bodyOf(subject);
     const top = body[0]?.index ?? 0;
     const weighted = ({ scores, index, isEncoded }: Passage) =>
@@ -95,12 +101,17 @@ export const NOTICE: Decision<Subject> = {
         headingIsNotice: highest(headingsOf(subject), 'wall', 'consent'),
         saysWall: highest(body, 'wall'),
         saysGoneNearTop: Math.max(0, ...offer.map(weighted)),
+        saysGoneAbovePrices: highest(
+          offer.filter(({ index }) => index < firstPrice),
+          'gone',
+          'closed',
+        ),
         hasGate: listing.gates !== undefined,
         fewWords: closeness(countWords(offer), 40),
       },
       against: {
-        itemIsClear: item ? Math.max(0, oddsOf(item.scores, ['item'])) : 0,
-        hasOwnPrice: price !== undefined,
+        itemIsClear: item && item.block.group === undefined ? Math.max(0, oddsOf(item.scores, ['item'])) : 0,
+        hasOwnPrice: ownPrice(subject),
         hasOwnButton: highest(
           offer.filter(({ block }) => block.group === undefined),
           'buy',
@@ -133,8 +144,9 @@ function causeOf(subject: Subject): Obstacle {
 
 /** An unknown shop's price may be filled in by a script, and may be the very thing that gives it away. */
 function lacksPrice({ retailer, isPrivate, isCatalogue, price, offer, listing }: Subject): boolean {
-  if (retailer || isPrivate || isCatalogue || price) return false;
-  return listing.unfilled === true || offer.some((passage) => says(passage, 'basket'));
+  if (retailer || isPrivate || isCatalogue) return false;
+  const isRead = price !== undefined && !says(price.asking.passage, 'side_price');
+  return listing.unfilled === true || (!isRead && offer.some((passage) => says(passage, 'basket')));
 }
 
 function contentOfPicture({ listing, offer, language, isFullyWeighed }: Subject, hasOffer: boolean): Content {
@@ -151,7 +163,7 @@ function contentOfPage(subject: Subject, hasOffer: boolean, decisions: Decisions
   if (decisions.holds(NOTICE, subject)) return causeOf(subject);
   if (listing.extent === 'preview') return hasOffer || deals.length > 0 ? 'preview_only' : 'empty';
   if (!isFullyWeighed) return 'incomplete';
-  if (isEmpty) return 'empty';
+  if (isEmpty || (listing.unfilled && !subject.item)) return 'empty';
   if (language === 'other') return 'unsupported_language';
   if (!hasOffer) return 'no_offer';
   return lacksPrice(subject) ? 'price_unread' : 'offer';

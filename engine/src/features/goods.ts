@@ -33,6 +33,7 @@ export const NEW_GOODS: Decision<ItemAndPrice & { isPrivate: boolean; isCatalogu
       for: {
         titleSaysNew: item?.scores.new ?? 0,
         textSaysNew: highest(said, 'new'),
+        hasButton: !isPrivate && highest(offer, 'buy'),
         hasBasket: highest(offer, 'basket'),
         speaksAsShop: highest(offer, 'shop_account', 'dm_orders', 'official'),
         hasStruckPrice: price?.former?.isStruck ?? false,
@@ -41,7 +42,8 @@ export const NEW_GOODS: Decision<ItemAndPrice & { isPrivate: boolean; isCatalogu
       against: {
         titleSaysUsed: item?.scores.used ?? 0,
         saysUsedBeside: highest(beside, 'used'),
-        textSaysUsed: highest(said, 'used'),
+        // A shop's long description and reviews often speak of wear.
+        ownerSaysUsed: isPrivate && highest(said, 'used'),
         isPrivate,
       },
     };

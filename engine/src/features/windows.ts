@@ -46,8 +46,8 @@ function windowsAround(passage: Passage, passages: Passage[]): string[] {
 }
 
 function clausesOf(text: string): string[] {
-  const marked = text.split(/(?<=[,;!]|\p{L}:) | [-–—] /u).filter((part) => wordsIn(part).length >= 2);
-  if (marked.length > 1) return marked.slice(0, MAX_CLAUSES);
+  const marked = text.split(/(?<=[,;!]|\p{L}:) | [-–—] /u);
+  if (marked.length > 1) return marked.filter((part) => wordsIn(part).length >= 2).slice(0, MAX_CLAUSES);
   const words = text.split(' ');
   const middle = words.length / 2;
   return words.length < RUN_ON_WORDS ? [] : [words.slice(0, middle).join(' '), words.slice(middle).join(' ')];

@@ -82,7 +82,9 @@ export function hollowFooter(features: ListingFeatures): Passage | undefined {
     return copyright && listing.source === 'page' && namesNobody(copyright, features) ? copyright : undefined;
 
   if (listing.extent !== 'whole' && !(listing.source === 'image' && copyright)) return undefined;
-  const contact = foot.find((line) => says(line, 'informal_contact') && /[@\s]/.test(line.text));
+  const contact = passages.findLast(
+    (line) => isSellers(line) && line.isEncoded && says(line, 'informal_contact') && /[@\s]/.test(line.text),
+  );
   const footer = foot.filter(({ role }) => role === 'footer');
   const isBare = isShop(features) && !footer.some(({ block }) => block.controls);
   return contact ?? copyright ?? (isBare ? footer[0] : undefined);
@@ -102,7 +104,11 @@ export function unnamedShop(features: ListingFeatures): Finding[] {
   if (copyright?.text.toLowerCase().includes(host.domain)) return flag('address_as_name', copyright);
   const name = shopNames[0] ?? passages.find(({ role }) => role === 'title');
   const names = [...ownNames(features), ...(copyright ? [copyright.text] : [])];
-  if (name && namesMatchAddress(names, listing.url!) < UNRELATED) return flag('name_mismatch', name);
+  const isAddressNamed = passages.some(({ text }) =>
+    keyOf(text.toLowerCase().replaceAll(host.domain, '')).includes(keyOf(host.label)),
+  );
+  if (name && !isAddressNamed && namesMatchAddress(names, listing.url!) < UNRELATED)
+    return flag('name_mismatch', name);
   if (language === 'de' && !passages.some(({ text }) => IMPRESSUM.test(text)))
     return flag('no_impressum', copyright ?? foot.at(-1)!);
   return [];

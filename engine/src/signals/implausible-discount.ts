@@ -3,7 +3,7 @@ import type { Deal } from '../features/deals.ts';
 import { goodsOf } from '../features/goods.ts';
 import type { ListingFeatures } from '../features/index.ts';
 import { around, highest, oddsOf, REACH } from '../features/measures.ts';
-import { chanceOf } from '../features/passages.ts';
+import { chanceOf, says } from '../features/passages.ts';
 import { clip } from '../features/quotes.ts';
 import type { Decision } from '../model/decision.ts';
 import { citing } from './cite.ts';
@@ -21,7 +21,9 @@ export const FULL_PRICE: Decision<Deal, ListingFeatures> = {
     const { asking, former, confirmed, percentOff } = deal;
     const { name } = goodsOf(deal, features);
     const isPartial = (reach: number) =>
-      highest(around(asking.passage, features, reach), 'not_full_price', 'auction', 'subscription');
+      Math.sqrt(
+        highest(around(asking.passage, features, reach), 'not_full_price', 'auction', 'subscription'),
+      );
     return {
       for: {
         readsAsAsking: oddsOf(asking.scores, ['asking']),
@@ -48,6 +50,10 @@ export const FULL_PRICE: Decision<Deal, ListingFeatures> = {
   },
 };
 
+/** The line next to the price says that it is a deposit, rent, a bid or what is left after a trade-in. */
+const isLabelledPartial = ({ asking: { passage } }: Deal, features: ListingFeatures) =>
+  around(passage, features, 1).some((other) => other !== passage && says(other, 'not_full_price'));
+
 function citeDeal({ evidence, asking }: Deal): Citation {
   const beside = evidence.filter(({ passage }) => Math.abs(passage.place - asking.passage.place) <= 1);
   const first = beside[0]!;
@@ -72,7 +78,7 @@ function storewideCuts({ deals, isCatalogue, isNew, retailer }: ListingFeatures)
 export const implausibleDiscount: Signal = (features, decisions) => {
   const { isCatalogue, deals, price } = features;
   const onOffer = isCatalogue ? deals : price ? [price] : [];
-  const faulty = onOffer.filter((deal) => faultOfDeal(deal, features));
+  const faulty = onOffer.filter((deal) => !isLabelledPartial(deal, features) && faultOfDeal(deal, features));
   const findings = decisions.rank(FULL_PRICE, faulty, features).map((deal): Finding => ({
     ...faultOfDeal(deal, features)!,
     ...citeDeal(deal),

@@ -15,6 +15,19 @@ const CUSTOMARY_DISCOUNT = 10;
 
 const namesMethod = ({ text }: { text: string }) => findUnprotectedMethod(text) !== undefined;
 
+const percentIn = ({ text }: Passage) =>
+  Math.max(
+    0,
+    ...findPercents(text)
+      .map(({ percent }) => percent)
+      .filter((percent) => percent < 100),
+  );
+
+const isCustomaryDiscount = (passage: Passage) =>
+  percentIn(passage) > 0 &&
+  percentIn(passage) <= CUSTOMARY_DISCOUNT &&
+  says(passage, 'pay_discount', 'pay_protected');
+
 function sharedFeatures(passage: Passage, features: ListingFeatures) {
   const { scores, input } = passage;
   const others = (reach: number) => around(passage, features, reach).filter((other) => other !== passage);
@@ -48,6 +61,8 @@ function sharedFeatures(passage: Passage, features: ListingFeatures) {
       aClauseOffersSafeWay: inAnyClause(clauses, 'pay_protected', 'pay_in_person'),
       protectedWayBeside: highest(others(REACH.beside), 'pay_protected'),
       protectedWayNear: highest(others(REACH.near), 'pay_protected'),
+      methodIsOneOption: highest(others(REACH.story).filter(namesMethod), 'pay_protected'),
+      methodRefusedNear: highest(others(REACH.near), 'pay_refusal') * +(passage.role === 'seller'),
       noWordOfMoney: !speaksOfMoney(input),
       noWordOfMoneyBeside: !around(passage, features, REACH.beside).some((other) =>
         speaksOfMoney(other.input),
@@ -73,12 +88,7 @@ export const PAYMENT_PUSH: Decision<Passage, ListingFeatures> = {
   name: 'paymentPush',
   features(passage, features) {
     const shared = sharedFeatures(passage, features);
-    const percent = Math.max(
-      0,
-      ...findPercents(passage.text)
-        .map((found) => found.percent)
-        .filter((value) => value < 100),
-    );
+    const percent = percentIn(passage);
     const rewards = chanceOf(passage.scores, ['pay_discount', 'pay_push']);
     return {
       for: {
@@ -124,7 +134,9 @@ function unprotectedCheckout({ passages }: ListingFeatures): Finding[] {
 }
 
 export const paymentDemand: Signal = (features, decisions) => {
-  const candidates = candidatesFor(features.passages, RISKY_PAYMENT);
+  const candidates = candidatesFor(features.passages, RISKY_PAYMENT).filter(
+    (passage) => !isCustomaryDiscount(passage),
+  );
   const demand = clearestOf(decisions.rank(PAYMENT_DEMAND, candidates, features));
   const push = clearestOf(decisions.rank(PAYMENT_PUSH, candidates, features));
   const atCheckout = unprotectedCheckout(features);

@@ -12,6 +12,7 @@ import { pressureSeverity } from './severity.ts';
 
 const NOTE_LABELS = ['deadline', 'low_stock', 'in_demand'] as const;
 const WITH_SECONDS = /\d ?: ?\d\d ?: ?\d\d|\d ?s(?:e[cgk]\p{L}*)?\b|\b\d\d \d\d \d\d\b/iu;
+const ENDS_IN_LENGTH = /\p{L}\S* \d{1,2}:\d\d$/u;
 const TIME_OF_DAY = /\d ?(?:[ap]\.?m|uhr|uur)\b|\d\d?[:.h]\d\d ?(?:[-–]|to|bis|à|a) ?\d/i;
 
 /** Words of its own, besides the timer's units. */
@@ -77,6 +78,11 @@ export const PRESSURE_NOTE: Decision<Passage, ListingFeatures> = {
   },
 };
 
+/** Tracks and videos are listed one under another, each with its length. */
+const isInListOfLengths = (passage: Passage, features: ListingFeatures) =>
+  ENDS_IN_LENGTH.test(passage.text) &&
+  around(passage, features, REACH.beside).filter(({ text }) => ENDS_IN_LENGTH.test(text)).length >= 3;
+
 const labelOf = (scores: Scores) =>
   best([...NOTE_LABELS], (label) => scores[label] + (label === 'deadline' ? scores.countdown : 0))!;
 
@@ -106,7 +112,13 @@ export const pressureTactic: Signal = (features, decisions) => {
   // A page's timer at zero is a widget that its script has not started, and may never show.
   const isTimer = ({ text, block }: Passage) =>
     TIMER.test(text) && (block.box !== undefined || /[1-9]/.test(text));
-  const timer = decisions.choose(COUNTDOWN, candidatesFor(passages, ['countdown']).filter(isTimer), features);
+  const timer = decisions.choose(
+    COUNTDOWN,
+    candidatesFor(passages, ['countdown']).filter(
+      (passage) => isTimer(passage) && !isInListOfLengths(passage, features),
+    ),
+    features,
+  );
 
   const candidates = [
     ...new Set([...NOTE_LABELS, 'countdown' as const].flatMap((label) => candidatesFor(passages, [label]))),

@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import type { ListingFeatures } from '../features/index.ts';
-import { shareOf } from '../features/measures.ts';
+import { REACH, shareOf } from '../features/measures.ts';
 import { byBlock, type Passage, says } from '../features/passages.ts';
 import { clip, wordsIn } from '../features/quotes.ts';
 import { STARS } from '../features/sections.ts';
@@ -12,6 +12,8 @@ interface Review {
   words: string[];
   readsAsReview: boolean;
   isGeneric: boolean;
+  /** It is surely a review, and says something about the goods. */
+  isTelling: boolean;
   keepsPlaceholder: boolean;
 }
 
@@ -30,9 +32,15 @@ const PLACEHOLDERS = [
   /\[[\p{L}_ ]*(?:name|nom|naam|prod|item|arti[ck]|insert|brand|mar[ckq]|adje)[\p{L}_ ]*\]/iu,
 ];
 
-function reviewIn(allParts: Passage[], { listing }: ListingFeatures): Review[] {
+/** What merely follows the reviews under their heading is not one of them. */
+const isBesideReview = ({ index }: Passage, { passages }: ListingFeatures) =>
+  passages
+    .slice(Math.max(0, index - REACH.beside), index + REACH.beside + 1)
+    .some((other) => says(other, 'generic_review', 'rating', 'review_note', 'reviews_heading'));
+
+function reviewIn(allParts: Passage[], features: ListingFeatures): Review[] {
   const { block, role, place } = allParts[0]!;
-  const isAmidReviews = role === 'reviews' || STARS.test(listing.blocks[place - 1]?.text ?? '');
+  const isAmidReviews = role === 'reviews' || STARS.test(features.listing.blocks[place - 1]?.text ?? '');
   const parts = allParts.filter((part) => !says(part, 'review_note') && !says(part, 'rating'));
   const words = parts.flatMap(({ text }) => wordsIn(text)).slice(0, MAX_COMPARED_WORDS);
   const readsAsReview =
@@ -43,9 +51,12 @@ function reviewIn(allParts: Passage[], { listing }: ListingFeatures): Review[] {
   // A whole sentence in a list of reviews is one of them, whatever it says.
   const isStory = role === 'reviews' && block.group !== undefined && words.length >= FEWEST_STORY_WORDS;
   if (!(readsAsReview || keepsPlaceholder || isStory) || words.length < FEWEST_WORDS) return [];
-  return [
-    { block, words, readsAsReview, isGeneric: shareOf(parts, 'generic_review') > 0.5, keepsPlaceholder },
-  ];
+  const isGeneric = shareOf(parts, 'generic_review') > 0.5;
+  const isTelling =
+    !isGeneric &&
+    (isStory ||
+      (isAmidReviews && isBesideReview(allParts[0]!, features) && shareOf(parts, 'specific_review') > 0.5));
+  return [{ block, words, readsAsReview, isGeneric, isTelling, keepsPlaceholder }];
 }
 
 /** A carousel repeats a review together with the lines around it, where a copied review has another author. */
@@ -83,11 +94,12 @@ export function templatedReviews(features: ListingFeatures): Finding[] {
   const sharesSkeleton = (review: Review) =>
     review.readsAsReview &&
     reviews.filter((other) => likeness(review.words, other.words) >= ALIKE).length >= FEWEST_ALIKE;
-  const areAllGeneric = reviews.length >= FEWEST_ALIKE && reviews.every(({ isGeneric }) => isGeneric);
+  const generic = reviews.filter(({ isGeneric }) => isGeneric);
+  const areAllGeneric = generic.length >= FEWEST_ALIKE && !reviews.some(({ isTelling }) => isTelling);
   const cited =
     reviews.find(({ keepsPlaceholder }) => keepsPlaceholder) ??
     reviews.find(sharesSkeleton) ??
-    (areAllGeneric ? reviews[0] : undefined);
+    (areAllGeneric ? generic[0] : undefined);
   return cited
     ? [{ kind: 'reviews_templated', severity: 'medium', quote: clip(cited.block.text), block: cited.block }]
     : [];

@@ -95,13 +95,13 @@ function parseListing(source: string, name: string, index: number, language: str
   };
 }
 
-export function readListings(split: 'train' | 'dev' | 'test'): WrittenListing[] {
-  return filesIn(`${split}/listings`, '.txt').flatMap(({ name, file, language }) =>
-    readFileSync(file, 'utf8')
-      .split(/^@ /m)
-      .slice(1)
-      .map((source, index) => parseListing(source, name, index, language)),
-  );
+/** `forHeads` leaves out the files that teach only the decisions. */
+export function readListings(split: 'train' | 'dev' | 'test', { forHeads = false } = {}): WrittenListing[] {
+  return filesIn(`${split}/listings`, '.txt').flatMap(({ name, file, language }) => {
+    const [header = '', ...sources] = readFileSync(file, 'utf8').split(/^@ /m);
+    if (forHeads && header.startsWith('# teaches: decisions')) return [];
+    return sources.map((source, index) => parseListing(source, name, index, language));
+  });
 }
 
 /** Our labels for passages of outside text, by their fingerprints. */

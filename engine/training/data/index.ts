@@ -22,7 +22,7 @@ export function trainingData(realFolder: string) {
   return {
     examples: examplesOf({
       passages,
-      listings: readListings('train'),
+      listings: readListings('train', { forHeads: true }),
       real: realPassages(real, annotations),
     }),
     cases: [...whole, ...clutteredCases(whole), ...plantedCases(plantable, whole)],

@@ -23,7 +23,7 @@ export interface Lesson {
   name: string;
   /** Which candidates are right in a case; undefined where the case teaches nothing. */
   rightOnes(known: Case, candidates: never[]): boolean[] | undefined;
-  /** What a false alarm costs, where a miss costs 1. */
+  /** What a false alarm costs, where a miss costs 1. The cases hold many honest listings to each scam, so it can be less. */
   falseAlarmCost: number;
   /** Each candidate is decided by itself, and is no rival to the others. */
   isIndependent?: boolean;
@@ -84,14 +84,14 @@ const item: Lesson = {
 
 const price: Lesson = {
   name: PRICE.name,
-  falseAlarmCost: 0.4,
+  falseAlarmCost: 0.6,
   rightOnes: (known, candidates: Amount[]) =>
     known.price === undefined ? undefined : candidates.map(({ value }) => value === known.price),
 };
 
 const fullPrice: Lesson = {
   name: FULL_PRICE.name,
-  falseAlarmCost: 1,
+  falseAlarmCost: 2,
   rightOnes({ evidence, origin }, candidates: Deal[]) {
     const has = (kinds: FlagKind[]) => evidence.some(({ kind }) => kinds.includes(kind));
     // A real shop's deep cut may be real, and the line is drawn by the cut and not by the shop's honesty.
@@ -108,9 +108,9 @@ export const STAGES: Lesson[][] = [
   [price],
   [fact(CATALOGUE, ({ isCatalogue }) => isCatalogue), fact(PRIVATE_SALE, ({ isPrivate }) => isPrivate)],
   [
-    fact(NEW_GOODS, ({ isNew }) => isNew),
-    fact(OFFER, (known) => (known.content === 'notice' ? undefined : contentIs('offer')(known))),
-    fact(NOTICE, (known) => (known.content === 'empty' ? undefined : contentIs('notice')(known))),
+    fact(NEW_GOODS, ({ isNew }) => isNew, 0.6),
+    fact(OFFER, (known) => (known.content === 'notice' ? undefined : contentIs('offer')(known)), 3),
+    fact(NOTICE, (known) => (known.content === 'empty' ? undefined : contentIs('notice')(known)), 0.4),
   ],
   [
     fact(
@@ -118,8 +118,8 @@ export const STAGES: Lesson[][] = [
       (known) => (known.content === 'offer' ? undefined : known.content && known.content !== 'no_offer'),
       0.5,
     ),
-    flag(PAYMENT_DEMAND, ['payment_demanded'], STORIES, 1.5),
-    flag(PAYMENT_PUSH, ['payment_demanded', 'payment_pushed'], STORIES, 1),
+    flag(PAYMENT_DEMAND, ['payment_demanded'], STORIES, 0.7),
+    flag(PAYMENT_PUSH, ['payment_demanded', 'payment_pushed'], STORIES, 0.55),
     flag(GOODS_UNSEEN, ['goods_unseen'], [...STORIES, 'payment_demanded', 'giveaway'], 1),
     flag(OFF_PLATFORM, ['off_platform'], [...STORIES, 'payment_demanded', 'payment_pushed'], 1),
     flag(
