@@ -16,7 +16,7 @@ export type Doubt = Extract<
   | 'partly_read'
 >;
 /** What a link showed in place of the listing. */
-export const OBSTACLES = ['blocked', 'gone', 'closed', 'empty', 'incomplete'] as const;
+const OBSTACLES = ['blocked', 'gone', 'closed', 'empty', 'incomplete'] as const;
 export type Obstacle = (typeof OBSTACLES)[number];
 export type Content = 'offer' | Doubt | Obstacle;
 

@@ -21,10 +21,7 @@ export const splitOf = (key: string): Split => (fractionOf(`dev ${key}`) < DEV_S
 export const randomFor = (key: string): Random => new Random(hashOf(key).readUInt32BE());
 
 /** Picks at random by consistent hashing: few picks change when the items do. */
-export function pickerOf<Item>(
-  items: Item[],
-  keyOf: (item: Item) => string,
-): (random: Random) => Item | undefined {
+function pickerOf<Item>(items: Item[], keyOf: (item: Item) => string): (random: Random) => Item | undefined {
   const ring = items.map((item) => ({ item, at: fractionOf(keyOf(item)) })).sort((a, b) => a.at - b.at);
   return (random) => {
     const target = random.fraction();
