@@ -27,6 +27,9 @@ export function footOf({ passages }: ListingFeatures): Passage[] {
   );
 }
 
+export const identityFlag = (kind: Finding['kind'], passage?: Passage): Finding[] =>
+  passage ? [{ kind, severity: 'medium', ...citing(passage) }] : [];
+
 const copyrightIn = (foot: Passage[]) => foot.find((line) => says(line, 'copyright'));
 const isShop = ({ offer, isCatalogue }: ListingFeatures) =>
   isCatalogue || offer.some((passage) => says(passage, 'basket', 'buy'));
@@ -96,20 +99,17 @@ export function unnamedShop(features: ListingFeatures): Finding[] {
   const host = hostOf(listing.url ?? '');
   const foot = footOf(features).filter((line) => line.role === 'footer' || says(line, 'copyright'));
   if (!host || listing.extent !== 'whole' || foot.length === 0 || !isShop(features)) return [];
-  const flag = (kind: Finding['kind'], passage: Passage): Finding[] => [
-    { kind, severity: 'medium', ...citing(passage) },
-  ];
   const copyright = copyrightIn(foot);
 
-  if (copyright?.text.toLowerCase().includes(host.domain)) return flag('address_as_name', copyright);
+  if (copyright?.text.toLowerCase().includes(host.domain)) return identityFlag('address_as_name', copyright);
   const name = shopNames[0] ?? passages.find(({ role }) => role === 'title');
   const names = [...ownNames(features), ...(copyright ? [copyright.text] : [])];
   const isAddressNamed = passages.some(({ text }) =>
     keyOf(text.toLowerCase().replaceAll(host.domain, '')).includes(keyOf(host.label)),
   );
   if (name && !isAddressNamed && namesMatchAddress(names, listing.url!) < UNRELATED)
-    return flag('name_mismatch', name);
+    return identityFlag('name_mismatch', name);
   if (language === 'de' && !passages.some(({ text }) => IMPRESSUM.test(text)))
-    return flag('no_impressum', copyright ?? foot.at(-1)!);
+    return identityFlag('no_impressum', copyright ?? foot.at(-1)!);
   return [];
 }

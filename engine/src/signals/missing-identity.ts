@@ -4,10 +4,9 @@ import { claimOdds, fullness, highest } from '../features/measures.ts';
 import { isSellers, type Passage, says } from '../features/passages.ts';
 import { candidatesFor } from '../features/windows.ts';
 import type { Decision } from '../model/decision.ts';
-import { citing } from './cite.ts';
 import { onlyReported } from './claims.ts';
-import type { Finding, Signal } from './finding.ts';
-import { footOf, hollowFooter, unnamedShop } from './hollow-footer.ts';
+import type { Signal } from './finding.ts';
+import { footOf, hollowFooter, identityFlag, unnamedShop } from './hollow-footer.ts';
 
 /** What Cloudflare puts in place of an e-mail address until its script has run. */
 const HIDDEN_ADDRESS = /\[email\sprotected\]/i;
@@ -53,8 +52,6 @@ export const CHAT_ORDERS: Decision<Passage, ListingFeatures> = {
 };
 
 export const missingIdentity: Signal = (features, decisions) => {
-  const flag = (kind: Finding['kind'], passage?: Passage): Finding[] =>
-    passage ? [{ kind, severity: 'medium', ...citing(passage) }] : [];
   if (features.retailer) return [];
 
   const foot = footOf(features).filter(({ text }) => !HIDDEN_ADDRESS.test(text));
@@ -62,9 +59,9 @@ export const missingIdentity: Signal = (features, decisions) => {
   const chatOrders = decisions.choose(CHAT_ORDERS, candidatesFor(features.offer, ['dm_orders']), features);
   const isAnonymousShop = !features.isPrivate && !companyLine(features);
   return [
-    ...flag('template_leftovers', leftover),
-    ...flag('chat_orders_only', chatOrders),
+    ...identityFlag('template_leftovers', leftover),
+    ...identityFlag('chat_orders_only', chatOrders),
     ...(isAnonymousShop && !showsAnyIdentity(features) ? unnamedShop(features) : []),
-    ...(isAnonymousShop ? flag('identity_missing', hollowFooter(features)) : []),
+    ...(isAnonymousShop ? identityFlag('identity_missing', hollowFooter(features)) : []),
   ].slice(0, 1);
 };

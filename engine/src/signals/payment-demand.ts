@@ -10,8 +10,7 @@ import type { Label } from '../model/labels.ts';
 import { citing, citingWith } from './cite.ts';
 import { onlyReported, seenFirst } from './claims.ts';
 import type { Citation, Finding, Signal } from './finding.ts';
-
-const CUSTOMARY_DISCOUNT = 10;
+import { CUSTOMARY_DISCOUNT } from './severity.ts';
 
 const namesMethod = ({ text }: { text: string }) => findUnprotectedMethod(text) !== undefined;
 

@@ -6,6 +6,8 @@ import type { ListingFeatures } from '../features/index.ts';
 import { hasThirdPartySeller } from '../features/seller.ts';
 import { inDollars } from '../lexicon/prices.ts';
 
+/** Up to this percentage off for Pix or prepayment is no push. */
+export const CUSTOMARY_DISCOUNT = 10;
 export const CUT = { deep: 70, storewide: 60, topEnd: 50 };
 /** Of the lowest plausible price when new. */
 const SMALL_FRACTION = { new: 0.33, used: 0.15 };

@@ -6,6 +6,7 @@ import { findPercents } from '../../src/lexicon/prices.ts';
 import type { Listing } from '../../src/listing.ts';
 import { type Label, QUESTIONS } from '../../src/model/labels.ts';
 import { ANSWER_MARK } from '../../src/model/model-input.ts';
+import { CUSTOMARY_DISCOUNT } from '../../src/signals/severity.ts';
 import type { Labelled } from '../heads/examples.ts';
 import type { Random } from '../random.ts';
 import type { Case } from './cases.ts';
@@ -13,7 +14,6 @@ import { pickersBy, randomFor } from './hashing.ts';
 
 /** The corpus leans on demands that name no method far more than real listings do, and has too few twins. */
 const PLANTED_SHARE = { finding: 0.3, unnamedDemand: 0.1, twin: 0.4, twinWithMethod: 0.8 };
-const CUSTOMARY_DISCOUNT = 10;
 /** A demand set into an ad that is paid for on collection might be none, so such ads host nothing. */
 const MEETS_IN_PERSON = /cash|pick[ -]?up|in person|meet|local|come|view|showing|tour|test|appointment/i;
 /** These mean a flag or none only together with the rest of a listing. */
